@@ -19,7 +19,7 @@ export function createRealtimeClient(createSocket: () => WebSocket): RealtimeCli
   let failureCount = 0;
 
   function sendSubscription(): void {
-    if (subscription && socket && socket.readyState === socket.OPEN) {
+    if (subscription && socket?.readyState === WebSocket.OPEN) {
       socket.send(JSON.stringify(subscription));
     }
   }
