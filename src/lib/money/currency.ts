@@ -1,0 +1,26 @@
+export const CURRENCIES = ['USD', 'PEN'] as const;
+
+export type Currency = (typeof CURRENCIES)[number];
+
+export const CURRENCY_SYMBOLS: Record<Currency, string> = { USD: 'US$', PEN: 'S/' };
+
+/** Matches a symbol, code or name before or after the number. */
+const SYMBOL_PATTERNS: Record<Currency, RegExp> = {
+  USD: /^(?:usd?\s?\$|usd|\$)|(?:usd?\s?\$|usd|\$|d[oó]lar(?:es)?|dollars?)$/gi,
+  PEN: /^(?:s\/\.?|pen)|(?:s\/\.?|pen|sol(?:es)?)$/gi,
+};
+
+export function detectCurrency(text: string): Currency | null {
+  return CURRENCIES.find((currency) => text.trim().match(SYMBOL_PATTERNS[currency])) ?? null;
+}
+
+/** Removes the symbols of one currency, so text that names both currencies stays invalid. */
+export function stripCurrencySymbol(text: string): string {
+  const currency = detectCurrency(text);
+  return currency ? text.trim().replace(SYMBOL_PATTERNS[currency], '').trim() : text.trim();
+}
+
+export function hasConflictingCurrency(text: string, fieldCurrency: Currency): boolean {
+  const currency = detectCurrency(text);
+  return currency !== null && currency !== fieldCurrency;
+}
