@@ -1,0 +1,61 @@
+package photo
+
+import (
+	"bytes"
+	"fmt"
+	"image"
+	"image/draw"
+	"image/jpeg"
+
+	"github.com/disintegration/imaging"
+)
+
+const (
+	jpegQuality = 82
+	// At this quality even random noise stays under the 300 KB that WhatsApp allows a preview.
+	previewJPEGQuality = 70
+)
+
+// Renditions is a photo encoded as JPEG in every size, without metadata.
+type Renditions struct {
+	// Width and Height are the dimensions of SizeLarge.
+	Width, Height int
+	ContentBySize map[Size][]byte
+}
+
+func createRenditions(source image.Image, orientation uint16) (Renditions, error) {
+	// Downscaling comes first so that no other step copies the full-size image.
+	large := imaging.Fit(source, LargeMaxSide, LargeMaxSide, imaging.CatmullRom)
+	large = applyOrientation(large, orientation)
+	shortSide := min(large.Rect.Dx(), large.Rect.Dy())
+	square := imaging.CropCenter(large, shortSide, shortSide)
+	thumbnail := imaging.Resize(square, ThumbnailSide, ThumbnailSide, imaging.CatmullRom)
+	preview := imaging.Fit(large, PreviewSide, PreviewSide, imaging.CatmullRom)
+
+	renditions := Renditions{Width: large.Rect.Dx(), Height: large.Rect.Dy(), ContentBySize: map[Size][]byte{}}
+	for _, rendition := range []struct {
+		size    Size
+		canvas  *image.RGBA
+		quality int
+	}{
+		{SizeLarge, centerOnWhite(large, large.Rect), jpegQuality},
+		{SizeThumbnail, centerOnWhite(thumbnail, thumbnail.Rect), jpegQuality},
+		{SizePreview, centerOnWhite(preview, image.Rect(0, 0, PreviewSide, PreviewSide)), previewJPEGQuality},
+	} {
+		var content bytes.Buffer
+		if err := jpeg.Encode(&content, rendition.canvas, &jpeg.Options{Quality: rendition.quality}); err != nil {
+			return Renditions{}, fmt.Errorf("encode size %s: %w", rendition.size, err)
+		}
+		renditions.ContentBySize[rendition.size] = content.Bytes()
+	}
+	return renditions, nil
+}
+
+// centerOnWhite draws source in the center of a white canvas, which flattens its transparency.
+func centerOnWhite(source *image.NRGBA, canvasBounds image.Rectangle) *image.RGBA {
+	canvas := image.NewRGBA(canvasBounds)
+	draw.Draw(canvas, canvasBounds, image.White, image.Point{}, draw.Src)
+	offset := canvasBounds.Size().Sub(source.Rect.Size()).Div(2)
+	draw.Draw(canvas, source.Rect.Add(offset), source, image.Point{}, draw.Over)
+	return canvas
+}
