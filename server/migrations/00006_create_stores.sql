@@ -29,7 +29,7 @@ CREATE INDEX username_holds_owner_id_index ON username_holds (owner_id);
 -- Lowercases text and removes its accents.
 CREATE FUNCTION normalize_search_text(value text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN lower(regexp_replace(normalize(value, NFD), '[\u0300-\u036f]', '', 'g'));
+    RETURN lower(regexp_replace(normalize(value, NFKD), '[\u0300-\u036f]', '', 'g'));
 
 CREATE TABLE products (
     id uuid PRIMARY KEY,

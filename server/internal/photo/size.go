@@ -16,7 +16,7 @@ const (
 
 // The dimensions of the sizes, in pixels.
 const (
-	ThumbnailSide = 400
+	ThumbnailSide = 480
 	LargeMaxSide  = 1280
 	PreviewSide   = 600
 )
