@@ -1,0 +1,66 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+import type { ApiSchemas } from '../../src/api/types';
+import type { Store } from '../../src/services/StorefrontApi';
+import { createFieldError } from './createFieldError';
+import type { Account, InMemoryAccounts } from './InMemoryAccounts';
+
+export const PUBLIC_BASE_URL = 'https://arribo.test';
+
+const RESERVED_USERNAMES = ['admin', 'arribo', 'sunat'];
+
+export function normalizeUsername(username: string): string {
+  return username.trim().toLowerCase();
+}
+
+/** Returns why caller cannot take username, or undefined if it can. */
+export function findUsernameError(
+  username: string,
+  caller: Account | undefined,
+  accounts: InMemoryAccounts,
+): ApiSchemas['FieldErrorCode'] | undefined {
+  if (username.length < 3) return 'too_short';
+  if (username.length > 30) return 'too_long';
+  if (!/^[a-z0-9-]+$/.test(username)) return 'invalid';
+  if (RESERVED_USERNAMES.includes(username)) return 'reserved';
+  const owner = accounts.findByUsername(username);
+  return owner && owner !== caller ? 'taken' : undefined;
+}
+
+/** Returns the store that input describes, or throws the server's error for it. */
+export function buildStore(
+  input: ApiSchemas['StoreInput'],
+  owner: Account,
+  accounts: InMemoryAccounts,
+): Store {
+  const username = normalizeUsername(input.username);
+  const wasLocked = owner.store?.usernameLocked ?? false;
+  if (wasLocked && username !== owner.store?.username) {
+    throw createFieldError('username', 'locked', 'username_locked');
+  }
+  const usernameError = findUsernameError(username, owner, accounts);
+  if (usernameError === 'taken') throw createFieldError('username', 'taken', 'username_taken');
+  if (usernameError) throw createFieldError('username', usernameError);
+
+  const phoneNumber = parsePhoneNumberFromString(input.contactNumber, 'PE');
+  if (!phoneNumber?.isValid()) throw createFieldError('contactNumber', 'invalid');
+  if (input.complaintsBookUrl && !input.complaintsBookUrl.startsWith('https://')) {
+    throw createFieldError('complaintsBookUrl', 'invalid');
+  }
+
+  const { description = '', paymentMethods = [], published = false } = input;
+  return {
+    ...input,
+    id: owner.store?.id ?? crypto.randomUUID(),
+    ownerId: owner.id,
+    username,
+    contactNumber: phoneNumber.number,
+    description,
+    paymentMethods,
+    logoUri: input.logoPhotoId && owner.photoUriById.get(input.logoPhotoId),
+    published,
+    usernameLocked: wasLocked || published,
+    suspended: false,
+    url: `${PUBLIC_BASE_URL}/@${username}`,
+  };
+}

@@ -1,0 +1,19 @@
+import type { Device } from '../../src/services/Device';
+
+export class FakeDevice implements Device {
+  locale = 'en-US';
+  openSettingsCount = 0;
+  readonly openedUrls: string[] = [];
+
+  getLocale() {
+    return this.locale;
+  }
+
+  async openUrl(url: string) {
+    this.openedUrls.push(url);
+  }
+
+  async openSettings() {
+    this.openSettingsCount += 1;
+  }
+}
