@@ -1,0 +1,32 @@
+import { Decimal, sumDecimals, ZERO } from './decimal';
+import type { QuoteItemInput } from './quoteInput';
+
+/** The sums by which a shipment's costs are allocated to its items. */
+export interface Measures {
+  quantity: Decimal;
+  /** In the quote's `inputCurrency`. */
+  value: Decimal;
+  /** Zero unless every item has a weight. */
+  weightKg: Decimal;
+}
+
+export function countUnits(items: readonly QuoteItemInput[]): number {
+  return items.reduce((unitCount, item) => unitCount + item.quantity, 0);
+}
+
+/** Sums a per-unit field over all units. An absent value counts as zero. */
+export function sumOverUnits(
+  items: readonly QuoteItemInput[],
+  field: 'unitPrice' | 'unitWeightKg' | 'salePricePen',
+): Decimal {
+  return sumDecimals(items.map((item) => new Decimal(item[field] ?? ZERO).times(item.quantity)));
+}
+
+export function measureItems(items: readonly QuoteItemInput[]): Measures {
+  const hasAllWeights = items.every((item) => item.unitWeightKg);
+  return {
+    quantity: new Decimal(countUnits(items)),
+    value: sumOverUnits(items, 'unitPrice'),
+    weightKg: hasAllWeights ? sumOverUnits(items, 'unitWeightKg') : ZERO,
+  };
+}

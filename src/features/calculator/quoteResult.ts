@@ -1,0 +1,45 @@
+export type QuoteRoute = 'exempt' | 'simplified';
+
+export type CostComponent = 'product' | 'freight' | 'taxes' | 'other';
+
+/** The figures of the whole shipment. Only the three taxes are rounded to the cent. */
+export interface QuoteTotals {
+  route: QuoteRoute;
+  exceedsSimplifiedLimit: boolean;
+  fobUsd: string;
+  insuranceUsd: string;
+  cifUsd: string;
+  adValoremUsd: string;
+  ipmUsd: string;
+  igvUsd: string;
+  taxesUsd: string;
+  /** The taxes at `rateUsed`. */
+  customsPaymentPen: string;
+  /** The IGV and IPM that an IGV filer pays at customs and recovers. It is not a cost. */
+  taxCreditPen: string;
+  /** `totalCostPen` plus `taxCreditPen`. */
+  cashOutlayPen: string;
+  totalCostUsd: string;
+  totalCostPen: string;
+  /** The terms of `totalCostPen`. `freight` includes paid insurance. */
+  costComponentsPen: Record<CostComponent, string>;
+  /** This and the next three cover the items with a selling price, and are null without any. */
+  projectedIncomePen: string | null;
+  marginTotalPen: string | null;
+  marginTotalUsd: string | null;
+  marginPct: string | null;
+  /** Some items have a selling price and others do not. */
+  hasPartialMargin: boolean;
+}
+
+export interface QuoteItemResult {
+  /** The item's unrounded share of the quote's `totalCostPen`. */
+  totalCostPen: string;
+  unitCostPen: string;
+  marginUnitPen: string | null;
+  marginPct: string | null;
+}
+
+export interface QuoteResult extends QuoteTotals {
+  items: QuoteItemResult[];
+}
