@@ -4,7 +4,6 @@ package tracking
 import (
 	"regexp"
 	"strings"
-	"time"
 )
 
 // Status is the carrier's coarse state of a shipment or of one event.
