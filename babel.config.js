@@ -1,9 +1,20 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    // zod uses `export * as`, which the preset does not transform.
-    '@babel/plugin-transform-export-namespace-from',
-    // The worklets plugin must be last.
-    'react-native-worklets/plugin',
-  ],
+const { resolveApiBaseUrl } = require('./config/resolveApiBaseUrl');
+
+module.exports = (api) => {
+  const buildType = api.env(['development', 'test']) ? 'debug' : 'release';
+  const apiBaseUrl = resolveApiBaseUrl(
+    api.cache.using(() => process.env.API_BASE_URL),
+    buildType,
+  );
+
+  return {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+      // zod uses `export * as`, which the preset does not transform.
+      '@babel/plugin-transform-export-namespace-from',
+      ['transform-define', { 'process.env.API_BASE_URL': apiBaseUrl }],
+      // The worklets plugin must be last.
+      'react-native-worklets/plugin',
+    ],
+  };
 };

@@ -1,11 +1,6 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines API_BASE_URL, and Metro's transform cache ignores environment variables.
+  cacheVersion: `API_BASE_URL=${process.env.API_BASE_URL ?? ''}`,
+});
