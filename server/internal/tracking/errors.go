@@ -12,7 +12,6 @@ var (
 	ErrNotFound              = errors.New("the carrier has no shipment with this tracking number")
 	ErrBusy                  = errors.New("the interval between carrier calls has not elapsed")
 	ErrQuotaExceeded         = errors.New("the carrier's call quota is exhausted")
-	ErrClientLimitExceeded   = errors.New("the client's daily limit of carrier calls is exhausted")
 	ErrUnavailable           = errors.New("the carrier is unavailable")
 	ErrNotConfigured         = errors.New("the carrier's API key is missing or invalid")
 )
@@ -28,3 +27,6 @@ func (e *RetryAfterError) Error() string {
 }
 
 func (e *RetryAfterError) Unwrap() error { return e.Cause }
+
+// RetryAfter returns Delay, for the Retry-After header.
+func (e *RetryAfterError) RetryAfter() time.Duration { return e.Delay }
