@@ -22,6 +22,7 @@ CREATE INDEX stores_logo_photo_id_index ON stores (logo_photo_id);
 CREATE TABLE username_holds (
     username text PRIMARY KEY,
     owner_id uuid REFERENCES accounts ON DELETE SET NULL,
+    suspended boolean NOT NULL DEFAULT false,
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX username_holds_owner_id_index ON username_holds (owner_id);

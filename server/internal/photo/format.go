@@ -74,5 +74,5 @@ func detectFormat(content io.Reader) (format, error) {
 		return format{}, fmt.Errorf("%w: unrecognized content", ErrInvalid)
 	}
 	name := strings.ToUpper(strings.TrimPrefix(detected.Extension(), "."))
-	return format{}, &UnsupportedFormatError{Format: name}
+	return format{}, &UnsupportedFormatError{formatName: name}
 }

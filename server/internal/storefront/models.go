@@ -52,11 +52,20 @@ type Product struct {
 	Stock       int
 	Visible     bool
 	// SourceQuoteID identifies a quote on the owner's phone.
-	SourceQuoteID  *uuid.UUID
+	SourceQuoteID  uuid.NullUUID
 	IdempotencyKey *string
 	// Photos is ordered by position.
 	Photos    []ProductPhoto
 	CreatedAt time.Time
+}
+
+// PhotoIDs returns the ids of the product's photos, the cover first.
+func (p Product) PhotoIDs() []uuid.UUID {
+	photoIDs := make([]uuid.UUID, len(p.Photos))
+	for index, productPhoto := range p.Photos {
+		photoIDs[index] = productPhoto.PhotoID
+	}
+	return photoIDs
 }
 
 // ProductPhoto attaches a photo to a product. Position 0 is the cover.

@@ -1,0 +1,106 @@
+// Package mail sends Arribo's emails through an SMTP server.
+package mail
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	netmail "net/mail"
+	"time"
+
+	gomail "github.com/wneessen/go-mail"
+)
+
+// Security is the way in which an SMTP connection is encrypted.
+type Security string
+
+// The supported values of Security.
+const (
+	SecuritySTARTTLS Security = "starttls"
+	SecurityTLS      Security = "tls"
+	SecurityNone     Security = "none"
+)
+
+// Options configures a Sender.
+type Options struct {
+	Host     string
+	Port     int
+	Security Security
+	// Username is empty for a server that needs no authentication.
+	Username string
+	Password string
+	// From is an address, with an optional display name.
+	From string
+	// Timeout bounds a whole delivery, from dialing to the server's acceptance.
+	Timeout time.Duration
+}
+
+// Sender delivers each message over its own connection.
+type Sender struct {
+	host          string
+	clientOptions []gomail.Option
+	from          *netmail.Address
+	timeout       time.Duration
+}
+
+// NewSender validates options without connecting.
+func NewSender(options Options) (*Sender, error) {
+	from, err := netmail.ParseAddress(options.From)
+	if err != nil {
+		return nil, fmt.Errorf("parse sender address %q: %w", options.From, err)
+	}
+	clientOptions := []gomail.Option{
+		gomail.WithPort(options.Port), gomail.WithTimeout(options.Timeout), gomail.WithoutNoop(), gomail.WithoutRset(),
+	}
+	switch options.Security {
+	case SecuritySTARTTLS:
+		clientOptions = append(clientOptions, gomail.WithTLSPolicy(gomail.TLSMandatory))
+	case SecurityTLS:
+		clientOptions = append(clientOptions, gomail.WithSSL())
+	case SecurityNone:
+		clientOptions = append(clientOptions, gomail.WithTLSPolicy(gomail.NoTLS))
+	default:
+		return nil, fmt.Errorf("SMTP security: expected starttls, tls or none, got %q", options.Security)
+	}
+	if options.Username != "" {
+		clientOptions = append(clientOptions, gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+			gomail.WithUsername(options.Username), gomail.WithPassword(options.Password))
+	}
+	return &Sender{host: options.Host, clientOptions: clientOptions, from: from, timeout: options.Timeout}, nil
+}
+
+// sendMessage returns once the server has accepted message, or at the timeout. The timeout of
+// go-mail alone is not enough, because it restarts at each stage of the SMTP exchange.
+func (s *Sender) sendMessage(ctx context.Context, message *gomail.Msg) error {
+	client, err := gomail.NewClient(s.host, s.clientOptions...)
+	if err != nil {
+		return fmt.Errorf("create SMTP client: %w", err)
+	}
+	ctx, cancel := context.WithTimeout(ctx, s.timeout)
+	defer cancel()
+
+	result := make(chan error, 1)
+	go func() {
+		connection, err := client.DialToSMTPClientWithContext(ctx)
+		if err != nil {
+			result <- err
+			return
+		}
+		result <- client.SendWithSMTPClient(connection, message)
+		// A failed QUIT does not change whether the message was accepted.
+		_ = client.CloseWithSMTPClient(connection)
+	}()
+	select {
+	case err = <-result:
+	case <-ctx.Done():
+		err = ctx.Err()
+	}
+	if refusal, ok := errors.AsType[*gomail.SendError](err); ok {
+		// The text of a SendError names the recipient, which must stay out of the logs.
+		err = fmt.Errorf("%s: SMTP status %d %s", refusal.Reason, refusal.ErrorCode(), refusal.EnhancedStatusCode())
+	}
+	if err != nil {
+		return fmt.Errorf("send mail through %s: %w", client.ServerAddr(), err)
+	}
+	return nil
+}

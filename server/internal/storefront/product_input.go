@@ -1,0 +1,58 @@
+package storefront
+
+import (
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+
+	"arribo/server/internal/validation"
+)
+
+// ProductChanges holds the fields to set on a product. A nil field is left as it is. The API's
+// schema bounds the length and range of each.
+type ProductChanges struct {
+	Name        *string
+	Description *string
+	PricePen    *decimal.Decimal
+	Stock       *int
+	// PhotoIDs holds distinct photos, the cover first.
+	PhotoIDs *[]uuid.UUID
+	Visible  *bool
+	// SourceQuoteID clears the product's source quote when it is not Valid.
+	SourceQuoteID *uuid.NullUUID
+}
+
+// applyProductChanges changes product and validates the result.
+func applyProductChanges(product *Product, changes ProductChanges) error {
+	assignIfPresent(&product.Name, changes.Name)
+	assignIfPresent(&product.Description, changes.Description)
+	assignIfPresent(&product.PricePen, changes.PricePen)
+	assignIfPresent(&product.Stock, changes.Stock)
+	assignIfPresent(&product.Visible, changes.Visible)
+	assignIfPresent(&product.SourceQuoteID, changes.SourceQuoteID)
+	product.Name = normalizeLine(product.Name)
+	product.Description = normalizeParagraphs(product.Description)
+	if changes.PhotoIDs != nil {
+		product.Photos = nil
+		for position, photoID := range *changes.PhotoIDs {
+			product.Photos = append(product.Photos, ProductPhoto{ProductID: product.ID, PhotoID: photoID, Position: position})
+		}
+	}
+
+	var fieldErrors validation.Errors
+	if isBlank(product.Name) {
+		fieldErrors = append(fieldErrors, validation.FieldError{Field: "name", Code: validation.Required})
+	}
+	if product.Visible && !product.PricePen.IsPositive() {
+		fieldErrors = append(fieldErrors, validation.FieldError{Field: "pricePen", Code: validation.PriceRequired})
+	}
+	if len(fieldErrors) > 0 {
+		return fieldErrors
+	}
+	return nil
+}
+
+func assignIfPresent[Value any](target, value *Value) {
+	if value != nil {
+		*target = *value
+	}
+}
