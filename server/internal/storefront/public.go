@@ -1,0 +1,121 @@
+package storefront
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"strings"
+	"unicode/utf8"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// PublicPageSize is the number of products in one page of a public listing.
+const PublicPageSize = 24
+
+// publicProductOrder lists products in stock before sold-out ones, each group newest first.
+const publicProductOrder = "stock = 0, created_at DESC, id DESC"
+
+// PublicCatalog reads what a visitor may see: stores that are published and not suspended, and
+// their visible products.
+type PublicCatalog struct {
+	db *gorm.DB
+}
+
+// PublicListing is one page of the visible products that match a search.
+type PublicListing struct {
+	Products []Product
+	// MatchCount is the number of matching products in all pages.
+	MatchCount int
+	// PageNumber starts at 1.
+	PageNumber int
+	// PageCount is at least 1, also when nothing matches.
+	PageCount int
+}
+
+// NewPublicCatalog returns a PublicCatalog that reads from db.
+func NewPublicCatalog(db *gorm.DB) *PublicCatalog {
+	return &PublicCatalog{db: db}
+}
+
+// FindStore returns ErrStoreNotFound when the store is unknown, unpublished or suspended.
+func (c *PublicCatalog) FindStore(ctx context.Context, username string) (Store, error) {
+	// PostgreSQL rejects these bytes in text, which would turn a 404 into a query error.
+	if !utf8.ValidString(username) || strings.ContainsRune(username, 0) {
+		return Store{}, ErrStoreNotFound
+	}
+	var store Store
+	err := c.db.WithContext(ctx).Take(&store, "username = ? AND published AND NOT suspended", username).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return Store{}, ErrStoreNotFound
+	}
+	if err != nil {
+		return Store{}, fmt.Errorf("find public store %q: %w", username, err)
+	}
+	return store, nil
+}
+
+// FindProduct returns ErrProductNotFound when the product is unknown, hidden or in another store.
+func (c *PublicCatalog) FindProduct(ctx context.Context, storeID, productID uuid.UUID) (Product, error) {
+	products, err := c.FindProducts(ctx, storeID, []uuid.UUID{productID})
+	if err != nil {
+		return Product{}, err
+	}
+	if len(products) == 0 {
+		return Product{}, ErrProductNotFound
+	}
+	return products[0], nil
+}
+
+// FindProducts returns those of productIDs that are visible products of the store.
+func (c *PublicCatalog) FindProducts(ctx context.Context, storeID uuid.UUID, productIDs []uuid.UUID) ([]Product, error) {
+	return loadPublicProducts(c.selectVisibleProducts(ctx, storeID).Where("id IN ?", productIDs))
+}
+
+// ListOtherProducts returns at most limit products in stock from the store of product.
+func (c *PublicCatalog) ListOtherProducts(ctx context.Context, product Product, limit int) ([]Product, error) {
+	return loadPublicProducts(
+		c.selectVisibleProducts(ctx, product.StoreID).Where("id <> ? AND stock > 0", product.ID).Limit(limit))
+}
+
+// SearchProducts returns a page of the products whose name or description contains every word of
+// searchText, ignoring case and accents. A pageNumber out of range selects the nearest page.
+func (c *PublicCatalog) SearchProducts(ctx context.Context, storeID uuid.UUID, searchText string, pageNumber int) (PublicListing, error) {
+	query := c.selectVisibleProducts(ctx, storeID)
+	for word := range strings.FieldsSeq(searchText) {
+		// Unlike LIKE, strpos has no wildcard characters.
+		query = query.Where("strpos(search_text, normalize_search_text(?)) > 0", word)
+	}
+	// A new session lets the count and the page reuse the conditions.
+	query = query.Session(&gorm.Session{})
+
+	var matchCount int64
+	if err := query.Count(&matchCount).Error; err != nil {
+		return PublicListing{}, fmt.Errorf("count public products of store %s: %w", storeID, err)
+	}
+	pageCount := max(1, (int(matchCount)+PublicPageSize-1)/PublicPageSize)
+	pageNumber = min(max(1, pageNumber), pageCount)
+
+	products, err := loadPublicProducts(query.Offset((pageNumber - 1) * PublicPageSize).Limit(PublicPageSize))
+	if err != nil {
+		return PublicListing{}, err
+	}
+	return PublicListing{Products: products, MatchCount: int(matchCount), PageNumber: pageNumber, PageCount: pageCount}, nil
+}
+
+func (c *PublicCatalog) selectVisibleProducts(ctx context.Context, storeID uuid.UUID) *gorm.DB {
+	return c.db.WithContext(ctx).Model(&Product{}).Where("store_id = ? AND visible", storeID)
+}
+
+func loadPublicProducts(query *gorm.DB) ([]Product, error) {
+	var products []Product
+	err := query.
+		Preload("Photos", func(db *gorm.DB) *gorm.DB { return db.Order("position") }).
+		Order(publicProductOrder).
+		Find(&products).Error
+	if err != nil {
+		return nil, fmt.Errorf("load public products: %w", err)
+	}
+	return products, nil
+}

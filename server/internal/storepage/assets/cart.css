@@ -1,0 +1,322 @@
+/* Add buttons, the cart bar and the cart dialog. */
+
+/* Keeps a focused control clear of the cart bar. */
+html {
+  scroll-padding-bottom: 7rem;
+}
+
+html:has(.cart-dialog[open]) {
+  overflow: hidden;
+  scrollbar-gutter: stable;
+}
+
+.add-count:empty,
+.add-count:not(:empty) + .icon {
+  display: none;
+}
+
+@media (scripting: none) {
+  .add-button {
+    display: none;
+  }
+}
+
+/* Sticky instead of fixed, so that the bar never covers the end of the page. */
+.cart-bar {
+  --focus: var(--accent);
+  position: sticky;
+  bottom: 0;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+  width: 100%;
+  margin: auto auto 0;
+  padding: 14px 16px max(14px, env(safe-area-inset-bottom));
+  border-radius: var(--radius-hero) var(--radius-hero) 0 0;
+  background: var(--hero);
+  box-shadow: 0 8px 40px rgb(0 0 0 / 28%);
+  color: var(--on-hero);
+}
+
+.cart-summary {
+  display: grid;
+  flex: 100 1 auto;
+  min-height: 44px;
+  padding-left: 4px;
+  border-radius: 8px;
+  text-align: left;
+}
+
+.cart-unit-count {
+  --icon-size: 16px;
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  color: var(--on-hero-muted);
+  font-size: 0.8125rem;
+}
+
+.cart-total {
+  font-size: min(1.3125rem, 8vw);
+  font-weight: 700;
+  line-height: 1.25;
+}
+
+.cart-bar .order-button {
+  flex: 1 1 auto;
+  padding-inline: 18px;
+}
+
+.cart-bar-notice {
+  width: 100%;
+  padding-left: 4px;
+  color: var(--accent);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+
+.order-button[aria-busy='true'] .icon {
+  border: 2px solid;
+  border-right-color: transparent;
+  border-radius: 50%;
+  stroke: none;
+  animation: spin 800ms linear infinite;
+}
+
+.toast {
+  position: absolute;
+  inset: auto 16px calc(100% + 10px);
+  width: fit-content;
+  margin-inline: auto;
+  border-radius: var(--radius-field);
+  background: var(--text);
+  color: var(--background);
+  font-size: 0.875rem;
+  pointer-events: none;
+}
+
+.toast:not(:empty) {
+  padding: 10px 16px;
+}
+
+.cart-dialog {
+  width: 100%;
+  max-width: none;
+  max-height: none;
+  margin: auto 0 0;
+  border: 0;
+  border-radius: var(--radius-hero) var(--radius-hero) 0 0;
+  background: var(--surface);
+  color: inherit;
+}
+
+.cart-dialog::backdrop {
+  background: rgb(4 12 10 / 60%);
+}
+
+.cart-sheet {
+  display: flex;
+  flex-direction: column;
+  max-height: 90dvh;
+  overflow-y: auto;
+}
+
+.cart-header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 8px;
+  padding: 16px 16px 8px 20px;
+}
+
+.cart-header h2 {
+  margin-right: auto;
+  outline: 0;
+  font-size: 1.3125rem;
+  font-weight: 700;
+}
+
+.cart-header .icon-button {
+  background: var(--surface-muted);
+}
+
+.cart-content {
+  flex: 1 1 auto;
+  min-height: 8rem;
+  padding-inline: 20px;
+  overflow-y: auto;
+}
+
+.banner {
+  padding: 12px 14px;
+  border-radius: var(--radius-field);
+  font-size: 0.875rem;
+}
+
+.banner strong {
+  font-weight: 600;
+}
+
+.banner p {
+  margin-top: 4px;
+  white-space: pre-line;
+}
+
+.cart-line + .cart-line {
+  border-top: 1px solid var(--border);
+}
+
+.cart-line-layout {
+  display: grid;
+  grid-template-columns: 72px minmax(0, 1fr) auto;
+  align-items: start;
+  gap: 6px 12px;
+  padding-block: 14px;
+}
+
+.cart-line .photo {
+  --icon-size: 45%;
+  grid-row: span 2;
+}
+
+.cart-line h3 {
+  font-weight: 600;
+}
+
+.cart-line-price,
+.cart-hint {
+  color: var(--text-muted);
+  font-size: 0.8125rem;
+}
+
+.cart-line-remove {
+  --icon-size: 18px;
+  margin: -10px -12px 0;
+  color: var(--text-muted);
+}
+
+.cart-line-controls {
+  display: flex;
+  flex-wrap: wrap;
+  grid-column: 2 / -1;
+  align-items: center;
+  justify-content: space-between;
+  gap: 4px 8px;
+}
+
+.cart-line-message {
+  width: 100%;
+  color: var(--warning);
+  font-size: 0.8125rem;
+}
+
+.stepper {
+  --icon-size: 16px;
+  display: flex;
+  border-radius: var(--radius-pill);
+  background: var(--surface-muted);
+}
+
+.stepper input {
+  width: 2.75rem;
+  border-radius: 8px;
+  outline-offset: -2px;
+  font-size: 1rem;
+  font-weight: 600;
+  text-align: center;
+}
+
+.stepper [aria-disabled='true'] {
+  opacity: 0.35;
+  cursor: default;
+}
+
+.cart-footer {
+  display: grid;
+  gap: 12px;
+  padding: 16px 20px max(16px, env(safe-area-inset-bottom));
+  border-top: 1px solid var(--border);
+}
+
+.cart-total-row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 0 12px;
+  font-size: 1.0625rem;
+  font-weight: 600;
+}
+
+.cart-hint {
+  text-align: center;
+}
+
+@media (max-width: 22em) {
+  .cart-bar {
+    padding-inline: 12px;
+  }
+
+  .cart-bar .order-button {
+    gap: 6px;
+    padding-inline: 14px;
+    font-size: 0.875rem;
+  }
+
+  .cart-line-layout {
+    grid-template-columns: 56px minmax(0, 1fr) auto;
+  }
+
+  .cart-line .photo {
+    grid-row: auto;
+  }
+
+  .cart-line-controls {
+    grid-column: 1 / -1;
+    margin-top: 4px;
+  }
+}
+
+@media (min-width: 48em) {
+  .cart-bar {
+    bottom: 20px;
+    max-width: 30rem;
+    margin-bottom: 20px;
+    padding: 12px 12px 12px 24px;
+    border-radius: 38px;
+  }
+
+  .cart-dialog {
+    --slide-offset: 40px 0;
+    width: 27rem;
+    margin: 0 0 0 auto;
+    border-radius: var(--radius-hero) 0 0 var(--radius-hero);
+  }
+
+  .cart-sheet {
+    height: 100dvh;
+    max-height: none;
+    padding: 8px;
+  }
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .cart-bar,
+  .cart-dialog[open] {
+    animation: slide-in 200ms ease-out;
+  }
+}
+
+@keyframes slide-in {
+  from {
+    opacity: 0;
+    translate: var(--slide-offset, 0 24px);
+  }
+}
+
+@keyframes spin {
+  to {
+    rotate: 1turn;
+  }
+}

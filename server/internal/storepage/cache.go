@@ -1,0 +1,49 @@
+package storepage
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/maypok86/otter/v2"
+)
+
+const maxPageCacheBytes = 64 << 20
+
+// pageKey holds everything on which a page's bytes depend. A change to a store increments its
+// version, so an outdated entry is never read again and needs no invalidation.
+type pageKey struct {
+	storeID      uuid.UUID
+	storeVersion int64
+	locale       locale
+	// A listing has a searchText and a pageNumber of 1 or more. A product page has a productID.
+	searchText string
+	pageNumber int
+	productID  uuid.UUID
+}
+
+type renderFunc func(ctx context.Context) (*document, error)
+
+// pageCache holds rendered pages, up to a total size.
+type pageCache struct {
+	entries *otter.Cache[pageKey, *document]
+}
+
+func newPageCache(maxBytes uint64) *pageCache {
+	return &pageCache{entries: otter.Must(&otter.Options[pageKey, *document]{
+		MaximumWeight: maxBytes,
+		Weigher: func(_ pageKey, page *document) uint32 {
+			return uint32(cap(page.body) + cap(page.gzipBody))
+		},
+	})}
+}
+
+// getOrRender calls render once for all concurrent misses of key. It does not cache errors.
+func (c *pageCache) getOrRender(ctx context.Context, key pageKey, render renderFunc) (*document, error) {
+	load := func(ctx context.Context, _ pageKey) (*document, error) {
+		// Other requests wait for this result, so the first client's disconnection must not cancel it.
+		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), queryTimeout)
+		defer cancel()
+		return render(ctx)
+	}
+	return c.entries.Get(ctx, key, otter.LoaderFunc[pageKey, *document](load))
+}

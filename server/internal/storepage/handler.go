@@ -1,0 +1,153 @@
+// Package storepage serves the public web pages of sellers' stores.
+package storepage
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"net/http"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/labstack/echo/v4"
+
+	"arribo/server/internal/storefront"
+)
+
+const (
+	queryTimeout      = 5 * time.Second
+	otherProductCount = 4
+)
+
+// Handler serves the store pages, the cart check and the pages' assets.
+type Handler struct {
+	catalog  *storefront.PublicCatalog
+	assets   *assetBundle
+	renderer *renderer
+	cache    *pageCache
+	logger   *slog.Logger
+}
+
+// NewHandler returns a Handler whose absolute URLs start with publicBaseURL.
+func NewHandler(catalog *storefront.PublicCatalog, publicBaseURL string, logger *slog.Logger) (*Handler, error) {
+	assets, err := loadAssetBundle()
+	if err != nil {
+		return nil, err
+	}
+	return &Handler{
+		catalog:  catalog,
+		assets:   assets,
+		renderer: newRenderer(publicBaseURL, assets),
+		cache:    newPageCache(maxPageCacheBytes),
+		logger:   logger,
+	}, nil
+}
+
+// Register adds the handler's routes to router.
+func (h *Handler) Register(router *echo.Echo) {
+	methods := []string{http.MethodGet, http.MethodHead}
+	storeRoutes := map[string]storeHandlerFunc{
+		"/@:username":                     h.serveListing,
+		"/@:username/products/:productId": h.serveProduct,
+		"/@:username/cart.json":           h.serveCartCheck,
+		"/@:username/*":                   redirectToListing,
+		// Some apps percent-encode the @ of a link. redirectToCanonicalPath decodes it.
+		"/%40:username": redirectToListing,
+	}
+	for path, serve := range storeRoutes {
+		router.Match(methods, path, h.requireStore(serve), setSecurityHeaders, redirectToCanonicalPath, h.renderErrors)
+	}
+	router.Match(methods, assetPathPrefix+":fingerprint/:name", h.assets.serveAsset, setSecurityHeaders)
+}
+
+type storeHandlerFunc func(c echo.Context, store storefront.Store) error
+
+// requireStore reads the store's row on every request, so that unpublishing, suspension and a new
+// version take effect at once on every replica.
+func (h *Handler) requireStore(serve storeHandlerFunc) echo.HandlerFunc {
+	return func(c echo.Context) error {
+		ctx, cancel := context.WithTimeout(c.Request().Context(), queryTimeout)
+		defer cancel()
+		c.SetRequest(c.Request().WithContext(ctx))
+
+		store, err := h.catalog.FindStore(ctx, c.Param("username"))
+		if err != nil {
+			return err
+		}
+		return serve(c, store)
+	}
+}
+
+func (h *Handler) serveListing(c echo.Context, store storefront.Store) error {
+	key := pageKey{
+		storeID:      store.ID,
+		storeVersion: store.Version,
+		locale:       negotiateLocale(c),
+		searchText:   parseSearchText(c),
+		pageNumber:   parsePageNumber(c),
+	}
+	return h.serveCachedPage(c, key, func(ctx context.Context) (*document, error) {
+		listing, err := h.catalog.SearchProducts(ctx, store.ID, key.searchText, key.pageNumber)
+		if err != nil {
+			return nil, err
+		}
+		return h.renderer.renderListing(key.locale, store, listing, key.searchText)
+	})
+}
+
+func (h *Handler) serveProduct(c echo.Context, store storefront.Store) error {
+	productID, err := uuid.Parse(c.Param("productId"))
+	if err != nil {
+		return storefront.ErrProductNotFound
+	}
+	key := pageKey{storeID: store.ID, storeVersion: store.Version, locale: negotiateLocale(c), productID: productID}
+	return h.serveCachedPage(c, key, func(ctx context.Context) (*document, error) {
+		product, err := h.catalog.FindProduct(ctx, store.ID, productID)
+		if err != nil {
+			return nil, err
+		}
+		otherProducts, err := h.catalog.ListOtherProducts(ctx, product, otherProductCount)
+		if err != nil {
+			return nil, err
+		}
+		return h.renderer.renderProduct(key.locale, store, product, otherProducts)
+	})
+}
+
+func (h *Handler) serveCachedPage(c echo.Context, key pageKey, render renderFunc) error {
+	page, err := h.cache.getOrRender(c.Request().Context(), key, render)
+	if err != nil {
+		return err
+	}
+	header := c.Response().Header()
+	header.Set(echo.HeaderCacheControl, "no-cache")
+	header.Add(echo.HeaderVary, "Accept-Language")
+	return page.send(c, http.StatusOK)
+}
+
+func redirectToListing(c echo.Context, store storefront.Store) error {
+	return c.Redirect(http.StatusFound, negotiateLocale(c).buildURL(buildStorePath(store.Username), nil))
+}
+
+// renderErrors answers a failed request with a page instead of the API's JSON error.
+func (h *Handler) renderErrors(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c echo.Context) error {
+		cause := next(c)
+		if cause == nil || c.Response().Committed {
+			return cause
+		}
+		status := http.StatusServiceUnavailable
+		if errors.Is(cause, storefront.ErrStoreNotFound) || errors.Is(cause, storefront.ErrProductNotFound) {
+			status = http.StatusNotFound
+		} else if !errors.Is(cause, context.Canceled) {
+			h.logger.ErrorContext(c.Request().Context(), "serve store page", "path", c.Request().URL.Path, "error", cause)
+		}
+
+		page, err := h.renderer.renderError(negotiateLocale(c), c.Request().URL, c.Param("username"), cause)
+		if err != nil {
+			return err
+		}
+		c.Response().Header().Set(echo.HeaderCacheControl, "no-store")
+		return page.send(c, status)
+	}
+}

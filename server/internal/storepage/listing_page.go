@@ -1,0 +1,81 @@
+package storepage
+
+import (
+	"cmp"
+	"fmt"
+
+	"arribo/server/internal/photo"
+	"arribo/server/internal/storefront"
+)
+
+// aboveFoldCardCount is two rows of the grid on a phone, and one on a desktop.
+const aboveFoldCardCount = 4
+
+type listingView struct {
+	pageView
+	Store           storeView
+	Preview         linkPreview
+	SearchText      string
+	MaxSearchLength int
+	// IsLanguageExplicit makes the search form submit the language.
+	IsLanguageExplicit bool
+	Heading            string
+	MatchCount         int
+	Cards              []productCard
+	// PageLabel is empty when there is one page, and each URL when there is no such page.
+	PageLabel       string
+	PreviousPageURL string
+	NextPageURL     string
+}
+
+func (r *renderer) renderListing(locale locale, store storefront.Store, listing storefront.PublicListing, searchText string) (*document, error) {
+	path := buildStorePath(store.Username)
+	view := listingView{
+		pageView:           newPageView(locale, path, buildListingQuery(searchText, listing.PageNumber)),
+		Store:              r.newStoreView(locale, store),
+		Preview:            r.newListingPreview(locale.text, store, listing),
+		SearchText:         searchText,
+		MaxSearchLength:    maxSearchLength,
+		IsLanguageExplicit: locale.isExplicit,
+		Heading:            locale.text.Products,
+		MatchCount:         listing.MatchCount,
+	}
+	view.Title = store.Name
+	view.IsIndexable = searchText == ""
+	if searchText != "" {
+		view.Heading = fmt.Sprintf(locale.text.SearchTitleFormat, searchText)
+		view.Title = view.Heading + " · " + store.Name
+	}
+
+	for index, product := range listing.Products {
+		card := newProductCard(locale, store.Username, product)
+		card.IsAboveFold = index < aboveFoldCardCount
+		view.Cards = append(view.Cards, card)
+	}
+
+	if listing.PageCount > 1 {
+		view.PageLabel = fmt.Sprintf(locale.text.PageFormat, listing.PageNumber, listing.PageCount)
+	}
+	if listing.PageNumber > 1 {
+		view.Title += " · " + view.PageLabel
+		view.PreviousPageURL = locale.buildURL(path, buildListingQuery(searchText, listing.PageNumber-1))
+	}
+	if listing.PageNumber < listing.PageCount {
+		view.NextPageURL = locale.buildURL(path, buildListingQuery(searchText, listing.PageNumber+1))
+	}
+	return executeTemplate(r.listingTemplate, view)
+}
+
+func (r *renderer) newListingPreview(text *messages, store storefront.Store, listing storefront.PublicListing) linkPreview {
+	imagePaths := []string{buildLogoPath(store, photo.SizePreview)}
+	for _, product := range listing.Products {
+		imagePaths = append(imagePaths, buildCoverPath(product, photo.SizePreview))
+	}
+	return linkPreview{
+		Type:        "website",
+		Title:       store.Name,
+		Description: cmp.Or(store.Description, fmt.Sprintf(text.StoreSummaryFormat, store.Name)),
+		URL:         r.baseURL + appendQuery(buildStorePath(store.Username), buildListingQuery("", listing.PageNumber)),
+		ImageURL:    r.selectPreviewImageURL(imagePaths...),
+	}
+}

@@ -1,0 +1,111 @@
+package storepage
+
+import "arribo/server/internal/storefront"
+
+var englishMessages = messages{
+	LanguageCode:    "en",
+	LanguageName:    "English",
+	OpenGraphLocale: "en_US",
+
+	Contact:             "Message on WhatsApp",
+	PaymentMethodsTitle: "Payment methods",
+	PaymentMethods: map[storefront.PaymentMethod]string{
+		storefront.PaymentMethodYape:     "Yape",
+		storefront.PaymentMethodPlin:     "Plin",
+		storefront.PaymentMethodTransfer: "Bank transfer",
+		storefront.PaymentMethodCash:     "Cash",
+	},
+	HowToOrderTitle:    "How to order",
+	HowToOrder:         "Pick your products and send the order on WhatsApp. You arrange payment and delivery with the store there.",
+	ContactTitle:       "Contact",
+	ComplaintsBook:     "Libro de Reclamaciones (complaints)",
+	MadeWith:           "Store made with",
+	StoreSummaryFormat: "Browse the products of %s and order on WhatsApp.",
+
+	Search:            "Search the store",
+	SubmitSearch:      "Search",
+	ClearSearch:       "Clear search",
+	Products:          "Products",
+	ProductCount:      pluralMessage{One: "1 product", OtherFormat: "%d products"},
+	SearchTitleFormat: "Results for “%s”",
+	Pagination:        "Pages",
+	PageFormat:        "Page %d of %d",
+	PreviousPage:      "Previous",
+	NextPage:          "Next",
+
+	SoldOut:            "Sold out",
+	InStock:            "In stock",
+	LowStock:           pluralMessage{One: "Last one", OtherFormat: "%d left"},
+	AddToOrder:         "Add to order",
+	OrderOne:           "Order one on WhatsApp",
+	AskAboutStock:      "Ask on WhatsApp",
+	BackToStore:        "Back to",
+	Description:        "Description",
+	Photos:             "Photos",
+	PhotoFormat:        "Photo %d of %d",
+	OtherProductsTitle: "More from this store",
+
+	ContactMessageFormat: "Hi, I saw your store %s and have a question.",
+	OrderMessageFormat:   "Hi, I'd like to place this order:\n\n%s\n\nTotal: %s\n\n%s",
+	StockMessageFormat:   "Hi, will you have %s again?\n\n%s",
+
+	EmptyStore: stateMessage{
+		Title:  "No products yet",
+		Body:   "Come back soon, or ask the store what is on its way.",
+		Action: "Ask on WhatsApp",
+	},
+	NoResults: stateMessage{
+		Title:  "We couldn't find that product",
+		Body:   "Check the spelling or try fewer words.",
+		Action: "See all products",
+	},
+	StoreUnavailable: stateMessage{
+		Title:  "Store unavailable",
+		Body:   "Check that the link is spelled correctly, or ask the sender for it again.",
+		Action: "Try again",
+	},
+	ProductUnavailable: stateMessage{
+		Title:  "Product unavailable",
+		Body:   "This product isn't for sale right now. See what else the store has.",
+		Action: "See the store",
+	},
+	ServerFailure: stateMessage{
+		Title:  "We couldn't load the store",
+		Body:   "The problem is on our side. Try again in a few minutes.",
+		Action: "Try again",
+	},
+
+	Cart: cartMessages{
+		Title:      "Your order",
+		Review:     "View order",
+		Close:      "Close",
+		Order:      "Order on WhatsApp",
+		Total:      "Total",
+		Hint:       "Payment and delivery are arranged on WhatsApp.",
+		Quantity:   "Quantity",
+		Increase:   "Add one unit",
+		Decrease:   "Remove one unit",
+		Remove:     "Remove from order",
+		Clear:      "Clear",
+		UndoClear:  "Undo",
+		Changed:    "Your order changed. Review it before sending.",
+		CheckError: "We couldn't confirm prices and stock. Check your connection and try again.",
+		Empty: stateMessage{
+			Title:  "Your order is empty",
+			Body:   "Add products and send them all in one message.",
+			Action: "Keep browsing",
+		},
+	},
+	CartScript: cartScriptMessages{
+		OneUnit:         "1 unit",
+		UnitCount:       "{count} units",
+		UnitPrice:       "{price} each",
+		StockLimit:      "You can order up to {count} of this product.",
+		LineLimit:       "An order takes up to {count} different products.",
+		InvalidQuantity: "Type the quantity with digits only.",
+		Unavailable:     "{name} is no longer available.",
+		SoldOut:         "{name} sold out.",
+		Reduced:         "{name}: the quantity dropped to {count} because stock ran low.",
+		Repriced:        "{name} now costs {price}.",
+	},
+}

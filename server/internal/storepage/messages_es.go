@@ -1,0 +1,111 @@
+package storepage
+
+import "arribo/server/internal/storefront"
+
+var spanishMessages = messages{
+	LanguageCode:    "es",
+	LanguageName:    "Español",
+	OpenGraphLocale: "es_PE",
+
+	Contact:             "Escribir por WhatsApp",
+	PaymentMethodsTitle: "Medios de pago",
+	PaymentMethods: map[storefront.PaymentMethod]string{
+		storefront.PaymentMethodYape:     "Yape",
+		storefront.PaymentMethodPlin:     "Plin",
+		storefront.PaymentMethodTransfer: "Transferencia",
+		storefront.PaymentMethodCash:     "Efectivo",
+	},
+	HowToOrderTitle:    "Cómo comprar",
+	HowToOrder:         "Elige tus productos y envía el pedido por WhatsApp. Ahí coordinas el pago y la entrega con la tienda.",
+	ContactTitle:       "Contacto",
+	ComplaintsBook:     "Libro de Reclamaciones",
+	MadeWith:           "Tienda creada con",
+	StoreSummaryFormat: "Mira los productos de %s y haz tu pedido por WhatsApp.",
+
+	Search:            "Buscar en la tienda",
+	SubmitSearch:      "Buscar",
+	ClearSearch:       "Borrar búsqueda",
+	Products:          "Productos",
+	ProductCount:      pluralMessage{One: "1 producto", OtherFormat: "%d productos"},
+	SearchTitleFormat: "Resultados para “%s”",
+	Pagination:        "Páginas",
+	PageFormat:        "Página %d de %d",
+	PreviousPage:      "Anterior",
+	NextPage:          "Siguiente",
+
+	SoldOut:            "Agotado",
+	InStock:            "En stock",
+	LowStock:           pluralMessage{One: "Última unidad", OtherFormat: "Quedan %d"},
+	AddToOrder:         "Agregar al pedido",
+	OrderOne:           "Pedir uno por WhatsApp",
+	AskAboutStock:      "Preguntar por WhatsApp",
+	BackToStore:        "Volver a",
+	Description:        "Descripción",
+	Photos:             "Fotos",
+	PhotoFormat:        "Foto %d de %d",
+	OtherProductsTitle: "Más de esta tienda",
+
+	ContactMessageFormat: "Hola, vi tu tienda %s y tengo una consulta.",
+	OrderMessageFormat:   "Hola, quiero hacer este pedido:\n\n%s\n\nTotal: %s\n\n%s",
+	StockMessageFormat:   "Hola, ¿volverás a tener %s?\n\n%s",
+
+	EmptyStore: stateMessage{
+		Title:  "Aún no hay productos",
+		Body:   "Vuelve pronto o pregúntale a la tienda qué está por llegar.",
+		Action: "Preguntar por WhatsApp",
+	},
+	NoResults: stateMessage{
+		Title:  "No encontramos ese producto",
+		Body:   "Revisa cómo lo escribiste o prueba con menos palabras.",
+		Action: "Ver todos los productos",
+	},
+	StoreUnavailable: stateMessage{
+		Title:  "Tienda no disponible",
+		Body:   "Revisa que el enlace esté bien escrito o pídeselo de nuevo a quien te lo envió.",
+		Action: "Volver a intentar",
+	},
+	ProductUnavailable: stateMessage{
+		Title:  "Producto no disponible",
+		Body:   "Este producto no está a la venta por ahora. Mira qué más hay en la tienda.",
+		Action: "Ver la tienda",
+	},
+	ServerFailure: stateMessage{
+		Title:  "No pudimos cargar la tienda",
+		Body:   "El problema es nuestro. Inténtalo de nuevo en unos minutos.",
+		Action: "Volver a intentar",
+	},
+
+	Cart: cartMessages{
+		Title:      "Tu pedido",
+		Review:     "Ver pedido",
+		Close:      "Cerrar",
+		Order:      "Pedir por WhatsApp",
+		Total:      "Total",
+		Hint:       "El pago y la entrega se coordinan por WhatsApp.",
+		Quantity:   "Cantidad",
+		Increase:   "Agregar una unidad",
+		Decrease:   "Quitar una unidad",
+		Remove:     "Quitar del pedido",
+		Clear:      "Vaciar",
+		UndoClear:  "Deshacer",
+		Changed:    "Tu pedido cambió. Revísalo antes de enviarlo.",
+		CheckError: "No pudimos confirmar los precios y el stock. Revisa tu conexión e inténtalo de nuevo.",
+		Empty: stateMessage{
+			Title:  "Tu pedido está vacío",
+			Body:   "Agrega productos y envíalos todos en un solo mensaje.",
+			Action: "Seguir viendo",
+		},
+	},
+	CartScript: cartScriptMessages{
+		OneUnit:         "1 unidad",
+		UnitCount:       "{count} unidades",
+		UnitPrice:       "{price} c/u",
+		StockLimit:      "Puedes pedir hasta {count} de este producto.",
+		LineLimit:       "Un pedido admite hasta {count} productos distintos.",
+		InvalidQuantity: "Escribe la cantidad solo con dígitos.",
+		Unavailable:     "{name} ya no está disponible.",
+		SoldOut:         "{name} se agotó.",
+		Reduced:         "{name}: la cantidad bajó a {count} por falta de stock.",
+		Repriced:        "{name} ahora cuesta {price}.",
+	},
+}

@@ -1,0 +1,39 @@
+package storepage
+
+import (
+	"net/http"
+	"net/url"
+	"strings"
+
+	"github.com/labstack/echo/v4"
+)
+
+const contentSecurityPolicy = "default-src 'none'; script-src 'self'; style-src 'self'; img-src 'self'; " +
+	"font-src 'self'; connect-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
+
+// trailingPunctuation is what a link picks up from the sentence around it.
+const trailingPunctuation = "/.,;:!) "
+
+func setSecurityHeaders(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c echo.Context) error {
+		header := c.Response().Header()
+		header.Set(echo.HeaderContentSecurityPolicy, contentSecurityPolicy)
+		header.Set(echo.HeaderXContentTypeOptions, "nosniff")
+		return next(c)
+	}
+}
+
+// redirectToCanonicalPath redirects /@Tecno-Sur/ and /%40tecno-sur to /@tecno-sur.
+func redirectToCanonicalPath(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c echo.Context) error {
+		requestURL := c.Request().URL
+		canonicalURL := url.URL{
+			Path:     strings.ToLower(strings.TrimRight(requestURL.Path, trailingPunctuation)),
+			RawQuery: requestURL.RawQuery,
+		}
+		if canonicalURL.EscapedPath() != requestURL.EscapedPath() {
+			return c.Redirect(http.StatusMovedPermanently, canonicalURL.String())
+		}
+		return next(c)
+	}
+}
