@@ -1,6 +1,7 @@
 /** Packages that publish ES modules, JSX or Flow, which Node cannot require as they are. */
 const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
+  '@notifee',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs/toolkit',
@@ -39,7 +40,10 @@ function createProject(platform, testMatch) {
 module.exports = {
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{js,ts,tsx}']),
-    createProject('android', ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}']),
+    createProject('android', [
+      '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
+      '<rootDir>/test/entryPoint.test.tsx',
+    ]),
   ],
   // The first test of a file also transforms the modules that React Native loads lazily.
   testTimeout: 120_000,

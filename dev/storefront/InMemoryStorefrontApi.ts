@@ -10,7 +10,8 @@ import { buildStore, findUsernameError, normalizeUsername, PUBLIC_BASE_URL } fro
 const USERNAME_SUFFIXES = ['-pe', '-peru', '-tienda'];
 
 function getOwnedStore({ id, store }: Account): Store {
-  if (!store) throw new ApiError({ code: 'store_not_found', message: `account ${id} has no store` });
+  if (!store)
+    throw new ApiError({ code: 'store_not_found', message: `account ${id} has no store` });
   return store;
 }
 
