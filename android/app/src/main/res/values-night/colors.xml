@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#5FD6B8</color>
+</resources>
