@@ -1,6 +1,6 @@
 -- +goose Up
 CREATE TABLE rate_limits (
-    key_hash      bytea PRIMARY KEY,
+    key_hash      text PRIMARY KEY,
     request_count integer NOT NULL CHECK (request_count >= 0),
     expires_at    timestamptz NOT NULL
 );

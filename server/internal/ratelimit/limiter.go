@@ -5,6 +5,7 @@ import (
 	"context"
 	"crypto/hmac"
 	"crypto/sha256"
+	"encoding/hex"
 	"errors"
 	"fmt"
 	"time"
@@ -40,7 +41,7 @@ type Rule struct {
 }
 
 type rateLimit struct {
-	KeyHash      []byte `gorm:"primaryKey"`
+	KeyHash      string `gorm:"primaryKey"`
 	RequestCount int
 	ExpiresAt    time.Time
 }
@@ -104,8 +105,8 @@ func (l *Limiter) PurgeExpired(ctx context.Context) error {
 	return nil
 }
 
-func (l *Limiter) hashSubject(rule Rule, subject string) []byte {
+func (l *Limiter) hashSubject(rule Rule, subject string) string {
 	mac := hmac.New(sha256.New, l.hashKey)
 	mac.Write([]byte(rule.Name + "\x00" + subject))
-	return mac.Sum(nil)
+	return hex.EncodeToString(mac.Sum(nil))
 }

@@ -25,7 +25,13 @@ func Create(t testing.TB) string {
 // Open connects to a new database, which is dropped when the test ends.
 func Open(t testing.TB) *gorm.DB {
 	t.Helper()
-	database, err := postgres.Open(t.Context(), Create(t), maxConnections)
+	return Connect(t, Create(t))
+}
+
+// Connect opens a connection pool that is closed when the test ends.
+func Connect(t testing.TB, databaseURL string) *gorm.DB {
+	t.Helper()
+	database, err := postgres.Open(t.Context(), databaseURL, maxConnections)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Close()) })
 	return database.GORM

@@ -1,0 +1,14 @@
+package main
+
+import (
+	"cmp"
+	"fmt"
+	"strings"
+
+	"arribo/server/dev/standins"
+)
+
+func printBanner(baseURL string, standIns *standins.Set) {
+	fmt.Println("Server:", baseURL)
+	fmt.Println("Stand-ins:", cmp.Or(strings.Join(standIns.Names, ", "), "none"))
+}

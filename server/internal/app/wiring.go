@@ -1,0 +1,48 @@
+package app
+
+import (
+	"log/slog"
+
+	"gorm.io/gorm"
+
+	"arribo/server/internal/clock"
+	"arribo/server/internal/config"
+	"arribo/server/internal/httpapi"
+	"arribo/server/internal/jobs"
+	"arribo/server/internal/ratelimit"
+	"arribo/server/internal/realtime"
+)
+
+// infrastructure is what the domains have in common.
+type infrastructure struct {
+	db        *gorm.DB
+	clock     clock.Clock
+	logger    *slog.Logger
+	limiter   *ratelimit.Limiter
+	publisher *realtime.Publisher
+}
+
+func (a *App) wireDomains(cfg config.Config) (err error) {
+	shared := infrastructure{
+		db:        a.database.GORM,
+		clock:     a.clock,
+		logger:    a.logger,
+		limiter:   ratelimit.NewLimiter(a.database.GORM, a.clock, cfg.Secret.DeriveKey("rate-limit")),
+		publisher: realtime.NewPublisher(a.redis, a.logger),
+	}
+
+	a.Rates = newRateService(cfg.SUNAT, shared)
+
+	a.Jobs = []jobs.Job{
+		jobs.NewRateRefresh(a.Rates),
+		jobs.NewRateLimitPurge(shared.limiter),
+	}
+	a.Handler, err = httpapi.NewRouter(httpapi.Dependencies{
+		Logger:         a.logger,
+		TrustedProxies: cfg.HTTP.TrustedProxies,
+		Database:       a.database.Pool,
+		Hub:            a.hub,
+		Rates:          a.Rates,
+	})
+	return err
+}

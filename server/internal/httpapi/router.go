@@ -1,0 +1,55 @@
+// Package httpapi serves the operations of the OpenAPI file on Echo.
+package httpapi
+
+import (
+	"log/slog"
+	"net"
+
+	"github.com/labstack/echo/v4"
+
+	"arribo/server/api"
+	"arribo/server/internal/exchangerate"
+	"arribo/server/internal/realtime"
+)
+
+// Dependencies holds what the routes call.
+type Dependencies struct {
+	Logger         *slog.Logger
+	TrustedProxies []*net.IPNet
+	Database       Pinger
+	Hub            *realtime.Hub
+	Rates          *exchangerate.Service
+}
+
+// handlers implements api.StrictServerInterface with one embedded handler per resource.
+type handlers struct {
+	unimplementedHandler
+	healthHandler
+	rateHandler
+}
+
+// unimplementedHandler fails the operations that no other embedded handler defines.
+type unimplementedHandler struct {
+	api.StrictServerInterface
+}
+
+// NewRouter returns the handler for every route of the server.
+func NewRouter(dependencies Dependencies) (*echo.Echo, error) {
+	operationMiddlewares, err := newOperationMiddlewares(dependencies)
+	if err != nil {
+		return nil, err
+	}
+
+	router := echo.New()
+	router.IPExtractor = newIPExtractor(dependencies.TrustedProxies)
+	router.HTTPErrorHandler = writeError
+	router.Use(identifyRequest, newRequestLogger(dependencies.Logger), newPanicRecovery(), limitRequest, setDefaultHeaders)
+
+	server := api.NewStrictHandler(handlers{
+		healthHandler: healthHandler{database: dependencies.Database},
+		rateHandler:   rateHandler{rates: dependencies.Rates},
+	}, nil)
+	api.RegisterHandlersWithOptions(router, server, api.RegisterHandlersOptions{OperationMiddlewares: operationMiddlewares})
+	router.GET("/ws", newWebSocketHandler(dependencies.Hub))
+	return router, nil
+}

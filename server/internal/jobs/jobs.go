@@ -1,0 +1,69 @@
+// Package jobs runs periodic work through asynq, once per interval across all replicas.
+package jobs
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
+
+	"arribo/server/internal/clock"
+)
+
+const (
+	workerCount     = 2
+	shutdownTimeout = 8 * time.Second
+)
+
+// Job is idempotent work that finds its input in PostgreSQL, so a missed run loses nothing.
+type Job struct {
+	Name     string
+	Interval time.Duration
+	Run      func(ctx context.Context) error
+}
+
+// Runner schedules jobs and executes them.
+type Runner struct {
+	redis  *redis.Client
+	clock  clock.Clock
+	logger *slog.Logger
+	jobs   []Job
+}
+
+// NewRunner returns a Runner for jobs.
+func NewRunner(redisClient *redis.Client, clock clock.Clock, logger *slog.Logger, jobs []Job) *Runner {
+	return &Runner{redis: redisClient, clock: clock, logger: logger, jobs: jobs}
+}
+
+// Run works until ctx ends, and then waits for the running jobs. It keeps retrying while Redis is down.
+func (r *Runner) Run(ctx context.Context) error {
+	mux := asynq.NewServeMux()
+	for _, job := range r.jobs {
+		mux.HandleFunc(job.Name, func(ctx context.Context, _ *asynq.Task) error { return r.execute(ctx, job) })
+	}
+	worker := asynq.NewServerFromRedisClient(r.redis, asynq.Config{
+		Concurrency:     workerCount,
+		ShutdownTimeout: shutdownTimeout,
+		Logger:          asynqLogger{r.logger.With("component", "asynq")},
+		LogLevel:        asynq.WarnLevel,
+	})
+	if err := worker.Start(mux); err != nil {
+		return fmt.Errorf("start job worker: %w", err)
+	}
+	defer worker.Shutdown()
+
+	r.schedule(ctx)
+	return nil
+}
+
+func (r *Runner) execute(ctx context.Context, job Job) error {
+	if err := job.Run(ctx); err != nil {
+		r.logger.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
+		return err
+	}
+	r.logger.InfoContext(ctx, "job completed", "job", job.Name)
+	return nil
+}
