@@ -14,5 +14,8 @@ func newDevHandler(replica *app.App, standIns *standins.Set) http.Handler {
 	if standIns.SUNAT != nil {
 		mux.Handle("PUT /dev/rate", newSetRateHandler(standIns.SUNAT, replica.Rates))
 	}
+	if standIns.SMTP != nil {
+		registerMailRoutes(mux, standIns.SMTP)
+	}
 	return allowPreviewOrigin(mux)
 }

@@ -15,6 +15,7 @@ import (
 var commands = []command{
 	serveCommand,
 	migrateCommand,
+	suspendStoreCommand,
 }
 
 // errUsage makes main print the usage text.

@@ -7,6 +7,8 @@ import (
 
 	"github.com/alicebob/miniredis/v2"
 
+	"arribo/server/dev/fakes3"
+	"arribo/server/dev/fakesmtp"
 	"arribo/server/dev/fakesunat"
 	"arribo/server/internal/clock"
 )
@@ -20,6 +22,8 @@ type Set struct {
 
 	Redis *miniredis.Miniredis
 	SUNAT *fakesunat.Server
+	SMTP  *fakesmtp.Server
+	S3    *fakes3.Server
 
 	clock            clock.Clock
 	storageDirectory string
@@ -32,6 +36,8 @@ func Start(environment map[string]string, clock clock.Clock, storageDirectory st
 	for _, startStandIn := range []func() error{
 		set.startRedis,
 		set.startSUNAT,
+		set.startSMTP,
+		set.startS3,
 	} {
 		if err := startStandIn(); err != nil {
 			set.Close()

@@ -11,6 +11,7 @@ import (
 	"arribo/server/internal/jobs"
 	"arribo/server/internal/ratelimit"
 	"arribo/server/internal/realtime"
+	"arribo/server/internal/storefront"
 )
 
 // infrastructure is what the domains have in common.
@@ -32,17 +33,27 @@ func (a *App) wireDomains(cfg config.Config) (err error) {
 	}
 
 	a.Rates = newRateService(cfg.SUNAT, shared)
+	stores := storefront.NewService(shared.db, shared.clock)
+	authService := newAuthService(cfg, shared, stores)
+	photos := newPhotoService(cfg.S3, shared)
 
 	a.Jobs = []jobs.Job{
 		jobs.NewRateRefresh(a.Rates),
 		jobs.NewRateLimitPurge(shared.limiter),
+		jobs.NewSessionPurge(authService),
+		jobs.NewUsernameHoldPurge(stores),
+		jobs.NewPhotoPurge(photos),
 	}
 	a.Handler, err = httpapi.NewRouter(httpapi.Dependencies{
 		Logger:         a.logger,
 		TrustedProxies: cfg.HTTP.TrustedProxies,
+		PublicBaseURL:  string(cfg.HTTP.PublicBaseURL),
 		Database:       a.database.Pool,
 		Hub:            a.hub,
 		Rates:          a.Rates,
+		Auth:           authService,
+		Stores:         stores,
+		Photos:         photos,
 	})
 	return err
 }

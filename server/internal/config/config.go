@@ -18,6 +18,9 @@ type Config struct {
 	Database Database
 	Redis    Redis
 	SUNAT    SUNAT
+	SignIn   SignIn
+	SMTP     SMTP
+	S3       S3
 }
 
 // Load reads Config from environment and reports the missing or invalid variables together.
@@ -32,6 +35,9 @@ func Load(environment map[string]string) (Config, error) {
 		cfg.Database.validate(),
 		cfg.Redis.validate(),
 		cfg.SUNAT.validate(),
+		cfg.SignIn.validate(),
+		cfg.SMTP.validate(),
+		cfg.S3.validate(),
 	)
 }
 

@@ -5,9 +5,12 @@ import (
 	"net/http"
 
 	"arribo/server/api"
+	"arribo/server/internal/auth"
 	"arribo/server/internal/exchangerate"
+	"arribo/server/internal/photo"
 	"arribo/server/internal/ratelimit"
 	"arribo/server/internal/realtime"
+	"arribo/server/internal/storefront"
 )
 
 var errMalformedBody = errors.New("the request body must be a JSON object with Content-Type application/json")
@@ -19,6 +22,24 @@ var errorTable = []struct {
 	code     api.ErrorCode
 }{
 	{exchangerate.ErrUnavailable, http.StatusServiceUnavailable, api.ErrorCodeRateUnavailable},
+
+	{auth.ErrUnauthorized, http.StatusUnauthorized, api.ErrorCodeUnauthorized},
+	{auth.ErrInvalidCode, http.StatusBadRequest, api.ErrorCodeInvalidSignInCode},
+	{auth.ErrMailUnavailable, http.StatusServiceUnavailable, api.ErrorCodeMailUnavailable},
+
+	{storefront.ErrStoreNotFound, http.StatusNotFound, api.ErrorCodeStoreNotFound},
+	{storefront.ErrProductNotFound, http.StatusNotFound, api.ErrorCodeNotFound},
+	{storefront.ErrUsernameTaken, http.StatusConflict, api.ErrorCodeUsernameTaken},
+	{storefront.ErrUsernameLocked, http.StatusConflict, api.ErrorCodeUsernameLocked},
+	{storefront.ErrProductLimitReached, http.StatusConflict, api.ErrorCodeProductLimitReached},
+
+	{photo.ErrNotFound, http.StatusNotFound, api.ErrorCodeNotFound},
+	{photo.ErrInvalid, http.StatusBadRequest, api.ErrorCodeInvalidPhoto},
+	{photo.ErrUnsupportedFormat, http.StatusUnsupportedMediaType, api.ErrorCodeUnsupportedPhotoFormat},
+	{photo.ErrTooLarge, http.StatusRequestEntityTooLarge, api.ErrorCodePhotoTooLarge},
+	{photo.ErrQuotaExceeded, http.StatusConflict, api.ErrorCodePhotoQuotaExceeded},
+	{photo.ErrBusy, http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable},
+	{photo.ErrStorageUnavailable, http.StatusServiceUnavailable, api.ErrorCodeStorageUnavailable},
 
 	{realtime.ErrNotWebSocket, http.StatusBadRequest, api.ErrorCodeInvalidRequest},
 	{realtime.ErrUnavailable, http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable},

@@ -8,17 +8,24 @@ import (
 	"github.com/labstack/echo/v4"
 
 	"arribo/server/api"
+	"arribo/server/internal/auth"
 	"arribo/server/internal/exchangerate"
+	"arribo/server/internal/photo"
 	"arribo/server/internal/realtime"
+	"arribo/server/internal/storefront"
 )
 
 // Dependencies holds what the routes call.
 type Dependencies struct {
 	Logger         *slog.Logger
 	TrustedProxies []*net.IPNet
+	PublicBaseURL  string
 	Database       Pinger
 	Hub            *realtime.Hub
 	Rates          *exchangerate.Service
+	Auth           *auth.Service
+	Stores         *storefront.Service
+	Photos         *photo.Service
 }
 
 // handlers implements api.StrictServerInterface with one embedded handler per resource.
@@ -26,6 +33,10 @@ type handlers struct {
 	unimplementedHandler
 	healthHandler
 	rateHandler
+	authHandler
+	storeHandler
+	productHandler
+	photoHandler
 }
 
 // unimplementedHandler fails the operations that no other embedded handler defines.
@@ -46,8 +57,12 @@ func NewRouter(dependencies Dependencies) (*echo.Echo, error) {
 	router.Use(identifyRequest, newRequestLogger(dependencies.Logger), newPanicRecovery(), limitRequest, setDefaultHeaders)
 
 	server := api.NewStrictHandler(handlers{
-		healthHandler: healthHandler{database: dependencies.Database},
-		rateHandler:   rateHandler{rates: dependencies.Rates},
+		healthHandler:  healthHandler{database: dependencies.Database},
+		rateHandler:    rateHandler{rates: dependencies.Rates},
+		authHandler:    authHandler{auth: dependencies.Auth},
+		storeHandler:   storeHandler{stores: dependencies.Stores, publicBaseURL: dependencies.PublicBaseURL},
+		productHandler: productHandler{stores: dependencies.Stores},
+		photoHandler:   photoHandler{photos: dependencies.Photos, publicBaseURL: dependencies.PublicBaseURL},
 	}, nil)
 	api.RegisterHandlersWithOptions(router, server, api.RegisterHandlersOptions{OperationMiddlewares: operationMiddlewares})
 	router.GET("/ws", newWebSocketHandler(dependencies.Hub))

@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	netmail "net/mail"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -37,46 +36,41 @@ type Options struct {
 
 // Sender delivers each message over its own connection.
 type Sender struct {
-	host          string
-	clientOptions []gomail.Option
-	from          *netmail.Address
-	timeout       time.Duration
+	options Options
 }
 
-// NewSender validates options without connecting.
-func NewSender(options Options) (*Sender, error) {
-	from, err := netmail.ParseAddress(options.From)
-	if err != nil {
-		return nil, fmt.Errorf("parse sender address %q: %w", options.From, err)
-	}
+// NewSender returns a Sender without connecting.
+func NewSender(options Options) *Sender {
+	return &Sender{options: options}
+}
+
+func (s *Sender) createClient() (*gomail.Client, error) {
 	clientOptions := []gomail.Option{
-		gomail.WithPort(options.Port), gomail.WithTimeout(options.Timeout), gomail.WithoutNoop(), gomail.WithoutRset(),
+		gomail.WithPort(s.options.Port), gomail.WithTimeout(s.options.Timeout), gomail.WithoutNoop(), gomail.WithoutRset(),
 	}
-	switch options.Security {
+	switch s.options.Security {
 	case SecuritySTARTTLS:
 		clientOptions = append(clientOptions, gomail.WithTLSPolicy(gomail.TLSMandatory))
 	case SecurityTLS:
 		clientOptions = append(clientOptions, gomail.WithSSL())
 	case SecurityNone:
 		clientOptions = append(clientOptions, gomail.WithTLSPolicy(gomail.NoTLS))
-	default:
-		return nil, fmt.Errorf("SMTP security: expected starttls, tls or none, got %q", options.Security)
 	}
-	if options.Username != "" {
+	if s.options.Username != "" {
 		clientOptions = append(clientOptions, gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
-			gomail.WithUsername(options.Username), gomail.WithPassword(options.Password))
+			gomail.WithUsername(s.options.Username), gomail.WithPassword(s.options.Password))
 	}
-	return &Sender{host: options.Host, clientOptions: clientOptions, from: from, timeout: options.Timeout}, nil
+	return gomail.NewClient(s.options.Host, clientOptions...)
 }
 
 // sendMessage returns once the server has accepted message, or at the timeout. The timeout of
 // go-mail alone is not enough, because it restarts at each stage of the SMTP exchange.
 func (s *Sender) sendMessage(ctx context.Context, message *gomail.Msg) error {
-	client, err := gomail.NewClient(s.host, s.clientOptions...)
+	client, err := s.createClient()
 	if err != nil {
 		return fmt.Errorf("create SMTP client: %w", err)
 	}
-	ctx, cancel := context.WithTimeout(ctx, s.timeout)
+	ctx, cancel := context.WithTimeout(ctx, s.options.Timeout)
 	defer cancel()
 
 	result := make(chan error, 1)

@@ -33,9 +33,11 @@ func (s *Sender) SendSignInCode(ctx context.Context, signInCode auth.CodeMessage
 	}{signInCode.Code, int(auth.CodeLifetime.Minutes())}
 
 	message := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
-	message.FromMailAddress(s.from)
 	message.Subject(subject)
 	message.SetGenHeader("Auto-Submitted", "auto-generated")
+	if err := message.From(s.options.From); err != nil {
+		return fmt.Errorf("set sender: %w", err)
+	}
 	if err := message.To(signInCode.Email); err != nil {
 		return fmt.Errorf("set recipient: %w", err)
 	}

@@ -80,7 +80,7 @@ func (s *Service) DeleteStoreIfExists(ctx context.Context, ownerID uuid.UUID) er
 
 // SetSuspended takes a store's public pages and photos down, or puts them back.
 func (s *Service) SetSuspended(ctx context.Context, username string, suspended bool) error {
-	result := s.db.WithContext(ctx).Model(&Store{}).Where("username = ?", NormalizeUsername(username)).
+	result := s.db.WithContext(ctx).Model(&Store{}).Where("username = ?", username).
 		Updates(map[string]any{"suspended": suspended, "version": gorm.Expr("version + 1")})
 	if result.Error != nil {
 		return fmt.Errorf("set suspended of store %q: %w", username, result.Error)
