@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"strings"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -41,8 +40,8 @@ func NewPublicCatalog(db *gorm.DB) *PublicCatalog {
 
 // FindStore returns ErrStoreNotFound when the store is unknown, unpublished or suspended.
 func (c *PublicCatalog) FindStore(ctx context.Context, username string) (Store, error) {
-	// PostgreSQL rejects these bytes in text, which would turn a 404 into a query error.
-	if !utf8.ValidString(username) || strings.ContainsRune(username, 0) {
+	// A URL can hold bytes that PostgreSQL rejects in text.
+	if !usernamePattern.MatchString(username) {
 		return Store{}, ErrStoreNotFound
 	}
 	var store Store
@@ -58,31 +57,24 @@ func (c *PublicCatalog) FindStore(ctx context.Context, username string) (Store, 
 
 // FindProduct returns ErrProductNotFound when the product is unknown, hidden or in another store.
 func (c *PublicCatalog) FindProduct(ctx context.Context, storeID, productID uuid.UUID) (Product, error) {
-	products, err := c.FindProducts(ctx, storeID, []uuid.UUID{productID})
-	if err != nil {
-		return Product{}, err
-	}
-	if len(products) == 0 {
-		return Product{}, ErrProductNotFound
-	}
-	return products[0], nil
+	return findProduct(c.queryVisibleProducts(ctx, storeID).Where("id = ?", productID))
 }
 
 // FindProducts returns those of productIDs that are visible products of the store.
 func (c *PublicCatalog) FindProducts(ctx context.Context, storeID uuid.UUID, productIDs []uuid.UUID) ([]Product, error) {
-	return loadPublicProducts(c.selectVisibleProducts(ctx, storeID).Where("id IN ?", productIDs))
+	return loadPublicProducts(c.queryVisibleProducts(ctx, storeID).Where("id IN ?", productIDs))
 }
 
 // ListOtherProducts returns at most limit products in stock from the store of product.
 func (c *PublicCatalog) ListOtherProducts(ctx context.Context, product Product, limit int) ([]Product, error) {
 	return loadPublicProducts(
-		c.selectVisibleProducts(ctx, product.StoreID).Where("id <> ? AND stock > 0", product.ID).Limit(limit))
+		c.queryVisibleProducts(ctx, product.StoreID).Where("id <> ? AND stock > 0", product.ID).Limit(limit))
 }
 
 // SearchProducts returns a page of the products whose name or description contains every word of
 // searchText, ignoring case and accents. A pageNumber out of range selects the nearest page.
 func (c *PublicCatalog) SearchProducts(ctx context.Context, storeID uuid.UUID, searchText string, pageNumber int) (PublicListing, error) {
-	query := c.selectVisibleProducts(ctx, storeID)
+	query := c.queryVisibleProducts(ctx, storeID)
 	for word := range strings.FieldsSeq(searchText) {
 		// Unlike LIKE, strpos has no wildcard characters.
 		query = query.Where("strpos(search_text, normalize_search_text(?)) > 0", word)
@@ -104,17 +96,13 @@ func (c *PublicCatalog) SearchProducts(ctx context.Context, storeID uuid.UUID, s
 	return PublicListing{Products: products, MatchCount: int(matchCount), PageNumber: pageNumber, PageCount: pageCount}, nil
 }
 
-func (c *PublicCatalog) selectVisibleProducts(ctx context.Context, storeID uuid.UUID) *gorm.DB {
-	return c.db.WithContext(ctx).Model(&Product{}).Where("store_id = ? AND visible", storeID)
+func (c *PublicCatalog) queryVisibleProducts(ctx context.Context, storeID uuid.UUID) *gorm.DB {
+	return queryProducts(c.db.WithContext(ctx), storeID).Model(&Product{}).Where("visible")
 }
 
 func loadPublicProducts(query *gorm.DB) ([]Product, error) {
 	var products []Product
-	err := query.
-		Preload("Photos", func(db *gorm.DB) *gorm.DB { return db.Order("position") }).
-		Order(publicProductOrder).
-		Find(&products).Error
-	if err != nil {
+	if err := query.Order(publicProductOrder).Find(&products).Error; err != nil {
 		return nil, fmt.Errorf("load public products: %w", err)
 	}
 	return products, nil
