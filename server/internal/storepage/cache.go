@@ -40,9 +40,6 @@ func newPageCache(maxBytes uint64) *pageCache {
 // getOrRender calls render once for all concurrent misses of key. It does not cache errors.
 func (c *pageCache) getOrRender(ctx context.Context, key pageKey, render renderFunc) (*document, error) {
 	load := func(ctx context.Context, _ pageKey) (*document, error) {
-		// Other requests wait for this result, so the first client's disconnection must not cancel it.
-		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), queryTimeout)
-		defer cancel()
 		return render(ctx)
 	}
 	return c.entries.Get(ctx, key, otter.LoaderFunc[pageKey, *document](load))

@@ -3,13 +3,14 @@ package storepage
 import (
 	"context"
 	"testing"
+	"testing/synctest"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
 
-func renderKilobytePage(ctx context.Context) (*document, error) {
-	return &document{body: make([]byte, 1000)}, ctx.Err()
+func renderKilobytePage(context.Context) (*document, error) {
+	return &document{body: make([]byte, 1000)}, nil
 }
 
 func TestPageCacheEvictsPagesPastItsSize(t *testing.T) {
@@ -34,11 +35,25 @@ func TestPageCacheRendersAgainAfterAFailure(t *testing.T) {
 	assert.NoError(t, err)
 }
 
-func TestPageCacheFinishesRenderingWhenTheClientDisconnects(t *testing.T) {
-	ctx, cancel := context.WithCancel(t.Context())
-	cancel()
+func TestPageCacheServesAWaitingRequestWhenTheFirstClientDisconnects(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		cache := newPageCache(10_000)
+		firstContext, disconnect := context.WithCancel(t.Context())
+		var firstErr, secondErr error
+		go func() {
+			_, firstErr = cache.getOrRender(firstContext, pageKey{}, func(ctx context.Context) (*document, error) {
+				<-ctx.Done()
+				return nil, ctx.Err()
+			})
+		}()
+		synctest.Wait()
+		go func() { _, secondErr = cache.getOrRender(t.Context(), pageKey{}, renderKilobytePage) }()
+		synctest.Wait()
 
-	_, err := newPageCache(10_000).getOrRender(ctx, pageKey{}, renderKilobytePage)
+		disconnect()
+		synctest.Wait()
 
-	assert.NoError(t, err)
+		require.ErrorIs(t, firstErr, context.Canceled)
+		assert.NoError(t, secondErr)
+	})
 }
