@@ -15,6 +15,7 @@ import (
 var commands = []command{
 	serveCommand,
 	migrateCommand,
+	importExchangeRatesCommand,
 	suspendStoreCommand,
 }
 
