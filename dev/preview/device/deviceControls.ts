@@ -1,0 +1,31 @@
+import type { NotificationPermission } from '../../../src/services/Notifications';
+import { ObservableValue } from '../../ObservableValue';
+import { deleteDatabaseFile } from '../services/databaseFile';
+
+/** Returns a value that survives a restart of the app, as a phone's settings do. */
+function createPersistentValue<Value>(key: string, defaultValue: Value): ObservableValue<Value> {
+  const storedJson = localStorage.getItem(key);
+  const observable = new ObservableValue(
+    storedJson === null ? defaultValue : (JSON.parse(storedJson) as Value),
+  );
+  observable.subscribe((value) => localStorage.setItem(key, JSON.stringify(value)));
+  return observable;
+}
+
+/** The part of the simulated phone that a person or a test changes from outside the app. */
+export const deviceControls = {
+  isOnline: createPersistentValue('isOnline', true),
+  isCameraAllowed: createPersistentValue('isCameraAllowed', true),
+  notificationPermission: createPersistentValue<NotificationPermission>(
+    'notificationPermission',
+    'undetermined',
+  ),
+  /** The task that the app scheduled, or null before it does. */
+  backgroundTask: new ObservableValue<(() => Promise<void>) | null>(null),
+  async eraseData(): Promise<void> {
+    localStorage.clear();
+    await deleteDatabaseFile();
+  },
+};
+
+export type DeviceControls = typeof deviceControls;

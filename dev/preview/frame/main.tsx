@@ -1,0 +1,4 @@
+import { renderRoot } from '../renderRoot';
+import { PreviewPage } from './PreviewPage';
+
+renderRoot(<PreviewPage />);
