@@ -8,8 +8,12 @@ export function createWorkletsPlugin(): Plugin {
     enforce: 'pre',
     transform: {
       filter: {
-        id: { include: /\.(js|tsx?)$/, exclude: /node_modules\/\.vite\// },
-        code: /['"]worklet['"]|from ['"]react-native-reanimated['"]/,
+        id: {
+          include: /\.(js|tsx?)$/,
+          exclude: /node_modules\/(\.vite|react-native-reanimated)\//,
+        },
+        // Worklets in other files run as plain functions in a browser.
+        code: /from ['"]react-native-reanimated['"]/,
       },
       async handler(code, filename) {
         const result = await transformAsync(code, {
@@ -17,8 +21,12 @@ export function createWorkletsPlugin(): Plugin {
           configFile: false,
           babelrc: false,
           retainLines: true,
-          parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
-          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }]],
+          parserOpts: {
+            plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'],
+          },
+          plugins: [
+            ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
+          ],
         });
         return { code: result?.code ?? code, map: null };
       },

@@ -17,4 +17,3 @@
   font-family: Inter-Bold;
   src: url('../../assets/fonts/Inter-Bold.ttf');
 }
-

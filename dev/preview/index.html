@@ -4,7 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Arribo preview</title>
-    <link rel="icon" href="data:," /><link rel="stylesheet" href="./frame/frame.css" />
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./frame/frame.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -36,6 +36,8 @@ export default defineConfig(({ mode }) => {
       outDir: '../../build/preview',
       emptyOutDir: true,
       reportCompressedSize: false,
+      // The app is one bundle, as it is on a phone.
+      chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
         input: ['index.html', 'device.html', 'baseline.html'],
         moduleTypes,

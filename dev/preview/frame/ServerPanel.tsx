@@ -13,7 +13,16 @@ export function ServerPanel({ serverUrl }: { serverUrl: string }) {
       <h2>Server stand-ins</h2>
       <label htmlFor="rate">SUNAT sell rate</label>
       <form className="row" action={submitRate}>
-        <input id="rate" name="rate" type="number" min={1} max={10} step={0.001} placeholder="3.500" required />
+        <input
+          id="rate"
+          name="rate"
+          type="number"
+          min={1}
+          max={10}
+          step={0.001}
+          placeholder="3.500"
+          required
+        />
         <button>Set rate</button>
       </form>
       <output>{status}</output>

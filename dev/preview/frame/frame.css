@@ -30,7 +30,9 @@ iframe {
   max-height: calc(100dvh - 52px);
   border: 10px solid #050807;
   border-radius: 54px;
-  box-shadow: 0 0 0 2px #4a5653, 0 24px 64px #0004;
+  box-shadow:
+    0 0 0 2px #4a5653,
+    0 24px 64px #0004;
 }
 
 h1 {
@@ -107,7 +109,8 @@ button {
   height: 24px;
   margin: 0;
   border-radius: 12px;
-  background: radial-gradient(circle, var(--surface) 9px, transparent 10px) left / 24px no-repeat var(--muted);
+  background: radial-gradient(circle, var(--surface) 9px, transparent 10px) left / 24px no-repeat
+    var(--muted);
   transition: background 0.15s;
   cursor: pointer;
 

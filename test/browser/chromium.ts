@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** No host name resolves, so a test cannot reach anything but the servers that it started. */
+export const CHROMIUM_ARGUMENTS = ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'];
+
+export function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    (process.env.PATH ?? '')
+      .split(path.delimiter)
+      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+      .find(existsSync);
+  if (!executablePath) {
+    throw new Error(`none of ${EXECUTABLE_NAMES.join(', ')} is on PATH: set CHROMIUM_PATH`);
+  }
+  return executablePath;
+}

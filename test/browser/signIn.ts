@@ -1,0 +1,29 @@
+import { readSignInCode } from '../../dev/serverControls';
+import { adaptPhotoTransport } from '../../dev/storefront/adaptPhotoTransport';
+import { createHttpClient } from '../../src/api/createHttpClient';
+import { createStorefrontApi } from '../../src/api/createStorefrontApi';
+import { FakeTextStorage } from '../fakes/FakeTextStorage';
+
+/** Tests share one server, so each needs its own usernames and email addresses. */
+export function createUniqueName(prefix = 'seller') {
+  return `${prefix}-${crypto.randomUUID().slice(0, 8)}`;
+}
+
+export function createUniqueEmail() {
+  return `${createUniqueName()}@example.com`;
+}
+
+/** Returns the app's own client of the store routes, for use in Node. */
+export function createServerApi(serverUrl: string, tokenStorage: FakeTextStorage) {
+  return adaptPhotoTransport(createStorefrontApi(createHttpClient(serverUrl), tokenStorage));
+}
+
+/** Signs in through the API with the emailed code. */
+export async function signIn(serverUrl: string, email = createUniqueEmail()) {
+  const tokenStorage = new FakeTextStorage();
+  const api = createServerApi(serverUrl, tokenStorage);
+  await api.requestSignInCode(email, 'es');
+  const { token } = await api.verifySignInCode(email, await readSignInCode(serverUrl, email));
+  await tokenStorage.write(token);
+  return { api, email, token };
+}
