@@ -12,6 +12,7 @@ import (
 	"arribo/server/internal/ratelimit"
 	"arribo/server/internal/realtime"
 	"arribo/server/internal/storefront"
+	"arribo/server/internal/storepage"
 )
 
 // infrastructure is what the domains have in common.
@@ -36,6 +37,10 @@ func (a *App) wireDomains(cfg config.Config) (err error) {
 	stores := storefront.NewService(shared.db, shared.clock)
 	authService := newAuthService(cfg, shared, stores)
 	photos := newPhotoService(cfg.S3, shared)
+	storePages, err := storepage.NewHandler(storefront.NewPublicCatalog(shared.db), string(cfg.HTTP.PublicBaseURL))
+	if err != nil {
+		return err
+	}
 
 	a.Jobs = []jobs.Job{
 		jobs.NewRateRefresh(a.Rates),
@@ -54,6 +59,7 @@ func (a *App) wireDomains(cfg config.Config) (err error) {
 		Auth:           authService,
 		Stores:         stores,
 		Photos:         photos,
+		StorePages:     storePages,
 	})
 	return err
 }

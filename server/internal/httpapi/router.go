@@ -13,6 +13,7 @@ import (
 	"arribo/server/internal/photo"
 	"arribo/server/internal/realtime"
 	"arribo/server/internal/storefront"
+	"arribo/server/internal/storepage"
 )
 
 // Dependencies holds what the routes call.
@@ -26,6 +27,7 @@ type Dependencies struct {
 	Auth           *auth.Service
 	Stores         *storefront.Service
 	Photos         *photo.Service
+	StorePages     *storepage.Handler
 }
 
 // handlers implements api.StrictServerInterface with one embedded handler per resource.
@@ -66,5 +68,6 @@ func NewRouter(dependencies Dependencies) (*echo.Echo, error) {
 	}, nil)
 	api.RegisterHandlersWithOptions(router, server, api.RegisterHandlersOptions{OperationMiddlewares: operationMiddlewares})
 	router.GET("/ws", newWebSocketHandler(dependencies.Hub))
+	dependencies.StorePages.Register(router)
 	return router, nil
 }

@@ -3,7 +3,6 @@ package storepage_test
 import (
 	"bytes"
 	"fmt"
-	"log/slog"
 	"net/http"
 	"net/http/httptest"
 	"net/url"
@@ -48,7 +47,7 @@ func newFixture(t *testing.T) *fixture {
 // startReplica returns a fixture of the same store with another handler and page cache.
 func (f *fixture) startReplica() *fixture {
 	f.t.Helper()
-	handler, err := storepage.NewHandler(storefront.NewPublicCatalog(f.db), baseURL, slog.New(slog.DiscardHandler))
+	handler, err := storepage.NewHandler(storefront.NewPublicCatalog(f.db), baseURL)
 	require.NoError(f.t, err)
 	replica := *f
 	replica.router = echo.New()

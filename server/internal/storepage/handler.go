@@ -4,7 +4,6 @@ package storepage
 import (
 	"context"
 	"errors"
-	"log/slog"
 	"net/http"
 	"time"
 
@@ -25,11 +24,10 @@ type Handler struct {
 	assets   *assetBundle
 	renderer *renderer
 	cache    *pageCache
-	logger   *slog.Logger
 }
 
 // NewHandler returns a Handler whose absolute URLs start with publicBaseURL.
-func NewHandler(catalog *storefront.PublicCatalog, publicBaseURL string, logger *slog.Logger) (*Handler, error) {
+func NewHandler(catalog *storefront.PublicCatalog, publicBaseURL string) (*Handler, error) {
 	assets, err := loadAssetBundle()
 	if err != nil {
 		return nil, err
@@ -39,7 +37,6 @@ func NewHandler(catalog *storefront.PublicCatalog, publicBaseURL string, logger 
 		assets:   assets,
 		renderer: newRenderer(publicBaseURL, assets),
 		cache:    newPageCache(maxPageCacheBytes),
-		logger:   logger,
 	}, nil
 }
 
@@ -55,9 +52,9 @@ func (h *Handler) Register(router *echo.Echo) {
 		"/%40:username": redirectToListing,
 	}
 	for path, serve := range storeRoutes {
-		router.Match(methods, path, h.requireStore(serve), setSecurityHeaders, redirectToCanonicalPath, h.renderErrors)
+		router.Match(methods, path, h.requireStore(serve), setContentSecurityPolicy, redirectToCanonicalPath, h.renderErrors)
 	}
-	router.Match(methods, assetPathPrefix+":fingerprint/:name", h.assets.serveAsset, setSecurityHeaders)
+	router.Match(methods, assetPathPrefix+":fingerprint/:name", h.assets.serveAsset)
 }
 
 type storeHandlerFunc func(c echo.Context, store storefront.Store) error
@@ -139,8 +136,6 @@ func (h *Handler) renderErrors(next echo.HandlerFunc) echo.HandlerFunc {
 		status := http.StatusServiceUnavailable
 		if errors.Is(cause, storefront.ErrStoreNotFound) || errors.Is(cause, storefront.ErrProductNotFound) {
 			status = http.StatusNotFound
-		} else if !errors.Is(cause, context.Canceled) {
-			h.logger.ErrorContext(c.Request().Context(), "serve store page", "path", c.Request().URL.Path, "error", cause)
 		}
 
 		page, err := h.renderer.renderError(negotiateLocale(c), c.Request().URL, c.Param("username"), cause)
@@ -148,6 +143,7 @@ func (h *Handler) renderErrors(next echo.HandlerFunc) echo.HandlerFunc {
 			return err
 		}
 		c.Response().Header().Set(echo.HeaderCacheControl, "no-store")
-		return page.send(c, status)
+		// The response is committed, so the returned cause only reaches the request log.
+		return errors.Join(cause, page.send(c, status))
 	}
 }

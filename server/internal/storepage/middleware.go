@@ -14,11 +14,9 @@ const contentSecurityPolicy = "default-src 'none'; script-src 'self'; style-src 
 // trailingPunctuation is what a link picks up from the sentence around it.
 const trailingPunctuation = "/.,;:!) "
 
-func setSecurityHeaders(next echo.HandlerFunc) echo.HandlerFunc {
+func setContentSecurityPolicy(next echo.HandlerFunc) echo.HandlerFunc {
 	return func(c echo.Context) error {
-		header := c.Response().Header()
-		header.Set(echo.HeaderContentSecurityPolicy, contentSecurityPolicy)
-		header.Set(echo.HeaderXContentTypeOptions, "nosniff")
+		c.Response().Header().Set(echo.HeaderContentSecurityPolicy, contentSecurityPolicy)
 		return next(c)
 	}
 }
