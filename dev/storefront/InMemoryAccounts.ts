@@ -12,7 +12,7 @@ export interface Account {
   /** Newest first. */
   products: Product[];
   productIdByIdempotencyKey: Map<string, string>;
-  photoUriById: Map<string, string>;
+  photoIds: Set<string>;
 }
 
 function normalizeEmail(email: string): string {
@@ -70,7 +70,7 @@ export class InMemoryAccounts {
       heldUsernames: new Set(),
       products: [],
       productIdByIdempotencyKey: new Map(),
-      photoUriById: new Map(),
+      photoIds: new Set(),
     };
     this.accounts.push(account);
     return account;

@@ -4,16 +4,10 @@ import type { PickedImage } from '../../src/services/ImagePicker';
 import type { PhotoSource, Product, Store, StorefrontApi } from '../../src/services/StorefrontApi';
 import type { TextStorage } from '../../src/services/TextStorage';
 import { type Account, InMemoryAccounts } from './InMemoryAccounts';
-import { applyProductChanges, createEmptyProduct, getOwnedProduct } from './productRules';
-import { buildStore, findUsernameError, normalizeUsername, PUBLIC_BASE_URL } from './storeRules';
-
-const USERNAME_SUFFIXES = ['-pe', '-peru', '-tienda'];
-
-function getOwnedStore({ id, store }: Account): Store {
-  if (!store)
-    throw new ApiError({ code: 'store_not_found', message: `account ${id} has no store` });
-  return store;
-}
+import { getOwnedProduct, getOwnedStore } from './ownership';
+import { applyProductChanges, createEmptyProduct } from './productRules';
+import { buildStore, findUsernameError, normalizeUsername } from './storeRules';
+import { getPhotoUrl } from './urls';
 
 /** The store routes without a server. test/contract runs one suite against both. */
 export class InMemoryStorefrontApi implements StorefrontApi {
@@ -45,7 +39,7 @@ export class InMemoryStorefrontApi implements StorefrontApi {
     const reason = findUsernameError(username, caller, this.accounts);
     if (!reason) return { username, available: true, suggestions: [] };
 
-    const suggestions = USERNAME_SUFFIXES.map((suffix) => username + suffix).filter(
+    const suggestions = [`${username}-pe`, `tienda-${username}`, `${username}-importa`].filter(
       (suggestion) => !findUsernameError(suggestion, caller, this.accounts),
     );
     return { username, available: false, reason, suggestions };
@@ -83,7 +77,12 @@ export class InMemoryStorefrontApi implements StorefrontApi {
     const existingProduct = account.products.find(({ id }) => id === existingId);
     if (existingProduct) return existingProduct;
 
-    const product = applyProductChanges(createEmptyProduct(store.id), input, account);
+    const visible = input.visible ?? Number(input.pricePen) > 0;
+    const product = applyProductChanges(
+      createEmptyProduct(store.id),
+      { ...input, visible },
+      account,
+    );
     account.products = [product, ...account.products];
     account.productIdByIdempotencyKey.set(idempotencyKey, product.id);
     return product;
@@ -103,18 +102,18 @@ export class InMemoryStorefrontApi implements StorefrontApi {
   }
 
   async uploadPhoto(
-    image: PickedImage,
+    _image: PickedImage,
     onProgress: (fraction: number) => void,
   ): Promise<ApiSchemas['Photo']> {
     const account = await this.getAccount();
     const id = crypto.randomUUID();
-    account.photoUriById.set(id, image.uri);
+    account.photoIds.add(id);
     onProgress(1);
-    return { id, url: `${PUBLIC_BASE_URL}/photos/${id}/large` };
+    return { id, url: getPhotoUrl(id, 'large') };
   }
 
   async getPhotoSource(id: string, size: ApiSchemas['PhotoSize']): Promise<PhotoSource> {
-    return { uri: `${PUBLIC_BASE_URL}/photos/${id}/${size}` };
+    return { uri: getPhotoUrl(id, size) };
   }
 
   private async getAccount(): Promise<Account> {

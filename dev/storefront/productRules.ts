@@ -1,10 +1,10 @@
 import Big from 'big.js';
 
-import { ApiError } from '../../src/api/ApiError';
 import type { ApiSchemas } from '../../src/api/types';
 import type { Product } from '../../src/services/StorefrontApi';
 import { createFieldError } from './createFieldError';
 import type { Account } from './InMemoryAccounts';
+import { getOwnedPhotoId } from './ownership';
 
 export function createEmptyProduct(storeId: string): Product {
   return {
@@ -17,12 +17,6 @@ export function createEmptyProduct(storeId: string): Product {
     photos: [],
     visible: false,
   };
-}
-
-export function getOwnedProduct(owner: Account, id: string): Product {
-  const product = owner.products.find((candidate) => candidate.id === id);
-  if (!product) throw new ApiError({ code: 'not_found', message: `product ${id} not found` });
-  return product;
 }
 
 /** Returns product with changes applied, or throws the server's error for the result. */
@@ -43,19 +37,15 @@ export function applyProductChanges(
 
   if (name.trim() === '') throw createFieldError('name', 'required');
   if (stock < 0) throw createFieldError('stock', 'out_of_range');
-  if (visible && Big(pricePen).eq(0)) throw createFieldError('visible', 'price_required');
-  const unknownPhotoId = photos.find((id) => !owner.photoUriById.has(id));
-  if (unknownPhotoId) {
-    throw new ApiError({ code: 'not_found', message: `photo ${unknownPhotoId} not found` });
-  }
+  if (visible && Big(pricePen).eq(0)) throw createFieldError('pricePen', 'price_required');
 
   return {
     ...product,
     name: name.trim(),
-    description,
+    description: description.trim(),
     pricePen: Big(pricePen).toFixed(2),
     stock,
-    photos,
+    photos: photos.map((id) => getOwnedPhotoId(owner, id)),
     visible,
     sourceQuoteId: sourceQuoteId ?? undefined,
   };

@@ -4,13 +4,14 @@ import type { ApiSchemas } from '../../src/api/types';
 import type { Store } from '../../src/services/StorefrontApi';
 import { createFieldError } from './createFieldError';
 import type { Account, InMemoryAccounts } from './InMemoryAccounts';
+import { getOwnedPhotoId } from './ownership';
+import { getPhotoUrl, getStoreUrl } from './urls';
 
-export const PUBLIC_BASE_URL = 'https://arribo.test';
-
-const RESERVED_USERNAMES = ['admin', 'arribo', 'sunat'];
+const RESERVED_USERNAMES = ['admin', 'api', 'arribo', 'dhl', 'soporte', 'sunat', 'tienda'];
+const PAYMENT_METHODS = ['yape', 'plin', 'transfer', 'cash'] as const;
 
 export function normalizeUsername(username: string): string {
-  return username.trim().toLowerCase();
+  return username.trim().replace(/^@/, '').toLowerCase();
 }
 
 /** Returns why caller cannot take username, or undefined if it can. */
@@ -19,9 +20,10 @@ export function findUsernameError(
   caller: Account | undefined,
   accounts: InMemoryAccounts,
 ): ApiSchemas['FieldErrorCode'] | undefined {
+  if (username === '') return 'required';
   if (username.length < 3) return 'too_short';
   if (username.length > 30) return 'too_long';
-  if (!/^[a-z0-9-]+$/.test(username)) return 'invalid';
+  if (!/^-*[a-z0-9][a-z0-9-]*$/.test(username)) return 'invalid';
   if (RESERVED_USERNAMES.includes(username)) return 'reserved';
   const owner = accounts.findByUsername(username);
   return owner && owner !== caller ? 'taken' : undefined;
@@ -42,25 +44,29 @@ export function buildStore(
   if (usernameError === 'taken') throw createFieldError('username', 'taken', 'username_taken');
   if (usernameError) throw createFieldError('username', usernameError);
 
+  const name = input.name.trim();
+  if (name === '') throw createFieldError('name', 'required');
   const phoneNumber = parsePhoneNumberFromString(input.contactNumber, 'PE');
   if (!phoneNumber?.isValid()) throw createFieldError('contactNumber', 'invalid');
   if (input.complaintsBookUrl && !input.complaintsBookUrl.startsWith('https://')) {
     throw createFieldError('complaintsBookUrl', 'invalid');
   }
 
-  const { description = '', paymentMethods = [], published = false } = input;
+  const published = input.published ?? owner.store?.published ?? false;
   return {
     ...input,
     id: owner.store?.id ?? crypto.randomUUID(),
     ownerId: owner.id,
     username,
+    name,
     contactNumber: phoneNumber.number,
-    description,
-    paymentMethods,
-    logoUri: input.logoPhotoId && owner.photoUriById.get(input.logoPhotoId),
+    description: input.description?.trim() ?? '',
+    paymentMethods: PAYMENT_METHODS.filter((method) => input.paymentMethods?.includes(method)),
+    logoUri:
+      input.logoPhotoId && getPhotoUrl(getOwnedPhotoId(owner, input.logoPhotoId), 'thumbnail'),
     published,
     usernameLocked: wasLocked || published,
     suspended: false,
-    url: `${PUBLIC_BASE_URL}/@${username}`,
+    url: getStoreUrl(username),
   };
 }

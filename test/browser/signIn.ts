@@ -14,16 +14,16 @@ export function createUniqueEmail() {
 }
 
 /** Returns the app's own client of the store routes, for use in Node. */
-export function createServerApi(serverUrl: string, tokenStorage: FakeTextStorage) {
-  return adaptPhotoTransport(createStorefrontApi(createHttpClient(serverUrl), tokenStorage));
+export function createServerApi(serverUrl: string, token?: string) {
+  const api = createStorefrontApi(createHttpClient(serverUrl), new FakeTextStorage(token));
+  return adaptPhotoTransport(api);
 }
 
 /** Signs in through the API with the emailed code. */
 export async function signIn(serverUrl: string, email = createUniqueEmail()) {
-  const tokenStorage = new FakeTextStorage();
-  const api = createServerApi(serverUrl, tokenStorage);
-  await api.requestSignInCode(email, 'es');
-  const { token } = await api.verifySignInCode(email, await readSignInCode(serverUrl, email));
-  await tokenStorage.write(token);
-  return { api, email, token };
+  const anonymousApi = createServerApi(serverUrl);
+  await anonymousApi.requestSignInCode(email, 'es');
+  const code = await readSignInCode(serverUrl, email);
+  const { token } = await anonymousApi.verifySignInCode(email, code);
+  return { api: createServerApi(serverUrl, token), email, token };
 }
