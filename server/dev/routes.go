@@ -14,6 +14,9 @@ func newDevHandler(replica *app.App, standIns *standins.Set) http.Handler {
 	if standIns.SUNAT != nil {
 		mux.Handle("PUT /dev/rate", newSetRateHandler(standIns.SUNAT, replica.Rates))
 	}
+	if standIns.DHL != nil {
+		mux.Handle("POST /dev/shipments/{trackingNumber}/advance", newAdvanceShipmentHandler(standIns, replica.Shipments))
+	}
 	if standIns.SMTP != nil {
 		registerMailRoutes(mux, standIns.SMTP)
 	}

@@ -7,6 +7,7 @@ import (
 
 	"github.com/alicebob/miniredis/v2"
 
+	"arribo/server/dev/fakedhl"
 	"arribo/server/dev/fakes3"
 	"arribo/server/dev/fakesmtp"
 	"arribo/server/dev/fakesunat"
@@ -22,6 +23,7 @@ type Set struct {
 
 	Redis *miniredis.Miniredis
 	SUNAT *fakesunat.Server
+	DHL   *fakedhl.Handler
 	SMTP  *fakesmtp.Server
 	S3    *fakes3.Server
 
@@ -36,6 +38,7 @@ func Start(environment map[string]string, clock clock.Clock, storageDirectory st
 	for _, startStandIn := range []func() error{
 		set.startRedis,
 		set.startSUNAT,
+		set.startDHL,
 		set.startSMTP,
 		set.startS3,
 	} {

@@ -16,6 +16,7 @@ import (
 	"arribo/server/internal/jobs"
 	"arribo/server/internal/postgres"
 	"arribo/server/internal/realtime"
+	"arribo/server/internal/tracking"
 )
 
 // A mobile carrier puts many subscribers behind one IP address, so one client's share is large.
@@ -24,9 +25,10 @@ var webSocketLimits = realtime.Limits{MaxConnections: 5000, MaxConnectionsPerCli
 // App is one replica of the server.
 type App struct {
 	// Handler serves every route. An entry point can wrap it before it calls Run.
-	Handler http.Handler
-	Jobs    []jobs.Job
-	Rates   *exchangerate.Service
+	Handler   http.Handler
+	Jobs      []jobs.Job
+	Rates     *exchangerate.Service
+	Shipments *tracking.Service
 
 	clock    clock.Clock
 	logger   *slog.Logger

@@ -34,6 +34,7 @@ func (a *App) wireDomains(cfg config.Config) (err error) {
 	}
 
 	a.Rates = newRateService(cfg.SUNAT, shared)
+	a.Shipments = newTrackingService(cfg.DHL, shared)
 	stores := storefront.NewService(shared.db, shared.clock)
 	authService := newAuthService(cfg, shared, stores)
 	photos := newPhotoService(cfg.S3, shared)
@@ -45,6 +46,7 @@ func (a *App) wireDomains(cfg config.Config) (err error) {
 	a.Jobs = []jobs.Job{
 		jobs.NewRateRefresh(a.Rates),
 		jobs.NewRateLimitPurge(shared.limiter),
+		jobs.NewShipmentPurge(a.Shipments),
 		jobs.NewSessionPurge(authService),
 		jobs.NewUsernameHoldPurge(stores),
 		jobs.NewPhotoPurge(photos),
@@ -56,6 +58,7 @@ func (a *App) wireDomains(cfg config.Config) (err error) {
 		Database:       a.database.Pool,
 		Hub:            a.hub,
 		Rates:          a.Rates,
+		Shipments:      a.Shipments,
 		Auth:           authService,
 		Stores:         stores,
 		Photos:         photos,

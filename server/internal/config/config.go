@@ -18,6 +18,7 @@ type Config struct {
 	Database Database
 	Redis    Redis
 	SUNAT    SUNAT
+	DHL      DHL
 	SignIn   SignIn
 	SMTP     SMTP
 	S3       S3
@@ -35,6 +36,7 @@ func Load(environment map[string]string) (Config, error) {
 		cfg.Database.validate(),
 		cfg.Redis.validate(),
 		cfg.SUNAT.validate(),
+		cfg.DHL.validate(),
 		cfg.SignIn.validate(),
 		cfg.SMTP.validate(),
 		cfg.S3.validate(),

@@ -11,6 +11,7 @@ import (
 	"arribo/server/internal/ratelimit"
 	"arribo/server/internal/realtime"
 	"arribo/server/internal/storefront"
+	"arribo/server/internal/tracking"
 )
 
 var errMalformedBody = errors.New("the request body must be a JSON object with Content-Type application/json")
@@ -22,6 +23,13 @@ var errorTable = []struct {
 	code     api.ErrorCode
 }{
 	{exchangerate.ErrUnavailable, http.StatusServiceUnavailable, api.ErrorCodeRateUnavailable},
+
+	{tracking.ErrInvalidTrackingNumber, http.StatusBadRequest, api.ErrorCodeInvalidRequest},
+	{tracking.ErrNotFound, http.StatusNotFound, api.ErrorCodeShipmentNotFound},
+	{tracking.ErrBusy, http.StatusTooManyRequests, api.ErrorCodeTrackingBusy},
+	{tracking.ErrQuotaExceeded, http.StatusTooManyRequests, api.ErrorCodeTrackingQuotaExceeded},
+	{tracking.ErrUnavailable, http.StatusServiceUnavailable, api.ErrorCodeTrackingUnavailable},
+	{tracking.ErrNotConfigured, http.StatusServiceUnavailable, api.ErrorCodeTrackingNotConfigured},
 
 	{auth.ErrUnauthorized, http.StatusUnauthorized, api.ErrorCodeUnauthorized},
 	{auth.ErrInvalidCode, http.StatusBadRequest, api.ErrorCodeInvalidSignInCode},

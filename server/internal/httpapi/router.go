@@ -14,6 +14,7 @@ import (
 	"arribo/server/internal/realtime"
 	"arribo/server/internal/storefront"
 	"arribo/server/internal/storepage"
+	"arribo/server/internal/tracking"
 )
 
 // Dependencies holds what the routes call.
@@ -24,6 +25,7 @@ type Dependencies struct {
 	Database       Pinger
 	Hub            *realtime.Hub
 	Rates          *exchangerate.Service
+	Shipments      *tracking.Service
 	Auth           *auth.Service
 	Stores         *storefront.Service
 	Photos         *photo.Service
@@ -35,6 +37,7 @@ type handlers struct {
 	unimplementedHandler
 	healthHandler
 	rateHandler
+	shipmentHandler
 	authHandler
 	storeHandler
 	productHandler
@@ -59,12 +62,13 @@ func NewRouter(dependencies Dependencies) (*echo.Echo, error) {
 	router.Use(identifyRequest, newRequestLogger(dependencies.Logger), newPanicRecovery(), limitRequest, setDefaultHeaders)
 
 	server := api.NewStrictHandler(handlers{
-		healthHandler:  healthHandler{database: dependencies.Database},
-		rateHandler:    rateHandler{rates: dependencies.Rates},
-		authHandler:    authHandler{auth: dependencies.Auth},
-		storeHandler:   storeHandler{stores: dependencies.Stores, publicBaseURL: dependencies.PublicBaseURL},
-		productHandler: productHandler{stores: dependencies.Stores},
-		photoHandler:   photoHandler{photos: dependencies.Photos, publicBaseURL: dependencies.PublicBaseURL},
+		healthHandler:   healthHandler{database: dependencies.Database},
+		rateHandler:     rateHandler{rates: dependencies.Rates},
+		shipmentHandler: shipmentHandler{shipments: dependencies.Shipments},
+		authHandler:     authHandler{auth: dependencies.Auth},
+		storeHandler:    storeHandler{stores: dependencies.Stores, publicBaseURL: dependencies.PublicBaseURL},
+		productHandler:  productHandler{stores: dependencies.Stores},
+		photoHandler:    photoHandler{photos: dependencies.Photos, publicBaseURL: dependencies.PublicBaseURL},
 	}, nil)
 	api.RegisterHandlersWithOptions(router, server, api.RegisterHandlersOptions{OperationMiddlewares: operationMiddlewares})
 	router.GET("/ws", newWebSocketHandler(dependencies.Hub))
