@@ -31,11 +31,13 @@ type Runner struct {
 	clock  clock.Clock
 	logger *slog.Logger
 	jobs   []Job
+	// enqueuedIntervals holds, by job name, the start of the last interval that is known to be enqueued.
+	enqueuedIntervals map[string]time.Time
 }
 
 // NewRunner returns a Runner for jobs.
 func NewRunner(redisClient *redis.Client, clock clock.Clock, logger *slog.Logger, jobs []Job) *Runner {
-	return &Runner{redis: redisClient, clock: clock, logger: logger, jobs: jobs}
+	return &Runner{redis: redisClient, clock: clock, logger: logger, jobs: jobs, enqueuedIntervals: map[string]time.Time{}}
 }
 
 // Run works until ctx ends, and then waits for the running jobs. It keeps retrying while Redis is down.
@@ -55,7 +57,7 @@ func (r *Runner) Run(ctx context.Context) error {
 	}
 	defer worker.Shutdown()
 
-	r.schedule(ctx)
+	r.runScheduler(ctx)
 	return nil
 }
 

@@ -15,25 +15,12 @@ const (
 	jobTimeout       = 5 * time.Minute
 )
 
-// schedule enqueues each job once per interval, starting with the current one, until ctx ends.
-func (r *Runner) schedule(ctx context.Context) {
-	client := asynq.NewClientFromRedisClient(r.redis)
-	enqueuedIntervals := map[string]time.Time{}
+// runScheduler enqueues each job once per interval, starting with the current one, until ctx ends.
+func (r *Runner) runScheduler(ctx context.Context) {
 	ticker := time.NewTicker(scheduleInterval)
 	defer ticker.Stop()
-
 	for {
-		for _, job := range r.jobs {
-			intervalStart := r.clock.Now().Truncate(job.Interval)
-			if enqueuedIntervals[job.Name].Equal(intervalStart) {
-				continue
-			}
-			if err := enqueueJob(ctx, client, job, intervalStart); err != nil {
-				r.logger.WarnContext(ctx, "job not enqueued", "job", job.Name, "error", err)
-				break
-			}
-			enqueuedIntervals[job.Name] = intervalStart
-		}
+		r.enqueueDueJobs(ctx)
 		select {
 		case <-ctx.Done():
 			return
@@ -42,9 +29,23 @@ func (r *Runner) schedule(ctx context.Context) {
 	}
 }
 
+func (r *Runner) enqueueDueJobs(ctx context.Context) {
+	for _, job := range r.jobs {
+		intervalStart := r.clock.Now().Truncate(job.Interval)
+		if r.enqueuedIntervals[job.Name].Equal(intervalStart) {
+			continue
+		}
+		if err := r.enqueueJob(ctx, job, intervalStart); err != nil {
+			r.logger.WarnContext(ctx, "job not enqueued", "job", job.Name, "error", err)
+			return
+		}
+		r.enqueuedIntervals[job.Name] = intervalStart
+	}
+}
+
 // enqueueJob deduplicates across replicas: all derive the same task id, and asynq refuses an id that it retains.
-func enqueueJob(ctx context.Context, client *asynq.Client, job Job, intervalStart time.Time) error {
-	_, err := client.EnqueueContext(ctx, asynq.NewTask(job.Name, nil),
+func (r *Runner) enqueueJob(ctx context.Context, job Job, intervalStart time.Time) error {
+	_, err := asynq.NewClientFromRedisClient(r.redis).EnqueueContext(ctx, asynq.NewTask(job.Name, nil),
 		asynq.TaskID(fmt.Sprintf("%s:%d", job.Name, intervalStart.Unix())),
 		asynq.Retention(job.Interval),
 		asynq.MaxRetry(maxRetryCount),
