@@ -6,8 +6,6 @@ import (
 	"fmt"
 	"log/slog"
 	"net/url"
-
-	"github.com/caarlos0/env/v11"
 )
 
 // Config is everything that `arribo serve` needs.
@@ -41,10 +39,6 @@ func Load(environment map[string]string) (Config, error) {
 		cfg.SMTP.validate(),
 		cfg.S3.validate(),
 	)
-}
-
-func parseEnvironment[T any](environment map[string]string) (T, error) {
-	return env.ParseAsWithOptions[T](env.Options{Environment: environment})
 }
 
 func validateHTTPURL(variable, value string) error {

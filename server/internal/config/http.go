@@ -28,11 +28,9 @@ type BaseURL string
 // UnmarshalText implements encoding.TextUnmarshaler.
 func (b *BaseURL) UnmarshalText(text []byte) error {
 	value := strings.TrimRight(string(text), "/")
-	if err := validateHTTPURL("PUBLIC_BASE_URL", value); err != nil {
-		return err
-	}
-	if parsed, err := url.Parse(value); err != nil || value != parsed.Scheme+"://"+parsed.Host {
-		return fmt.Errorf("PUBLIC_BASE_URL must have only a scheme and a host, got %q", value)
+	parsed, err := url.Parse(value)
+	if err != nil || (value != "https://"+parsed.Host && value != "http://"+parsed.Host) {
+		return fmt.Errorf("expected an http or https URL without a path, got %q", text)
 	}
 	*b = BaseURL(value)
 	return nil
@@ -49,7 +47,7 @@ func (t *TrustedProxies) UnmarshalText(text []byte) error {
 		}
 		_, network, err := net.ParseCIDR(entry)
 		if err != nil {
-			return fmt.Errorf("TRUSTED_PROXIES must list IP addresses or CIDR ranges, got %q", entry)
+			return fmt.Errorf("expected an IP address or a CIDR range, got %q", entry)
 		}
 		*t = append(*t, network)
 	}
