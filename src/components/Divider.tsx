@@ -1,0 +1,5 @@
+import { Box } from './Box';
+
+export function Divider() {
+  return <Box height={1} backgroundColor="border" />;
+}

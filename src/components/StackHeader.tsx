@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, type ReactNode } from 'react';
+
+import { Box } from './Box';
+
+interface StackHeaderProps {
+  title: string;
+  /** Rendered by the navigator, outside the page's own context providers. */
+  actions?: ReactNode;
+}
+
+/** Sets the title and the actions of the native header above the page that renders it. */
+export function StackHeader({ title, actions }: StackHeaderProps) {
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    const renderActions = () => (
+      <Box flexDirection="row" alignItems="center" paddingHorizontal="s">
+        {actions}
+      </Box>
+    );
+    navigation.setOptions({ title, headerRight: actions ? renderActions : undefined });
+  }, [navigation, title, actions]);
+  return null;
+}

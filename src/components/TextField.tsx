@@ -1,0 +1,145 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { fonts, useTheme } from '../theme/theme';
+import { Box } from './Box';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { ThemedTextInput, type TextInputHandle } from './ThemedTextInput';
+import { Touchable } from './Touchable';
+
+/** Extends upward, so that a tap on the value below still focuses the input. */
+const EXPLAIN_HIT_SLOP = { top: 26, bottom: 4, left: 15, right: 15 };
+
+export interface TextFieldHandle {
+  focus(): void;
+}
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  error?: string;
+  hint?: string;
+  /** Fixed text before the value, such as a currency symbol. */
+  prefix?: string;
+  /** Fixed text at the end of the line, such as a unit. */
+  suffix?: string;
+  /** A control inside the field, after the value. */
+  accessory?: ReactNode;
+  /** Adds a button beside the label that explains the term. */
+  onExplain?: () => void;
+  ref?: Ref<TextFieldHandle>;
+}
+
+function focusNextField(): void {
+  KeyboardController.setFocusTo('next');
+}
+
+/** A labeled input whose return key moves to the next field. */
+export function TextField({
+  label,
+  error,
+  hint,
+  prefix,
+  suffix,
+  accessory,
+  onExplain,
+  ref,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const inputRef = useRef<TextInputHandle>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const focus = () => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus }), []);
+
+  const { multiline, value, returnKeyType } = inputProps;
+  const validBorderColor = isFocused ? 'primary' : 'border';
+
+  return (
+    <Box gap="xs">
+      <Box
+        flexDirection="row"
+        alignItems="center"
+        gap="xs"
+        paddingRight="m"
+        borderWidth={1}
+        borderRadius="field"
+        borderColor={error ? 'negative' : validBorderColor}
+        backgroundColor={inputProps.readOnly ? 'surfaceMuted' : 'surface'}
+        style={
+          isFocused && {
+            boxShadow: `0 0 0 3px ${error ? colors.negativeMuted : colors.primaryMuted}`,
+          }
+        }
+      >
+        <Pressable accessible={false} tabIndex={-1} onPress={focus} style={styles.body}>
+          <Box flexDirection="row" alignItems="center" gap="xs">
+            <Text variant="caption" flexShrink={1} aria-hidden>
+              {label}
+            </Text>
+            {onExplain && (
+              <Touchable
+                label={t('explainTerm', { term: label })}
+                onPress={onExplain}
+                hitSlop={EXPLAIN_HIT_SLOP}
+              >
+                <Icon icon={Info} color="textMuted" size={14} />
+              </Touchable>
+            )}
+          </Box>
+          <Box flexDirection="row" alignItems="center" gap="xs">
+            {prefix !== undefined && <Text style={styles.value}>{prefix}</Text>}
+            <ThemedTextInput
+              ref={inputRef}
+              aria-label={label}
+              accessibilityHint={error ?? hint}
+              {...(!multiline &&
+                !returnKeyType && {
+                  returnKeyType: 'next',
+                  submitBehavior: 'submit',
+                  onSubmitEditing: focusNextField,
+                  // The iOS number pads have no return key: this labels the button above them.
+                  inputAccessoryViewButtonLabel: t('next'),
+                })}
+              {...inputProps}
+              onFocus={(event) => {
+                setIsFocused(true);
+                onFocus?.(event);
+              }}
+              onBlur={(event) => {
+                setIsFocused(false);
+                onBlur?.(event);
+              }}
+              style={
+                multiline ? styles.multiline : [styles.singleLine, value !== '' && styles.value]
+              }
+            />
+            {suffix !== undefined && <Text color="textMuted">{suffix}</Text>}
+          </Box>
+        </Pressable>
+        {accessory ?? (error ? <Icon icon={CircleAlert} color="negative" /> : null)}
+      </Box>
+      {error ? (
+        <Text variant="caption" color="negative" role="alert">
+          {error}
+        </Text>
+      ) : (
+        hint !== undefined && <Text variant="caption">{hint}</Text>
+      )}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, minHeight: 54, justifyContent: 'center', paddingLeft: 12, paddingVertical: 7 },
+  value: { fontFamily: fonts.semiBold, fontSize: 16 },
+  singleLine: { minHeight: 22 },
+  multiline: { minHeight: 72, paddingTop: 2, textAlignVertical: 'top' },
+});
