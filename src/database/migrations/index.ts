@@ -1,0 +1,6 @@
+import type { Migration } from '../applyMigrations';
+import { rateSnapshotsMigration } from './001_rateSnapshots';
+import { rateAlertsMigration } from './004_rateAlerts';
+
+/** A released migration never changes, and a new one goes last. */
+export const migrations: readonly Migration[] = [rateSnapshotsMigration, rateAlertsMigration];

@@ -1,0 +1,12 @@
+import type { Kysely } from 'kysely';
+
+import type { RateAlertRow } from './tables/rateAlerts';
+import type { RateSnapshotRow } from './tables/rateSnapshots';
+
+/** Decimals are text, instants are ISO 8601 text in UTC, and booleans are 0 or 1. */
+export interface DatabaseSchema {
+  rateSnapshots: RateSnapshotRow;
+  rateAlerts: RateAlertRow;
+}
+
+export type Db = Kysely<DatabaseSchema>;

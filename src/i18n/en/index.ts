@@ -1,0 +1,13 @@
+import { common } from './common';
+import { exchangeRate } from './exchangeRate';
+import { failures } from './failures';
+import { rateAlerts } from './rateAlerts';
+import { settings } from './settings';
+
+export const en = {
+  common,
+  exchangeRate,
+  failures,
+  rateAlerts,
+  settings,
+};

@@ -1,0 +1,35 @@
+export const common = {
+  tabs: { calculate: 'Calcular', track: 'Rastrear', rate: 'Dólar', store: 'Tienda', more: 'Más' },
+  back: 'Volver',
+  cancel: 'Cancelar',
+  clearSearch: 'Borrar búsqueda',
+  close: 'Cerrar',
+  delete: 'Eliminar',
+  explainTerm: '¿Qué es «{{term}}»?',
+  loadFailed: 'No pudimos cargar esto',
+  loading: 'Cargando',
+  next: 'Siguiente',
+  openSettings: 'Abrir ajustes',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  share: 'Compartir',
+  undo: 'Deshacer',
+  today: 'hoy',
+  yesterday: 'ayer',
+  age: {
+    now: 'hace un momento',
+    minutes: 'hace {{count}} min',
+    hours: 'hace {{count}} h',
+    days_one: 'hace {{count}} día',
+    days_other: 'hace {{count}} días',
+  },
+  startupFailed: {
+    title: 'No pudimos abrir tus datos',
+    message:
+      'No se borró nada. Revisa que tu teléfono tenga espacio libre y que Arribo esté actualizado.',
+  },
+  crashed: {
+    title: 'Algo salió mal',
+    message: 'Lo que guardaste sigue en tu teléfono. Vuelve a intentarlo.',
+  },
+} as const;

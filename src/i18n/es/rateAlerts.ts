@@ -1,0 +1,31 @@
+export const rateAlerts = {
+  title: 'Avísame',
+  schedule: 'Revisamos cada hora, aprox.',
+  direction: { label: 'Cuándo avisar', below: 'Menor o igual a', above: 'Mayor o igual a' },
+  condition: { below: 'Menor o igual a {{threshold}}', above: 'Mayor o igual a {{threshold}}' },
+  threshold: 'Tipo de cambio del aviso',
+  alreadyMet: 'El dólar ya está en ese rango: te avisaremos en la próxima revisión.',
+  duplicate: 'Ya tienes un aviso igual.',
+  limitReached: 'Llegaste al máximo de {{count}} avisos. Elimina uno para crear otro.',
+  create: 'Crear aviso',
+  add: 'Nuevo aviso',
+  edit: 'Editar aviso',
+  editNamed: 'Editar aviso: {{condition}}',
+  delete: 'Eliminar aviso',
+  deleted: 'Aviso eliminado',
+  status: { off: 'Apagado', waiting: 'Activo', fired: 'Te avisamos: {{time}}' },
+  denied: {
+    title: 'Las notificaciones están bloqueadas',
+    message: 'Tus avisos siguen guardados, pero no sonarán hasta que las permitas en los ajustes.',
+  },
+  undetermined: {
+    message: 'Permite las notificaciones para recibir tus avisos.',
+    action: 'Permitir notificaciones',
+  },
+  notification: {
+    channel: 'Avisos del dólar',
+    title: 'El dólar está a {{rate}}',
+    below: 'La venta de la SUNAT es menor o igual a tu aviso de {{threshold}}.',
+    above: 'La venta de la SUNAT es mayor o igual a tu aviso de {{threshold}}.',
+  },
+} as const;
