@@ -1,0 +1,90 @@
+import { countDaysBetween } from './rateHistory';
+import type { RateSnapshot } from './rateSnapshot';
+
+const TICK_STEPS_IN_CENTS = [1, 2, 5, 10, 20, 50, 100, 200];
+const MAX_TICK_COUNT = 4;
+/** The least span of the vertical axis, in soles, so that a flat month looks flat. */
+const MIN_SPAN = 0.02;
+/** A threshold further than this from the data, in soles, is drawn at the edge of the chart. */
+const MAX_THRESHOLD_DISTANCE = 0.15;
+/** Leaves room for the marker of a point at the edge. */
+const PADDING = 9;
+
+export interface ChartPoint {
+  x: number;
+  y: number;
+  snapshot: RateSnapshot;
+}
+
+export interface ChartLine {
+  y: number;
+  rate: string;
+}
+
+export interface ChartLayout {
+  width: number;
+  height: number;
+  points: ChartPoint[];
+  ticks: ChartLine[];
+  thresholds: ChartLine[];
+}
+
+function getTickRates(min: number, max: number): string[] {
+  const step =
+    TICK_STEPS_IN_CENTS.find((cents) => ((max - min) * 100) / cents < MAX_TICK_COUNT) ?? 500;
+  const rates: string[] = [];
+  for (let cents = Math.ceil((min * 100) / step) * step; cents <= max * 100; cents += step) {
+    rates.push((cents / 100).toFixed(2));
+  }
+  return rates;
+}
+
+/** Positions history, oldest first. A day without a rate leaves its space and has no point. */
+export function createChartLayout(
+  history: readonly RateSnapshot[],
+  thresholds: readonly string[],
+  width: number,
+  height: number,
+): ChartLayout {
+  const rates = history.map(({ rate }) => Number(rate));
+  const nearThresholds = thresholds
+    .map(Number)
+    .filter((threshold) =>
+      rates.some((rate) => Math.abs(rate - threshold) <= MAX_THRESHOLD_DISTANCE),
+    );
+  const lowest = Math.min(...rates, ...nearThresholds);
+  const highest = Math.max(...rates, ...nearThresholds);
+  const span = Math.max(highest - lowest, MIN_SPAN) * 1.2;
+  const min = (lowest + highest - span) / 2;
+
+  function createLine(rate: string): ChartLine {
+    const fraction = Math.min(1, Math.max(0, (Number(rate) - min) / span));
+    return { rate, y: height - PADDING - fraction * (height - 2 * PADDING) };
+  }
+
+  const dayOffsets = history.map(({ date }) => countDaysBetween(history[0]?.date ?? date, date));
+  const dayCount = dayOffsets.at(-1) ?? 0;
+  const points = history.map((snapshot, index) => {
+    const fraction = dayCount === 0 ? 1 : (dayOffsets[index] ?? 0) / dayCount;
+    return {
+      snapshot,
+      x: PADDING + fraction * (width - 2 * PADDING),
+      y: createLine(snapshot.rate).y,
+    };
+  });
+
+  return {
+    width,
+    height,
+    points,
+    ticks: getTickRates(min, min + span).map(createLine),
+    thresholds: thresholds.map(createLine),
+  };
+}
+
+/** Returns the one of one or more points that is horizontally closest to x. */
+export function findNearestPoint(points: readonly ChartPoint[], x: number): ChartPoint {
+  return points.reduce((nearest, point) =>
+    Math.abs(point.x - x) < Math.abs(nearest.x - x) ? point : nearest,
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Card } from '../../../components/Card';
+import { FieldRow } from '../../../components/FieldRow';
+import { CardHeading } from '../../../components/Heading';
+import { NumericText } from '../../../components/NumericText';
+import { TextField } from '../../../components/TextField';
+import {
+  CURRENCIES,
+  CURRENCY_SYMBOLS,
+  formatAmount,
+  formatAmountInput,
+  formatExchangeRate,
+  hasConflictingCurrency,
+  parseAmount,
+  type Currency,
+} from '../../../lib/money';
+import { convertAmount } from '../convertAmount';
+import { selectCurrentRate } from '../exchangeRateSlice';
+
+/** The field that the user typed in last. The other field shows its conversion. */
+interface Entry {
+  currency: Currency;
+  text: string;
+  isEditing: boolean;
+}
+
+export function ConverterCard() {
+  const { t } = useTranslation('exchangeRate');
+  const snapshot = useSelector(selectCurrentRate);
+  const [entry, setEntry] = useState<Entry>({ currency: 'USD', text: '100.00', isEditing: false });
+  if (!snapshot) return null;
+
+  const isWrongCurrency = hasConflictingCurrency(entry.text, entry.currency);
+  const amount = isWrongCurrency ? null : parseAmount(entry.text);
+  const convertedText =
+    amount === null ? '' : formatAmount(convertAmount(amount, entry.currency, snapshot.rate));
+  const hasError = amount === null && entry.text.trim() !== '' && !entry.isEditing;
+  const error = t(isWrongCurrency ? 'converter.wrongCurrency' : 'converter.invalid');
+
+  function finishEditing(): void {
+    setEntry({
+      ...entry,
+      text: amount === null ? entry.text : formatAmountInput(amount),
+      isEditing: false,
+    });
+  }
+
+  return (
+    <Card>
+      <CardHeading
+        title={t('converter.title')}
+        accessory={
+          <NumericText variant="caption">
+            {t('converter.rateUsed', { rate: formatExchangeRate(snapshot.rate) })}
+          </NumericText>
+        }
+      />
+      <FieldRow minWidths={[140, 140]}>
+        {CURRENCIES.map((currency) => (
+          <TextField
+            key={currency}
+            label={t(`converter.${currency}`)}
+            prefix={CURRENCY_SYMBOLS[currency]}
+            inputMode="decimal"
+            returnKeyType="done"
+            selectTextOnFocus
+            value={currency === entry.currency ? entry.text : convertedText}
+            error={currency === entry.currency && hasError ? error : undefined}
+            onChangeText={(text) => setEntry({ currency, text, isEditing: true })}
+            onBlur={finishEditing}
+          />
+        ))}
+      </FieldRow>
+    </Card>
+  );
+}
