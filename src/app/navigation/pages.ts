@@ -1,0 +1,41 @@
+import Calculator from 'lucide-react-native/icons/calculator';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ComponentType } from 'react';
+
+import type { IconComponent } from '../../components/Icon';
+import type { es } from '../../i18n/es';
+import { AboutPage } from '../../pages/AboutPage';
+import { CalculateHomePage } from '../../pages/CalculateHomePage';
+import { MorePage } from '../../pages/MorePage';
+import { RatePage } from '../../pages/RatePage';
+import type { PageParamList, PageProps, TabName } from '../../pages/routes';
+
+export type Pages = { [Name in keyof PageParamList]?: ComponentType<PageProps<Name>> };
+
+export interface Tab {
+  name: TabName;
+  labelKey: keyof typeof es.common.tabs;
+  icon: IconComponent;
+  /** The one page at the bottom of the tab's stack. */
+  firstPage: Pages;
+}
+
+export const tabs: readonly Tab[] = [
+  {
+    name: 'CalculateTab',
+    labelKey: 'calculate',
+    icon: Calculator,
+    firstPage: { CalculateHome: CalculateHomePage },
+  },
+  { name: 'RateTab', labelKey: 'rate', icon: ChartLine, firstPage: { Rate: RatePage } },
+  { name: 'MoreTab', labelKey: 'more', icon: Ellipsis, firstPage: { More: MorePage } },
+];
+
+/** Pages that open in the current stack: inside a tab, or above a full-screen page. */
+export const detailPages: Pages = {
+  About: AboutPage,
+};
+
+/** Pages that cover the tab bar. */
+export const fullScreenPages: Pages = {};
