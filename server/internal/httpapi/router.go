@@ -34,7 +34,6 @@ type Dependencies struct {
 
 // handlers implements api.StrictServerInterface with one embedded handler per resource.
 type handlers struct {
-	unimplementedHandler
 	healthHandler
 	rateHandler
 	shipmentHandler
@@ -42,11 +41,6 @@ type handlers struct {
 	storeHandler
 	productHandler
 	photoHandler
-}
-
-// unimplementedHandler fails the operations that no other embedded handler defines.
-type unimplementedHandler struct {
-	api.StrictServerInterface
 }
 
 // NewRouter returns the handler for every route of the server.
