@@ -177,7 +177,7 @@ paths:
         - name: Idempotency-Key
           in: header
           description: A repeated key returns the product that its first request created.
-          schema: { type: string, minLength: 1, maxLength: 100 }
+          schema: { type: string, minLength: 1, maxLength: 100, pattern: '^[ -~]+$' }
       requestBody:
         required: true
         content:
