@@ -17,6 +17,7 @@ import (
 
 	"arribo/server/dev/standins"
 	"arribo/server/internal/app"
+	"arribo/server/internal/clock"
 	"arribo/server/internal/clock/clocktest"
 	"arribo/server/internal/config"
 	"arribo/server/internal/jobs"
@@ -54,18 +55,10 @@ func Start(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	clock := clocktest.New(StartTime)
 	listener := listenOnLoopback(t)
-	databaseURL := testdatabase.Create(t)
-	standIns, err := standins.Start(map[string]string{
-		"DATABASE_URL":    databaseURL,
-		"PUBLIC_BASE_URL": "http://" + listener.Addr().String(),
-		"SECRET_KEY":      "secret-key-of-the-server-test-suite",
-	}, clock, t.TempDir())
-	require.NoError(t, err)
-	t.Cleanup(standIns.Close)
-
+	standIns := StartStandIns(t, clock, "http://"+listener.Addr().String())
 	server := &Server{
 		Clock:       clock,
-		DB:          testdatabase.Connect(t, databaseURL),
+		DB:          testdatabase.Connect(t, standIns.Environment["DATABASE_URL"]),
 		StandIns:    standIns,
 		environment: maps.Clone(standIns.Environment),
 		logs:        NewLogBuffer(t),
@@ -75,6 +68,19 @@ func Start(t testing.TB, options ...Option) *Server {
 	}
 	server.serve(t, listener)
 	return server
+}
+
+// StartStandIns creates a database and starts every stand-in. Their Environment is a complete configuration.
+func StartStandIns(t testing.TB, clock clock.Clock, publicBaseURL string) *standins.Set {
+	t.Helper()
+	standIns, err := standins.Start(map[string]string{
+		"DATABASE_URL":    testdatabase.Create(t),
+		"PUBLIC_BASE_URL": publicBaseURL,
+		"SECRET_KEY":      "secret-key-of-the-server-test-suite",
+	}, clock, t.TempDir())
+	require.NoError(t, err)
+	t.Cleanup(standIns.Close)
+	return standIns
 }
 
 // StartReplica starts another replica on the same database, stand-ins, clock and log.
