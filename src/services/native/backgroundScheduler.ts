@@ -29,7 +29,7 @@ export const backgroundScheduler: BackgroundScheduler = {
         startOnBoot: true,
         stopOnTerminate: false,
       },
-      (taskId) => runAndFinishTask(task, taskId),
+      (taskId) => void runAndFinishTask(task, taskId),
       (taskId) => BackgroundFetch.finish(taskId),
     );
   },
