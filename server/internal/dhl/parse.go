@@ -58,7 +58,7 @@ func parseShipment(body []byte, trackingNumber string) (tracking.Shipment, error
 		EstimatedDelivery: parseTimestamp(estimate).normalized,
 		Service:           getServiceName(selected),
 		WeightKg:          convertToKilograms(selected.Details.Weight),
-		PieceCount:        max(selected.Details.TotalNumberOfPieces, 0),
+		PieceCount:        max(int(selected.Details.TotalNumberOfPieces), 0),
 		Events:            convertEvents(selected.Events),
 	}, nil
 }

@@ -25,7 +25,7 @@ type shipment struct {
 		Product struct {
 			ProductName string `json:"productName"`
 		} `json:"product"`
-		TotalNumberOfPieces int      `json:"totalNumberOfPieces"`
+		TotalNumberOfPieces float64  `json:"totalNumberOfPieces"`
 		PieceIDs            []string `json:"pieceIds"`
 		Weight              weight   `json:"weight"`
 	} `json:"details"`
