@@ -2,11 +2,14 @@ import type { Kysely } from 'kysely';
 
 import type { RateAlertRow } from './tables/rateAlerts';
 import type { RateSnapshotRow } from './tables/rateSnapshots';
+import type { ShipmentEventRow, ShipmentRow } from './tables/shipments';
 
 /** Decimals are text, instants are ISO 8601 text in UTC, and booleans are 0 or 1. */
 export interface DatabaseSchema {
   rateSnapshots: RateSnapshotRow;
   rateAlerts: RateAlertRow;
+  shipments: ShipmentRow;
+  shipmentEvents: ShipmentEventRow;
 }
 
 export type Db = Kysely<DatabaseSchema>;
