@@ -1,0 +1,101 @@
+import type { Transaction } from 'kysely';
+
+import type { DatabaseSchema, Db } from '../../database/schema';
+import { splitIntoBatches } from '../../database/splitIntoBatches';
+import type { Quote } from './quote';
+import { buildProductRows, buildQuoteRow, parseQuoteRow, QUOTE_COLUMNS } from './quoteRows';
+
+function selectQuotes(db: Db) {
+  return db.selectFrom('quotes').select(QUOTE_COLUMNS);
+}
+
+export async function findQuote(db: Db, id: string): Promise<Quote | null> {
+  const row = await selectQuotes(db).where('id', '=', id).executeTakeFirst();
+  return row ? parseQuoteRow(row) : null;
+}
+
+/** Returns the scenarios of a base quote, oldest first. */
+export async function listScenarios(db: Db, parentQuoteId: string): Promise<Quote[]> {
+  const rows = await selectQuotes(db)
+    .where('parentQuoteId', '=', parentQuoteId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  return rows.map(parseQuoteRow);
+}
+
+/** Pages through base quotes and scenarios in id order. `afterId` is the previous page's last id. */
+export async function listQuotes(
+  db: Db,
+  { afterId = '', limit }: { afterId?: string; limit: number },
+): Promise<Quote[]> {
+  const rows = await selectQuotes(db)
+    .where('id', '>', afterId)
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+  return rows.map(parseQuoteRow);
+}
+
+async function upsertQuoteRows(db: Db, quotes: readonly Quote[]): Promise<void> {
+  await db
+    .insertInto('quotes')
+    .values(quotes.map(buildQuoteRow))
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet(({ ref }) => ({
+        parentQuoteId: ref('excluded.parentQuoteId'),
+        scenarioName: ref('excluded.scenarioName'),
+        supplier: ref('excluded.supplier'),
+        notes: ref('excluded.notes'),
+        rateFetchedAt: ref('excluded.rateFetchedAt'),
+        createdAt: ref('excluded.createdAt'),
+        updatedAt: ref('excluded.updatedAt'),
+        supplierKey: ref('excluded.supplierKey'),
+        searchText: ref('excluded.searchText'),
+        productName: ref('excluded.productName'),
+        itemCount: ref('excluded.itemCount'),
+        route: ref('excluded.route'),
+        totalCostPen: ref('excluded.totalCostPen'),
+        taxesUsd: ref('excluded.taxesUsd'),
+        customsPaymentPen: ref('excluded.customsPaymentPen'),
+        marginPct: ref('excluded.marginPct'),
+        input: ref('excluded.input'),
+      })),
+    )
+    .execute();
+}
+
+async function replaceProductRows(db: Db, quotes: readonly Quote[]): Promise<void> {
+  const quoteIds = quotes.map((quote) => quote.id);
+  await db.deleteFrom('quoteProducts').where('quoteId', 'in', quoteIds).execute();
+  for (const rows of splitIntoBatches(quotes.flatMap(buildProductRows))) {
+    await db.insertInto('quoteProducts').values(rows).execute();
+  }
+}
+
+/** Inserts each quote or overwrites the one with its id, which keeps that quote's scenarios. */
+export async function upsertQuotes(
+  transaction: Transaction<DatabaseSchema>,
+  quotes: readonly Quote[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(quotes)) {
+    await upsertQuoteRows(transaction, batch);
+    await replaceProductRows(transaction, batch);
+  }
+}
+
+/** `upsertQuotes` in a transaction of its own. */
+export function saveQuotes(db: Db, quotes: readonly Quote[]): Promise<void> {
+  return db.transaction().execute((transaction) => upsertQuotes(transaction, quotes));
+}
+
+/** Deletes a quote with its scenarios and returns them all, for `saveQuotes` to undo it. */
+export function deleteQuote(db: Db, id: string): Promise<Quote[]> {
+  return db.transaction().execute(async (transaction) => {
+    const quote = await findQuote(transaction, id);
+    if (!quote) return [];
+    const scenarios = await listScenarios(transaction, id);
+    await transaction.deleteFrom('quotes').where('id', '=', id).execute();
+    return [quote, ...scenarios];
+  });
+}
