@@ -1,11 +1,13 @@
 import type { Migration } from '../applyMigrations';
 import { rateSnapshotsMigration } from './001_rateSnapshots';
+import { quotesMigration } from './003_quotes';
 import { rateAlertsMigration } from './004_rateAlerts';
 import { shipmentsMigration } from './005_shipments';
 
 /** A released migration never changes, and a new one goes last. */
 export const migrations: readonly Migration[] = [
   rateSnapshotsMigration,
+  quotesMigration,
   rateAlertsMigration,
   shipmentsMigration,
 ];
