@@ -62,6 +62,17 @@ test('keeps the cart across paging, a product page and a reload', async ({ page,
   await expect(getCartSummary(page)).toContainText('2 units S/ 147.00');
 });
 
+test('keeps the scroll position when the cart opens and closes', async ({ page, sampleStore }) => {
+  await page.goto(sampleStore.url);
+  await addToCart(page, 'Audífonos Bluetooth');
+
+  await openCart(page);
+  await page.keyboard.press('Escape');
+
+  await expect(getCartSummary(page)).toBeFocused();
+  expect(await page.evaluate(() => scrollY)).toBe(0);
+});
+
 test('refuses a 51st different product', async ({ page, store }) => {
   await Promise.all(Array.from({ length: 51 }, (_, index) => store.addProduct(`Cable ${index}`)));
 
@@ -103,7 +114,7 @@ test.describe('with 3 of 5 watches in the cart', () => {
   test('stops adding at the stock', async ({ page }) => {
     await addToCart(page, 'Reloj', 3);
 
-    await expect(page.getByRole('status')).toHaveText('You can order up to 5 of this product.');
+    await expect(page.getByRole('status')).toHaveText('Maximum available: 5');
     await expect(getCartSummary(page)).toContainText('5 units');
   });
 
@@ -124,7 +135,7 @@ test.describe('with 3 of 5 watches in the cart', () => {
 
   for (const [typedText, expectedQuantity, expectedMessage] of [
     [' 4 ', '4', ''],
-    ['99', '5', 'You can order up to 5 of this product.'],
+    ['99', '5', 'Maximum available: 5'],
     ['1.5', '3', 'Type the quantity with digits only.'],
     ['', '3', 'Type the quantity with digits only.'],
   ]) {
@@ -192,6 +203,19 @@ test.describe('with 3 of 5 watches in the cart', () => {
     await pressOrder(page);
 
     await expect(page.getByRole('alert')).toContainText('Reloj now costs S/ 120.00.');
+  });
+
+  test('reports only the latest of two price changes', async ({ page, store }) => {
+    await store.api.updateProduct(productId, { pricePen: '120' });
+    await page.reload();
+    await expect(getCartSummary(page)).toContainText('S/ 360.00');
+    await store.api.updateProduct(productId, { pricePen: '130' });
+
+    await pressOrder(page);
+
+    await expect(page.getByRole('alert').getByRole('paragraph')).toHaveText(
+      'Reloj now costs S/ 130.00.',
+    );
   });
 
   test('orders at the new price and stock after the review', async ({ page, store }) => {

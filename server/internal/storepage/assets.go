@@ -3,19 +3,27 @@ package storepage
 import (
 	"embed"
 	"fmt"
+	"maps"
 	"net/http"
 	"path"
+	"slices"
 
 	"github.com/labstack/echo/v4"
 )
 
 const (
-	assetDirectory  = "assets"
 	assetPathPrefix = "/assets/store/"
+	styleSheetName  = "store.css"
 )
 
-//go:embed assets
+//go:embed assets styles
 var assetFiles embed.FS
+
+// styleNames lists the files of the styles directory in cascade order. They are served as one style
+// sheet, so that a page's first paint waits for one request.
+var styleNames = []string{
+	"theme", "base", "components", "header", "product-grid", "listing", "product", "footer", "cart-bar", "cart-dialog",
+}
 
 // assetContentTypes is fixed here because mime.TypeByExtension depends on the host's files.
 var assetContentTypes = map[string]string{
@@ -35,24 +43,41 @@ type assetBundle struct {
 }
 
 func loadAssetBundle() (*assetBundle, error) {
-	entries, err := assetFiles.ReadDir(assetDirectory)
+	bodies, err := readAssetBodies()
 	if err != nil {
-		return nil, fmt.Errorf("list assets: %w", err)
+		return nil, fmt.Errorf("read store page assets: %w", err)
 	}
-	documents := make(map[string]*document, len(entries))
+	documents := make(map[string]*document, len(bodies))
 	var manifest []byte
-	for _, entry := range entries {
-		name := entry.Name()
-		body, err := assetFiles.ReadFile(path.Join(assetDirectory, name))
-		if err != nil {
-			return nil, fmt.Errorf("read asset %s: %w", name, err)
-		}
-		if documents[name], err = newDocument(assetContentTypes[path.Ext(name)], body); err != nil {
+	for _, name := range slices.Sorted(maps.Keys(bodies)) {
+		if documents[name], err = newDocument(assetContentTypes[path.Ext(name)], bodies[name]); err != nil {
 			return nil, err
 		}
 		manifest = fmt.Appendln(manifest, name, documents[name].entityTag)
 	}
 	return &assetBundle{fingerprint: computeFingerprint(manifest), documents: documents}, nil
+}
+
+// readAssetBodies returns the content of each asset by its name.
+func readAssetBodies() (map[string][]byte, error) {
+	entries, err := assetFiles.ReadDir("assets")
+	if err != nil {
+		return nil, err
+	}
+	bodies := map[string][]byte{}
+	for _, entry := range entries {
+		if bodies[entry.Name()], err = assetFiles.ReadFile("assets/" + entry.Name()); err != nil {
+			return nil, err
+		}
+	}
+	for _, name := range styleNames {
+		style, err := assetFiles.ReadFile("styles/" + name + ".css")
+		if err != nil {
+			return nil, err
+		}
+		bodies[styleSheetName] = append(bodies[styleSheetName], style...)
+	}
+	return bodies, nil
 }
 
 func (b *assetBundle) buildPath(name string) string {

@@ -94,7 +94,7 @@ func TestAssetOfThisReleaseIsImmutable(t *testing.T) {
 }
 
 func TestAssetOfAnotherReleaseIsServedWithoutCaching(t *testing.T) {
-	asset := newFixture(t).get("/assets/store/0000000000000000/base.css")
+	asset := newFixture(t).get("/assets/store/0000000000000000/store.css")
 
 	assert.Equal(t, http.StatusOK, asset.Code)
 	assert.Equal(t, "no-cache", asset.Header().Get("Cache-Control"))

@@ -3,18 +3,25 @@ package storepage
 import (
 	"cmp"
 	"fmt"
+	"unicode/utf8"
 
 	"arribo/server/internal/photo"
 	"arribo/server/internal/storefront"
 )
 
-// aboveFoldCardCount is two rows of the grid on a phone, and one on a desktop.
-const aboveFoldCardCount = 4
+const (
+	// aboveFoldCardCount is two rows of the grid on a phone, and one on a desktop.
+	aboveFoldCardCount = 4
+	// maxTaglineLength is the number of characters that fit on two lines beside the logo of a phone page.
+	maxTaglineLength = 48
+)
 
 type listingView struct {
 	pageView
-	Store           storeView
-	Preview         linkPreview
+	Store   storeView
+	Preview linkPreview
+	// HasTagline is true when the store's description is short enough to go beside the logo.
+	HasTagline      bool
 	SearchText      string
 	MaxSearchLength int
 	// IsLanguageExplicit makes the search form submit the language.
@@ -34,10 +41,11 @@ func (r *renderer) renderListing(locale locale, store storefront.Store, listing 
 		pageView:           newPageView(locale, path, buildListingQuery(searchText, listing.PageNumber)),
 		Store:              r.newStoreView(locale, store),
 		Preview:            r.newListingPreview(locale.text, store, listing),
+		HasTagline:         store.Description != "" && utf8.RuneCountInString(store.Description) <= maxTaglineLength,
 		SearchText:         searchText,
 		MaxSearchLength:    maxSearchLength,
 		IsLanguageExplicit: locale.isExplicit,
-		Heading:            locale.text.Products,
+		Heading:            locale.text.CatalogTitle,
 		MatchCount:         listing.MatchCount,
 	}
 	view.Title = store.Name

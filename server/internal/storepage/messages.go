@@ -25,7 +25,7 @@ type messages struct {
 	Search            string
 	SubmitSearch      string
 	ClearSearch       string
-	Products          string
+	CatalogTitle      string
 	ProductCount      pluralMessage
 	SearchTitleFormat string
 	Pagination        string

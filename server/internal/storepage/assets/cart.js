@@ -105,6 +105,8 @@ async function placeOrder() {
 
 function openDialog() {
   if (!dialog.open) dialog.showModal();
+  // The list of changes is above the lines.
+  getElement('.cart-content').scrollTop = 0;
 }
 
 function dismissNotices() {

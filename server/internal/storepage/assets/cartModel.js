@@ -56,14 +56,22 @@ export function reconcileLine(cart, productId, product) {
   const oldLine = findLine(cart, productId);
   if (!oldLine) return cart;
 
-  const newCart = setQuantity(cart, product ?? oldLine, product ? oldLine.quantity : 0);
+  let newCart = setQuantity(cart, product ?? oldLine, product ? oldLine.quantity : 0);
   const line = findLine(newCart, productId);
-  const changes = [...cart.changes];
-  if (!line) {
-    changes.push({ type: product ? 'soldOut' : 'unavailable', line: oldLine });
-  } else {
-    if (line.quantity < oldLine.quantity) changes.push({ type: 'reduced', line });
-    if (line.priceCents !== oldLine.priceCents) changes.push({ type: 'repriced', line });
-  }
-  return { ...newCart, changes };
+  if (!line) return recordChange(newCart, product ? 'soldOut' : 'unavailable', oldLine);
+
+  if (line.quantity < oldLine.quantity) newCart = recordChange(newCart, 'reduced', line);
+  if (line.priceCents !== oldLine.priceCents) newCart = recordChange(newCart, 'repriced', line);
+  return newCart;
+}
+
+/**
+ * Replaces an earlier change of the same type to the same line, whose figures are outdated.
+ * @type {(cart: Cart, type: Change['type'], line: Line) => Cart}
+ */
+function recordChange(cart, type, line) {
+  const otherChanges = cart.changes.filter(
+    (change) => change.type !== type || change.line.id !== line.id,
+  );
+  return { ...cart, changes: [...otherChanges, { type, line }] };
 }

@@ -1,5 +1,3 @@
-/* The product page. */
-
 .product-top-bar {
   padding-block: 10px;
 }
