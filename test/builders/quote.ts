@@ -11,6 +11,7 @@ export function buildQuote(overrides: Partial<Quote> = {}): Quote {
     id: randomUUID(),
     parentQuoteId: null,
     scenarioName: null,
+    shipmentId: null,
     input: buildExemptInput(),
     supplier: 'Yiwu Time',
     notes: '',

@@ -1,9 +1,10 @@
 export const quotesMigration = [
-  // The foreign key is deferred so that a restore can write a scenario before its base quote.
+  // The foreign keys are deferred so that a restore can write its rows in any order.
   `create table quotes (
     id text primary key,
     parentQuoteId text references quotes (id) on delete cascade deferrable initially deferred,
     scenarioName text check ((scenarioName is null) = (parentQuoteId is null)),
+    shipmentId text references shipments (id) on delete set null deferrable initially deferred,
     supplier text not null,
     notes text not null,
     rateFetchedAt text not null,
@@ -20,7 +21,8 @@ export const quotesMigration = [
     marginPct text,
     input text not null check (json_valid(input))
   ) strict`,
-  // These indexes hold every column that a filter reads, so a search visits only matching rows.
+  `create index quotesByShipment on quotes (shipmentId)`,
+  // These two indexes hold every column that a filter reads, so a search visits only matching rows.
   `create index quotesByDate on quotes (parentQuoteId, createdAt, id, route, searchText)`,
   `create index quotesBySupplier on quotes (parentQuoteId, supplierKey, createdAt, id, supplier)`,
   `create table quoteProducts (

@@ -3,6 +3,7 @@ export interface QuoteRow extends DerivedQuoteColumns {
   /** This and `scenarioName` are set on a scenario and null on a base quote. */
   parentQuoteId: string | null;
   scenarioName: string | null;
+  shipmentId: string | null;
   supplier: string;
   notes: string;
   rateFetchedAt: string;

@@ -13,6 +13,7 @@ export const quoteSchema = z
     /** Set on a scenario. It names a base quote, never another scenario. */
     parentQuoteId: z.uuid().nullable(),
     scenarioName: z.string().min(1).max(MAX_SCENARIO_NAME_LENGTH).nullable(),
+    shipmentId: z.uuid().nullable(),
     input: quoteInputSchema,
     supplier: z.string().max(MAX_NAME_LENGTH),
     notes: z.string().max(MAX_NOTES_LENGTH),

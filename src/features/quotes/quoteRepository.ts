@@ -45,6 +45,7 @@ async function upsertQuoteRows(db: Db, quotes: readonly Quote[]): Promise<void> 
       conflict.column('id').doUpdateSet(({ ref }) => ({
         parentQuoteId: ref('excluded.parentQuoteId'),
         scenarioName: ref('excluded.scenarioName'),
+        shipmentId: ref('excluded.shipmentId'),
         supplier: ref('excluded.supplier'),
         notes: ref('excluded.notes'),
         rateFetchedAt: ref('excluded.rateFetchedAt'),

@@ -8,6 +8,7 @@ export const QUOTE_COLUMNS = [
   'id',
   'parentQuoteId',
   'scenarioName',
+  'shipmentId',
   'input',
   'supplier',
   'notes',
