@@ -28,7 +28,7 @@ var formatsByMediaType = map[string]format{
 	"image/jpeg": {jpeg.Decode, jpeg.DecodeConfig, imagemeta.JPEG, getJPEGPeakBytesPerPixel},
 	"image/png":  {png.Decode, png.DecodeConfig, imagemeta.PNG, getPNGPeakBytesPerPixel},
 	// A lossy WebP decodes its alpha plane through two RGBA buffers.
-	"image/webp": {webp.Decode, webp.DecodeConfig, imagemeta.WebP, func(color.Model) int64 { return 11 }},
+	"image/webp": {decodeWebP, webp.DecodeConfig, imagemeta.WebP, func(color.Model) int64 { return 11 }},
 	// An interlaced GIF holds its palette indexes twice.
 	"image/gif": {gif.Decode, gif.DecodeConfig, imagemeta.GIF, func(color.Model) int64 { return 2 }},
 }
@@ -59,10 +59,13 @@ func getPNGPeakBytesPerPixel(model color.Model) int64 {
 }
 
 // detectFormat identifies a file by its content, since phones name HEIC files .jpg.
-func detectFormat(content io.Reader) (format, error) {
-	detected, err := mimetype.DetectReader(content)
+func detectFormat(file io.ReaderAt) (format, error) {
+	detected, err := mimetype.DetectReader(newFileReader(file))
 	if err != nil {
 		return format{}, fmt.Errorf("detect photo format: %w", err)
+	}
+	if detected.Is("image/webp") && isAnimatedWebP(newFileReader(file)) {
+		return format{}, &UnsupportedFormatError{formatName: "Animated WebP"}
 	}
 	// A subtype, such as animated PNG, is readable as its parent.
 	for mediaType := detected; mediaType != nil; mediaType = mediaType.Parent() {

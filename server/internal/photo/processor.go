@@ -48,7 +48,7 @@ func (p *Processor) Process(ctx context.Context, file io.ReaderAt) (Renditions, 
 	ctx, cancel := context.WithTimeoutCause(ctx, p.timeout, ErrBusy)
 	defer cancel()
 
-	fileFormat, err := detectFormat(newFileReader(file))
+	fileFormat, err := detectFormat(file)
 	if err != nil {
 		return Renditions{}, err
 	}

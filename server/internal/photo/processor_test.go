@@ -54,11 +54,12 @@ func TestProcessDecodesEveryAcceptedFormat(t *testing.T) {
 
 func TestProcessNamesUnsupportedFormat(t *testing.T) {
 	for expectedFormat, file := range map[string]string{
-		"HEIC": testimage.HEICHeader,
-		"AVIF": "\x00\x00\x00\x1cftypavif\x00\x00\x00\x00avifmif1miaf",
-		"TIFF": "II*\x00\x08\x00\x00\x00",
-		"PDF":  "%PDF-1.7\n",
-		"SVG":  `<svg xmlns="http://www.w3.org/2000/svg"><script/></svg>`,
+		"HEIC":          testimage.HEICHeader,
+		"AVIF":          "\x00\x00\x00\x1cftypavif\x00\x00\x00\x00avifmif1miaf",
+		"Animated WebP": string(readFixture(t, "animated.webp")),
+		"TIFF":          "II*\x00\x08\x00\x00\x00",
+		"PDF":           "%PDF-1.7\n",
+		"SVG":           `<svg xmlns="http://www.w3.org/2000/svg"><script/></svg>`,
 	} {
 		t.Run(expectedFormat, func(t *testing.T) {
 			_, err := processFile(t, []byte(file))

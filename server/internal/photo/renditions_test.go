@@ -82,3 +82,9 @@ func TestPreviewOfNoiseIsUnder300Kilobytes(t *testing.T) {
 	require.NoError(t, err)
 	assert.Less(t, len(renditions.ContentBySize[photo.SizePreview]), 300_000)
 }
+
+func TestRenditionKeepsWhiteOfLossyWebP(t *testing.T) {
+	large := decodeRendition(t, readFixture(t, "lossy_white.webp"), photo.SizeLarge)
+
+	assert.Equal(t, color.Gray{Y: 255}, color.GrayModel.Convert(large.At(8, 8)))
+}
