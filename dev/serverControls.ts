@@ -27,3 +27,8 @@ export async function readSignInCode(serverUrl: string, email: string): Promise<
   if (!code) throw new Error(`read sign-in code: no message to ${email} holds one`);
   return code;
 }
+
+/** Adds the next event to a shipment of the DHL stand-in. */
+export async function advanceShipment(serverUrl: string, trackingNumber: string): Promise<void> {
+  await sendRequest(`${serverUrl}/dev/shipments/${trackingNumber}/advance`, { method: 'POST' });
+}

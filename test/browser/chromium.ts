@@ -3,8 +3,12 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-/** No host name resolves, so a test cannot reach anything but the servers that it started. */
-export const CHROMIUM_ARGUMENTS = ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'];
+export const CHROMIUM_ARGUMENTS = [
+  // No host name resolves, so a test cannot reach anything but the servers that it started.
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  // Software compositing costs less than an emulated GPU.
+  '--disable-gpu',
+];
 
 export function findChromium() {
   const executablePath =

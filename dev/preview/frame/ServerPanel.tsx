@@ -1,11 +1,17 @@
-import { setStandInRate } from '../../serverControls';
+import { advanceShipment, setStandInRate } from '../../serverControls';
 import { useActionStatus } from './useActionStatus';
 
+const IN_TRANSIT_TRACKING_NUMBER = '1234567891';
+
 export function ServerPanel({ serverUrl }: { serverUrl: string }) {
-  const [status, submitRate] = useActionStatus(async (form) => {
+  const [rateStatus, submitRate] = useActionStatus(async (form) => {
     const rate = Number(form.get('rate'));
     await setStandInRate(serverUrl, rate);
     return `The sell rate is ${rate.toFixed(3)}.`;
+  });
+  const [shipmentStatus, submitShipment] = useActionStatus(async () => {
+    await advanceShipment(serverUrl, IN_TRANSIT_TRACKING_NUMBER);
+    return 'The shipment has a new event.';
   });
 
   return (
@@ -25,7 +31,11 @@ export function ServerPanel({ serverUrl }: { serverUrl: string }) {
         />
         <button>Set rate</button>
       </form>
-      <output>{status}</output>
+      <output>{rateStatus}</output>
+      <form className="row" action={submitShipment}>
+        <button>Advance shipment {IN_TRANSIT_TRACKING_NUMBER}</button>
+      </form>
+      <output>{shipmentStatus}</output>
       <a href={`${serverUrl}/dev/mail`} target="_blank">
         Open the mailbox for sign-in codes
       </a>
