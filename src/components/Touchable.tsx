@@ -7,8 +7,8 @@ import {
 } from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
-  /** The accessible name. */
-  label: string;
+  /** The accessible name, or null for a control that all its own text names. */
+  label: string | null;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -17,7 +17,7 @@ export function Touchable({ label, style, disabled, ...props }: TouchableProps) 
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={label ?? undefined}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}

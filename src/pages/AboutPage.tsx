@@ -9,6 +9,7 @@ import { Box } from '../components/Box';
 import { Card } from '../components/Card';
 import { HeroCard } from '../components/HeroCard';
 import { IconTile } from '../components/IconTile';
+import { Logo } from '../components/Logo';
 import { Screen } from '../components/Screen';
 import { StackHeader } from '../components/StackHeader';
 import { Text } from '../components/Text';
@@ -26,6 +27,7 @@ export function AboutPage() {
     <Screen>
       <StackHeader title={t('about.title')} />
       <HeroCard alignItems="center" gap="xs" paddingVertical="xl">
+        <Logo />
         <Text variant="title" color="onHero">
           Arribo
         </Text>

@@ -6,6 +6,8 @@ import type { AppContext } from './thunk';
 /** The cache of repository and API reads. Each feature injects its own endpoints and tags. */
 export const queryApi = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
+  // By default an invalidation waits for every pending request, so a slow server would delay lists.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

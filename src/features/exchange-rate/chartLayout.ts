@@ -2,7 +2,7 @@ import { countDaysBetween } from './rateHistory';
 import type { RateSnapshot } from './rateSnapshot';
 
 const TICK_STEPS_IN_CENTS = [1, 2, 5, 10, 20, 50, 100, 200];
-const MAX_TICK_COUNT = 4;
+const MAX_TICK_COUNT = 5;
 /** The least span of the vertical axis, in soles, so that a flat month looks flat. */
 const MIN_SPAN = 0.02;
 /** A threshold further than this from the data, in soles, is drawn at the edge of the chart. */

@@ -51,7 +51,7 @@ export function RateSummaryCard({ onPress }: { onPress: () => void }) {
   const sourceAndAge = `${source} · ${formatAge(snapshot.fetchedAt, now)}`;
 
   return (
-    <Touchable label={`${title}, ${amount}, ${sourceAndAge}`} onPress={onPress}>
+    <Touchable label={null} onPress={onPress}>
       <HeroCard>
         <Box flexDirection="row" alignItems="center">
           <Box flex={1}>
