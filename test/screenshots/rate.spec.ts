@@ -1,0 +1,59 @@
+import { en } from '../../src/i18n/en';
+import { es } from '../../src/i18n/es';
+import { expect, test } from './fixtures';
+
+test('rate and alerts', async ({ app, page, language, takeScreenshot }) => {
+  const { common, rateAlerts } = { es, en }[language];
+  await app.open();
+  await page.getByRole('tab', { name: common.tabs.rate }).click();
+  await expect(page.getByLabel(rateAlerts.threshold)).toBeVisible();
+  await takeScreenshot('first-use');
+
+  await page.getByLabel(rateAlerts.threshold).fill('3.48');
+  await page.getByRole('button', { name: rateAlerts.create }).click();
+  await page.getByRole('img', { name: /3\.\d{3}.*3\.\d{3}/ }).click();
+  await takeScreenshot('alert-and-touched-day');
+
+  await page.getByRole('button', { name: rateAlerts.edit }).click();
+  await takeScreenshot('edit-alert', { fullPage: false });
+});
+
+test('offline with notifications denied', async ({ app, page, language, takeScreenshot }) => {
+  await app.open({ notificationPermission: 'denied' });
+  await expect(page.getByText('S/ 3.500')).toBeVisible();
+  await page.getByRole('tab', { name: { es, en }[language].common.tabs.rate }).click();
+  await app.setOnline(false);
+  await takeScreenshot('offline-and-denied');
+});
+
+test('first fetch', async ({ app, page, takeScreenshot }) => {
+  await page.route('**/rates/latest', () => {});
+  await app.open();
+  await takeScreenshot('loading');
+});
+
+test('few days of history', async ({ app, page, language, takeScreenshot }) => {
+  await page.route('**/rates/history', (route) =>
+    route.continue({ url: `${route.request().url()}?days=4` }),
+  );
+  await app.open();
+  await expect(page.getByText('S/ 3.500')).toBeVisible();
+  await page.getByRole('tab', { name: { es, en }[language].common.tabs.rate }).click();
+  await takeScreenshot('few-days', { fullPage: false });
+});
+
+test('manual rate', async ({ app, page, language, takeScreenshot }) => {
+  const { common, exchangeRate } = { es, en }[language];
+  await app.open({ isOnline: false });
+  await takeScreenshot('missing');
+
+  await page.getByRole('button', { name: exchangeRate.manual.enter }).click();
+  await page.getByRole('textbox').fill('345');
+  await page.getByRole('button', { name: exchangeRate.manual.submit }).click();
+  await takeScreenshot('manual-invalid');
+
+  await page.getByRole('textbox').fill('3.45');
+  await page.getByRole('button', { name: exchangeRate.manual.submit }).click();
+  await page.getByRole('tab', { name: common.tabs.rate }).click();
+  await takeScreenshot('manual');
+});
