@@ -1,7 +1,10 @@
 /** The date on which the rules in this feature were last compared with their sources. */
 export const GUIDE_REVIEW_DATE = '2027-01-09';
 
-export const PERMIT_AGENCIES = {
+/** The flat rate of courier and postal shipments, which overrides the product's own rate. */
+export const COURIER_AD_VALOREM_PCT = '4';
+
+const PERMIT_AGENCIES = {
   phones: 'MTC',
   radioDevices: 'MTC',
   cosmetics: 'DIGEMID',
@@ -13,7 +16,7 @@ export const PERMIT_AGENCIES = {
 
 export type PermitId = keyof typeof PERMIT_AGENCIES;
 
-export interface CategoryRules {
+interface CategoryRules {
   /** The product's own ad valorem in the 2022 tariff. Absent where no rate is confirmed. */
   tariffPct?: '0' | '6' | '11';
   permitId?: PermitId;
@@ -66,4 +69,20 @@ export const CATEGORY_IDS = Object.keys(CATEGORY_RULES) as CategoryId[];
 
 export function getCategoryRules(categoryId: CategoryId): CategoryRules {
   return CATEGORY_RULES[categoryId];
+}
+
+/** Returns an empty string for a category without a permit. */
+export function getPermitAgency(categoryId: CategoryId): string {
+  const { permitId } = getCategoryRules(categoryId);
+  return permitId ? PERMIT_AGENCIES[permitId] : '';
+}
+
+export function getCategoryStatus(
+  categoryId: CategoryId,
+): 'prohibited' | 'permit' | 'unrestricted' {
+  const { isProhibited, permitId } = getCategoryRules(categoryId);
+  if (isProhibited) {
+    return 'prohibited';
+  }
+  return permitId ? 'permit' : 'unrestricted';
 }
