@@ -91,7 +91,7 @@ export const quoteInputArbitrary: fc.Arbitrary<QuoteInput> = fc
       originChargesUsd: createDecimalArbitrary(0, 40),
       localCostsPen: createDecimalArbitrary(0, 200),
       paymentExchangeRate: createDecimalArbitrary(3, 5, 3),
-      taxRegime: fc.constantFrom('nonFiler', 'igvFiler'),
+      taxRegime: fc.constantFrom('standard', 'igvFiler'),
       sellingFeePct: createDecimalArbitrary(0, 15),
     },
     { requiredKeys: ['items'] },

@@ -1,7 +1,7 @@
 import { calculateLandedCost, type LandedCost } from './calculateLandedCost';
 import { createCostAllocator } from './createCostAllocator';
 import { Decimal, toDecimalString, ZERO } from './decimal';
-import { sumOverUnits } from './measureItems';
+import { getFreightBasis, sumOverUnits } from './measureItems';
 import type { QuoteInput } from './quoteInput';
 import type { QuoteItemResult, QuoteResult, QuoteTotals } from './quoteResult';
 import { calculateMargin, getSaleTerms, hasSalePrice } from './saleTerms';
@@ -33,6 +33,7 @@ function buildTotals(input: QuoteInput, cost: LandedCost): QuoteTotals {
     cashOutlayPen: toDecimalString(cost.totalPen.plus(cost.taxCreditPen)),
     totalCostUsd: toDecimalString(cost.totalPen.div(input.rateUsed)),
     totalCostPen: toDecimalString(cost.totalPen),
+    averageUnitCostPen: toDecimalString(cost.totalPen.div(cost.measures.quantity)),
     costComponentsPen: {
       product: toDecimalString(componentsPen.product),
       freight: toDecimalString(componentsPen.freight),
@@ -65,7 +66,11 @@ function buildItemResults(input: QuoteInput, cost: LandedCost): QuoteItemResult[
 
 export function calculateQuote(input: QuoteInput): QuoteResult {
   const cost = calculateLandedCost(input);
-  return { ...buildTotals(input, cost), items: buildItemResults(input, cost) };
+  return {
+    ...buildTotals(input, cost),
+    items: buildItemResults(input, cost),
+    freightBasis: getFreightBasis(cost.measures),
+  };
 }
 
 /** `calculateQuote` without the per-item results, which are most of its cost on a long quote. */

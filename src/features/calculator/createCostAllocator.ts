@@ -1,6 +1,6 @@
 import type { LandedCost } from './calculateLandedCost';
 import { ZERO, type Decimal } from './decimal';
-import { measureItems } from './measureItems';
+import { getFreightBasis, getValueBasis, measureItems } from './measureItems';
 import type { QuoteInput, QuoteItemInput } from './quoteInput';
 
 /** Returns the share of the landed cost, in PEN, of a subset of the quote's items. */
@@ -12,8 +12,8 @@ export type CostAllocator = (items: readonly QuoteItemInput[]) => Decimal;
  * levied on it, and the remainder. Dividing each pool once leaves no division per item.
  */
 export function createCostAllocator(input: QuoteInput, cost: LandedCost): CostAllocator {
-  const valueBasis = cost.measures.value.gt(ZERO) ? 'value' : 'quantity';
-  const freightBasis = cost.measures.weightKg.gt(ZERO) ? 'weightKg' : valueBasis;
+  const valueBasis = getValueBasis(cost.measures);
+  const freightBasis = getFreightBasis(cost.measures);
 
   const taxesOnFreightPen =
     cost.customs.route === 'exempt'

@@ -6,9 +6,7 @@ export interface TaxRates {
 /** Inclusive upper limits of FOB per shipment (D.S. 192-2020-EF). */
 export const FOB_LIMITS_USD = { exempt: '200', simplified: '2000' } as const;
 
-/** The flat rate of courier and postal shipments, which overrides the product's own rate. */
-export const COURIER_AD_VALOREM_PCT = '4';
-export const AD_VALOREM_PRESETS_PCT = ['0', '4', '6', '11'] as const;
+export const AD_VALOREM_PRESETS_PCT: readonly string[] = ['0', '4', '6', '11'];
 export const MAX_AD_VALOREM_PCT = 30;
 
 export const DEFAULT_TAX_RATES: TaxRates = { igvPct: '16', ipmPct: '2' };

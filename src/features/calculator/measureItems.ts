@@ -30,3 +30,12 @@ export function measureItems(items: readonly QuoteItemInput[]): Measures {
     weightKg: hasAllWeights ? sumOverUnits(items, 'unitWeightKg') : ZERO,
   };
 }
+
+/** Items that are all free have no value to allocate by. */
+export function getValueBasis(measures: Measures): keyof Measures {
+  return measures.value.gt(ZERO) ? 'value' : 'quantity';
+}
+
+export function getFreightBasis(measures: Measures): keyof Measures {
+  return measures.weightKg.gt(ZERO) ? 'weightKg' : getValueBasis(measures);
+}

@@ -12,6 +12,7 @@ import {
   type DecimalRange,
 } from '../../lib/money';
 import { CATEGORY_IDS } from '../import-guide/categories';
+import { TAX_REGIMES } from '../settings/settingsSchema';
 import { MAX_AD_VALOREM_PCT } from './customsRates';
 
 export const MAX_ITEM_COUNT = 100;
@@ -64,7 +65,7 @@ export const quoteInputSchema = z.object({
   localCostsPen: amountSchema.optional(),
   /** The card's or bank's rate, which converts every USD cost except the taxes. */
   paymentExchangeRate: exchangeRateSchema.optional(),
-  taxRegime: z.enum(['nonFiler', 'igvFiler']).optional(),
+  taxRegime: z.enum(TAX_REGIMES).optional(),
   /** A percentage of the full selling price. */
   sellingFeePct: percentSchema.optional(),
 });

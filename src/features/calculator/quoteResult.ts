@@ -1,6 +1,11 @@
+import type { Measures } from './measureItems';
+import type { QuoteInput } from './quoteInput';
+
 export type QuoteRoute = 'exempt' | 'simplified';
 
-export type CostComponent = 'product' | 'freight' | 'taxes' | 'other';
+export const COST_COMPONENTS = ['product', 'freight', 'taxes', 'other'] as const;
+
+export type CostComponent = (typeof COST_COMPONENTS)[number];
 
 /** The figures of the whole shipment. Only the three taxes are rounded to the cent. */
 export interface QuoteTotals {
@@ -21,6 +26,8 @@ export interface QuoteTotals {
   cashOutlayPen: string;
   totalCostUsd: string;
   totalCostPen: string;
+  /** Over all units. In a quote with one item, it is that item's unit cost. */
+  averageUnitCostPen: string;
   /** The terms of `totalCostPen`. `freight` includes paid insurance. */
   costComponentsPen: Record<CostComponent, string>;
   /** This and the next three cover the items with a selling price, and are null without any. */
@@ -42,4 +49,16 @@ export interface QuoteItemResult {
 
 export interface QuoteResult extends QuoteTotals {
   items: QuoteItemResult[];
+  /** The measure by which freight was allocated to `items`. */
+  freightBasis: keyof Measures;
+}
+
+export interface CalculatedQuote {
+  input: QuoteInput;
+  result: QuoteResult;
+}
+
+/** Whether a margin, as an amount or a percentage, is negative. */
+export function isLoss(margin: string): boolean {
+  return Number(margin) < 0;
 }

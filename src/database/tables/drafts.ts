@@ -1,0 +1,5 @@
+export interface DraftRow {
+  key: string;
+  /** The calculator's unsaved text, as JSON. */
+  content: string;
+}

@@ -1,0 +1,106 @@
+import { useMemo, useRef, type ComponentType, type ReactNode } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { Box } from '../../../components/Box';
+import { Screen, type ScreenScrollHandle } from '../../../components/Screen';
+import type { CategoryId } from '../../import-guide/categories';
+import { TermSheetProvider } from '../../import-guide/components/TermSheetProvider';
+import { DraftProvider, type DraftProviderProps } from '../draft/DraftProvider';
+import { SubmissionProvider } from '../draft/SubmissionProvider';
+import type { QuoteRoute } from '../quoteResult';
+import { CalculatorHeader } from './CalculatorHeader';
+import { DraftBanners } from './DraftBanners';
+import { AdValoremCard } from './form/AdValoremCard';
+import { CostsCard } from './form/CostsCard';
+import { MoreOptionsCard } from './form/MoreOptionsCard';
+import { NameSuggestionsContext, type NameSuggestionsProps } from './form/NameFields';
+import { PermitWarnings } from './form/PermitWarnings';
+import { ProductsCard } from './form/ProductsCard';
+import { RouteBanner } from './form/RouteBanner';
+import { SaleCard } from './form/SaleCard';
+import { QuoteActionsCard, type QuoteAction } from './QuoteActionsCard';
+import { Breakdown } from './results/Breakdown';
+import { ResultBar, type SaveProps } from './results/ResultBar';
+
+interface CalculatorProps extends DraftProviderProps, SaveProps {
+  onRouteChange: (route: QuoteRoute) => void;
+  /** Opens the import guide, at a category if one is given. */
+  onOpenGuide: (categoryId?: CategoryId) => void;
+  /** Defaults to the name of `route`. */
+  title?: string;
+  /** Replaces the exchange rate in the header. */
+  headerActions?: ReactNode;
+  /** Rows under the results that act on the draft's content. */
+  quoteActions?: readonly QuoteAction[];
+  aboveForm?: ReactNode;
+  belowResults?: ReactNode;
+  NameSuggestions?: ComponentType<NameSuggestionsProps>;
+}
+
+/** Both calculators. Only its leaves subscribe to the draft, so a keystroke does not render it. */
+export function Calculator({
+  draftKey,
+  initialContent,
+  route,
+  onRouteChange,
+  onOpenGuide,
+  title,
+  headerActions,
+  quoteActions = [],
+  aboveForm,
+  belowResults,
+  NameSuggestions,
+  ...saveProps
+}: CalculatorProps) {
+  const scrollRef = useRef<ScreenScrollHandle>(null);
+  const formHeightRef = useRef(0);
+  const nameSuggestions = useMemo(() => ({ Suggestions: NameSuggestions }), [NameSuggestions]);
+
+  async function showBreakdown(): Promise<void> {
+    await KeyboardController.dismiss();
+    scrollRef.current?.scrollTo({ y: formHeightRef.current });
+  }
+
+  return (
+    <DraftProvider draftKey={draftKey} initialContent={initialContent} route={route}>
+      <SubmissionProvider>
+        <TermSheetProvider>
+          <CalculatorHeader title={title} actions={headerActions} />
+          <Screen
+            scrollRef={scrollRef}
+            footerColor="hero"
+            footer={
+              <ResultBar
+                {...saveProps}
+                onShowBreakdown={() => void showBreakdown()}
+                onRouteChange={onRouteChange}
+              />
+            }
+          >
+            <Box
+              gap="m"
+              onLayout={(event) => {
+                formHeightRef.current = event.nativeEvent.layout.height;
+              }}
+            >
+              <DraftBanners />
+              {aboveForm}
+              <NameSuggestionsContext value={nameSuggestions}>
+                <ProductsCard />
+              </NameSuggestionsContext>
+              <RouteBanner onRouteChange={onRouteChange} />
+              <PermitWarnings onOpenGuide={onOpenGuide} />
+              <CostsCard />
+              {route === 'simplified' && <AdValoremCard onOpenGuide={() => onOpenGuide()} />}
+              <SaleCard />
+              <MoreOptionsCard />
+            </Box>
+            <Breakdown />
+            <QuoteActionsCard actions={quoteActions} />
+            {belowResults}
+          </Screen>
+        </TermSheetProvider>
+      </SubmissionProvider>
+    </DraftProvider>
+  );
+}

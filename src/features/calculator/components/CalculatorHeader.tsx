@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Badge } from '../../../components/Badge';
+import { StackHeader } from '../../../components/StackHeader';
+import { parseExchangeRate } from '../../../lib/money';
+import { formatRateInSoles } from '../../exchange-rate/formatRateInSoles';
+import type { CalculatorRootState } from '../draft/createDraftSelectors';
+import { useDraftEditor, useDraftValue } from '../draft/DraftProvider';
+
+/** Shows `actions` in the header, or the exchange rate in use when there are none. */
+export function CalculatorHeader({ title, actions }: { title?: string; actions?: ReactNode }) {
+  const { t } = useTranslation('calculator');
+  const { route, selectTerms } = useDraftEditor();
+  const rateOverride = useDraftValue((draft) => parseExchangeRate(draft.rateOverride));
+  const baseRate = useSelector((state: CalculatorRootState) => selectTerms(state).rateUsed);
+  const rate = rateOverride ?? baseRate;
+  const rateBadge = rate && (
+    <Badge
+      tone={rateOverride ? 'warning' : 'primary'}
+      label={t('rateBadge', { rate: formatRateInSoles(rate) })}
+    />
+  );
+  return <StackHeader title={title ?? t(`routes.${route}`)} actions={actions ?? rateBadge} />;
+}

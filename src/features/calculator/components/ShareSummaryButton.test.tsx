@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  EXEMPT_ORDER,
+  fillFields,
+  openCalculator,
+  pressButton,
+} from '../../../../test/actions/calculator';
+import { renderApp } from '../../../../test/renderApp';
+
+async function openPreview() {
+  const { services } = await renderApp();
+  await openCalculator('Exempt');
+  await fillFields({ ...EXEMPT_ORDER, 'Supplier (optional)': 'Yiwu Time' });
+  await pressButton('Share summary');
+  return services.share;
+}
+
+it('shares the previewed text without supplier or margin by default', async () => {
+  const share = await openPreview();
+  const previewText = screen.getByText(/Total cost: S\/ 612.50/).props.children;
+
+  await pressButton('Share');
+
+  expect(share.sharedTexts).toEqual([previewText]);
+  expect(previewText).not.toMatch(/Yiwu Time|48\.96|120\.00/);
+});
+
+it.each([
+  ['Include supplier', 'Supplier: Yiwu Time'],
+  ['Include selling price and margin', 'margin 48.96 %'],
+])('shares more when "%s" is switched on', async (name, expectedText) => {
+  const share = await openPreview();
+
+  await fireEvent.press(screen.getByRole('switch', { name }));
+  await pressButton('Share');
+
+  expect(share.sharedTexts).toEqual([expect.stringContaining(expectedText)]);
+});
+
+it('shows an error in the preview when the share sheet fails', async () => {
+  const share = await openPreview();
+  jest.spyOn(share, 'shareText').mockRejectedValueOnce(new Error('no activity'));
+
+  await pressButton('Share');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t share the summary/);
+});

@@ -1,0 +1,97 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Banner } from '../../../components/Banner';
+import { Box } from '../../../components/Box';
+import { Button } from '../../../components/Button';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { TextButton } from '../../../components/TextButton';
+import { Toggle } from '../../../components/Toggle';
+import { useServices } from '../../../services/ServicesContext';
+import { buildSummaryText } from '../buildSummaryText';
+import { useDraftValue } from '../draft/DraftProvider';
+import type { CalculatedQuote } from '../quoteResult';
+
+/** Keeps the Share button in view under the summary of a long order. */
+const PREVIEW_MAX_HEIGHT = 340;
+
+function SummaryPreview({ onShared, ...quote }: CalculatedQuote & { onShared: () => void }) {
+  const { t } = useTranslation('calculator');
+  const { share } = useServices();
+  const supplier = useDraftValue((draft) => draft.supplier.trim());
+  const [includesSupplier, setIncludesSupplier] = useState(false);
+  const [includesMargin, setIncludesMargin] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+  const text = buildSummaryText(t, quote, {
+    supplier: includesSupplier ? supplier : '',
+    includesMargin,
+  });
+
+  async function shareSummary(): Promise<void> {
+    try {
+      if ((await share.shareText(text)) === 'shared') {
+        onShared();
+      }
+    } catch {
+      setHasFailed(true);
+    }
+  }
+
+  return (
+    <>
+      <Box maxHeight={PREVIEW_MAX_HEIGHT} borderRadius="field" backgroundColor="primaryMuted">
+        <ScrollView nestedScrollEnabled tabIndex={0}>
+          <Text variant="caption" color="text" padding="m" selectable>
+            {text}
+          </Text>
+        </ScrollView>
+      </Box>
+      <Box>
+        {supplier !== '' && (
+          <ListRow
+            title={t('summary.includeSupplier')}
+            accessory={
+              <Toggle
+                label={t('summary.includeSupplier')}
+                isOn={includesSupplier}
+                onChange={setIncludesSupplier}
+              />
+            }
+          />
+        )}
+        {quote.result.marginPct !== null && (
+          <ListRow
+            title={t('summary.includeMargin')}
+            accessory={
+              <Toggle
+                label={t('summary.includeMargin')}
+                isOn={includesMargin}
+                onChange={setIncludesMargin}
+              />
+            }
+          />
+        )}
+      </Box>
+      {hasFailed && <Banner tone="negative" message={t('summary.failed')} />}
+      <Button icon={Share2} label={t('share', { ns: 'common' })} onPress={shareSummary} />
+    </>
+  );
+}
+
+/** Opens a preview. Supplier and margin start off each time, since it may go to a customer. */
+export function ShareSummaryButton(quote: CalculatedQuote) {
+  const { t } = useTranslation('calculator');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <TextButton icon={Share2} label={t('summary.title')} onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} title={t('summary.title')} onClose={() => setIsOpen(false)}>
+        <SummaryPreview {...quote} onShared={() => setIsOpen(false)} />
+      </Sheet>
+    </>
+  );
+}

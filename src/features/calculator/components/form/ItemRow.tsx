@@ -1,0 +1,63 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Box } from '../../../../components/Box';
+import { Icon } from '../../../../components/Icon';
+import { NumericText } from '../../../../components/NumericText';
+import { Text } from '../../../../components/Text';
+import { Touchable } from '../../../../components/Touchable';
+import { useDraftValue } from '../../draft/DraftProvider';
+import { getItem } from '../../draft/editDraft';
+import { isFilledItem, parseItem } from '../../draft/parseDraft';
+import { formatOrderLine, getItemName } from '../../itemText';
+
+interface ItemRowProps {
+  itemId: number;
+  index: number;
+  onExpand: (itemId: number) => void;
+}
+
+/** A collapsed item. Memoized so that expanding one item does not render the other 99. */
+export const ItemRow = memo(function ItemRow({ itemId, index, onExpand }: ItemRowProps) {
+  const { t } = useTranslation('calculator');
+  const [item, currency] = useDraftValue(
+    (draft) => [getItem(draft, itemId), draft.inputCurrency] as const,
+  );
+  const { input, invalidFields } = parseItem(item, currency);
+  const name = getItemName(t, item, index);
+  const validInput = invalidFields.length === 0 ? input : null;
+  const detail = validInput ? formatOrderLine(validInput, currency) : t('items.incomplete');
+
+  return (
+    <Touchable
+      label={t('items.edit', { name })}
+      accessibilityHint={detail}
+      onPress={() => onExpand(itemId)}
+    >
+      <Box
+        flexDirection="row"
+        alignItems="center"
+        gap="s"
+        minHeight={56}
+        paddingHorizontal="m"
+        paddingVertical="s"
+        borderRadius="field"
+        backgroundColor="background"
+      >
+        <Box flex={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {name}
+          </Text>
+          <NumericText
+            variant="caption"
+            color={!validInput && isFilledItem(item) ? 'negative' : 'textMuted'}
+          >
+            {detail}
+          </NumericText>
+        </Box>
+        <Icon icon={ChevronDown} color="textMuted" size={18} />
+      </Box>
+    </Touchable>
+  );
+});

@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  EXEMPT_ORDER,
+  fillFields,
+  openCalculator,
+  pressButton,
+  selectOption,
+} from '../../../../../test/actions/calculator';
+import { renderApp } from '../../../../../test/renderApp';
+
+const SALE_PRICE_LABEL = 'Selling price per unit (optional)';
+
+beforeEach(async () => {
+  await renderApp();
+  await openCalculator('Exempt');
+  await fillFields(EXEMPT_ORDER);
+  await pressButton('What should I charge?');
+});
+
+it('applies the selling price for a target margin with one tap', async () => {
+  await selectOption('40 %');
+
+  await pressButton('Use this price');
+
+  expect(screen.getByLabelText(SALE_PRICE_LABEL)).toHaveDisplayValue('102.09');
+});
+
+it('restores the typed selling price on Undo', async () => {
+  await pressButton('Use this price');
+
+  await pressButton('Undo');
+
+  expect(screen.getByLabelText(SALE_PRICE_LABEL)).toHaveDisplayValue('120.00');
+});
+
+it('explains a supplier price that stops at the exempt limit', async () => {
+  await selectOption('30 %');
+
+  expect(screen.getByLabelText(/pay the supplier.*US\$ 20\.00/)).toBeOnTheScreen();
+  expect(screen.getByText(/where taxes take you below that margin/)).toBeOnTheScreen();
+});
+
+it('says that no price reaches a margin of 100 %', async () => {
+  await fillFields({ 'Target margin': '100' });
+
+  expect(screen.getByText(/No price reaches that margin/)).toBeOnTheScreen();
+});

@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  fillFields,
+  openCalculator,
+  pressButton,
+  selectOption,
+} from '../../../../../test/actions/calculator';
+import { renderApp } from '../../../../../test/renderApp';
+
+beforeEach(() => renderApp());
+
+describe('several products', () => {
+  beforeEach(async () => {
+    await openCalculator('Exempt');
+    await fillFields({ 'Product name': 'Lamp', Quantity: '3', 'Unit price': '25', Freight: '40' });
+    await pressButton('Add product');
+  });
+
+  it('keeps the results while the added product is blank', () => {
+    expect(screen.getByLabelText('Total cost: S/ 490.00')).toBeOnTheScreen();
+  });
+
+  it("shows each product's share of the cost", async () => {
+    await fillFields({ Quantity: '5', 'Unit price': '5' });
+
+    expect(screen.getByText('S/ 367.50')).toBeOnTheScreen();
+    expect(screen.getByText('S/ 122.50')).toBeOnTheScreen();
+  });
+
+  it('says that the margin is partial when one product has no selling price', async () => {
+    await fillFields({ Quantity: '5', 'Unit price': '5', 'Selling price': '49' });
+
+    expect(screen.getByLabelText('Partial margin: 50.00 %')).toBeOnTheScreen();
+  });
+
+  it('expands an incomplete product on Save', async () => {
+    await fillFields({ Quantity: '5' });
+    await pressButton('Edit Lamp');
+
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('5');
+    expect(screen.getByRole('alert')).toHaveTextContent('Fill this in.');
+  });
+
+  it('removes a product from the FOB value', async () => {
+    await fillFields({ Quantity: '5', 'Unit price': '5' });
+    await pressButton('Edit Lamp');
+
+    await pressButton('Remove product');
+
+    expect(screen.getByText('US$ 25.00 of 200')).toBeOnTheScreen();
+  });
+
+  it('restores a removed product on Undo', async () => {
+    await fillFields({ Quantity: '5', 'Unit price': '5' });
+    await pressButton('Remove product');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('US$ 100.00 of 200')).toBeOnTheScreen();
+  });
+});
+
+describe('categories', () => {
+  it.each(['Exempt', 'Simplified'] as const)(
+    'warns of the permit of an accepted suggestion in %s',
+    async (calculator) => {
+      await openCalculator(calculator);
+      await fillFields({ 'Product name': 'Celular Redmi 13' });
+
+      await pressButton('Phones? Check the restrictions');
+
+      expect(screen.getByText('Phones: you need a permit from MTC')).toBeOnTheScreen();
+    },
+  );
+
+  it('opens the category in the guide from its warning', async () => {
+    await openCalculator('Exempt');
+    await fillFields({ 'Product name': 'Celular Redmi 13' });
+    await pressButton('Phones? Check the restrictions');
+
+    await pressButton('See the guide');
+
+    expect(await screen.findByText('Up to 5 phones of approved models.')).toBeOnTheScreen();
+  });
+
+  it('keeps the ad valorem rate when a category with its own rate is picked', async () => {
+    await openCalculator('Simplified');
+    await pressButton('More options');
+    await pressButton('Category, No category');
+
+    await selectOption('Clothing');
+
+    expect(screen.getByRole('button', { name: 'Category, Clothing' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: '4 %' })).toBeChecked();
+  });
+});

@@ -1,0 +1,35 @@
+import { memo, useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { SectionHeading } from '../../../../components/Heading';
+import { calculateQuote } from '../../calculateQuote';
+import { useDraftEditor } from '../../draft/DraftProvider';
+import type { QuoteInput } from '../../quoteInput';
+import { ShareSummaryButton } from '../ShareSummaryButton';
+import { BreakEvenCard } from './BreakEvenCard';
+import { CostCompositionCard } from './CostCompositionCard';
+import { ItemResultsCard } from './ItemResultsCard';
+import { ResultHero } from './ResultHero';
+import { TaxTable } from './TaxTable';
+
+const BreakdownCards = memo(function BreakdownCards({ input }: { input: QuoteInput }) {
+  const { t } = useTranslation('calculator');
+  const quote = { input, result: calculateQuote(input) };
+  return (
+    <>
+      <SectionHeading title={t('resultsHeading')} accessory={<ShareSummaryButton {...quote} />} />
+      <ResultHero {...quote} />
+      <CostCompositionCard result={quote.result} />
+      <BreakEvenCard {...quote} />
+      {input.items.length > 1 && <ItemResultsCard {...quote} />}
+      {quote.result.route === 'simplified' && <TaxTable {...quote} />}
+    </>
+  );
+});
+
+/** The full results. They render after the keystroke's frame, since the keyboard covers them. */
+export function Breakdown() {
+  const input = useDeferredValue(useSelector(useDraftEditor().selectShownInput));
+  return input && <BreakdownCards input={input} />;
+}

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Box } from '../../../../components/Box';
+import { Card } from '../../../../components/Card';
+import { CardHeading } from '../../../../components/Heading';
+import { NumericText } from '../../../../components/NumericText';
+import { SplitRow } from '../../../../components/SplitRow';
+import { Text } from '../../../../components/Text';
+import { formatPen, formatPercent, formatUsd } from '../../../../lib/money';
+import type { ColorName } from '../../../../theme/theme';
+import { listCostShares } from '../../listCostShares';
+import type { CostComponent, QuoteTotals } from '../../quoteResult';
+
+const COMPONENT_COLORS: Record<CostComponent, ColorName> = {
+  product: 'chartProduct',
+  freight: 'chartFreight',
+  taxes: 'chartTaxes',
+  other: 'chartOther',
+};
+
+export function CostCompositionCard({ result }: { result: QuoteTotals }) {
+  const { t } = useTranslation('calculator');
+  const shares = listCostShares(result);
+  return (
+    <Card>
+      <CardHeading
+        title={t('figures.totalCost')}
+        accessory={
+          <Box
+            flexDirection="row"
+            flexWrap="wrap"
+            flexShrink={1}
+            alignItems="baseline"
+            columnGap="s"
+          >
+            <NumericText variant="caption">{formatUsd(result.totalCostUsd)}</NumericText>
+            <NumericText variant="heading">{formatPen(result.totalCostPen)}</NumericText>
+          </Box>
+        }
+      />
+      <Box aria-hidden flexDirection="row" gap="xxs">
+        {shares.map(({ component, percent }) => (
+          <Box
+            key={component}
+            flexGrow={Number(percent)}
+            backgroundColor={COMPONENT_COLORS[component]}
+            style={styles.segment}
+          />
+        ))}
+      </Box>
+      <Box gap="s">
+        {shares.map(({ component, amountPen, percent }) => (
+          <SplitRow key={component} accessible>
+            <Box flexDirection="row" alignItems="center" gap="s" flexShrink={1}>
+              <Box
+                width={10}
+                height={10}
+                borderRadius="pill"
+                backgroundColor={COMPONENT_COLORS[component]}
+              />
+              <Text variant="caption" flexShrink={1}>
+                {t(`components.${component}`)}
+              </Text>
+              <NumericText variant="label">{formatPercent(percent, 0)}</NumericText>
+            </Box>
+            <NumericText variant="label">{formatPen(amountPen)}</NumericText>
+          </SplitRow>
+        ))}
+      </Box>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ segment: { height: 12, minWidth: 4, borderRadius: 4 } });

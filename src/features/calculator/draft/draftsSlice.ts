@@ -1,0 +1,41 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Thunk } from '../../../state/thunk';
+import type { Draft } from './draft';
+import { readDrafts, writeDrafts, type DraftsByKey } from './draftRepository';
+
+/** The key of the new quote, which both calculators share. */
+export const NEW_QUOTE_DRAFT_KEY = 'new';
+
+export interface DraftsRootState {
+  drafts: DraftsByKey;
+}
+
+const initialState: DraftsByKey = {};
+
+/** Holds a draft from its first edit until it is saved or discarded. */
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    setDrafts: (_state, action: PayloadAction<DraftsByKey>) => action.payload,
+    setDraft(state, action: PayloadAction<{ key: string; draft: Draft }>) {
+      state[action.payload.key] = action.payload.draft;
+    },
+    discardDraft(state, action: PayloadAction<string>) {
+      delete state[action.payload];
+    },
+  },
+});
+
+export const { setDraft, discardDraft } = draftsSlice.actions;
+
+export function loadDrafts(): Thunk<Promise<void>> {
+  return async (dispatch, _getState, { db }) => {
+    dispatch(draftsSlice.actions.setDrafts(await readDrafts(db)));
+  };
+}
+
+export function persistDrafts(keys: readonly string[]): Thunk<Promise<void>, DraftsRootState> {
+  return (_dispatch, getState, { db }) => writeDrafts(db, getState().drafts, keys);
+}
