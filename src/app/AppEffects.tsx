@@ -1,3 +1,4 @@
+import { useDraftPersistence } from '../features/calculator/draft/useDraftPersistence';
 import { useRateRefresh } from '../features/exchange-rate/useRateRefresh';
 import { useForegroundRateAlerts } from '../features/rate-alerts/useForegroundRateAlerts';
 import { useBackgroundSchedule } from './useBackgroundSchedule';
@@ -10,6 +11,7 @@ export function AppEffects() {
   useRealtimeConnection();
   useBackgroundSchedule();
   useRateRefresh();
+  useDraftPersistence();
   useForegroundRateAlerts();
   return null;
 }

@@ -1,5 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
+import { draftsSlice, loadDrafts } from '../features/calculator/draft/draftsSlice';
 import { exchangeRateSlice } from '../features/exchange-rate/exchangeRateSlice';
 import { loadStoredRates } from '../features/exchange-rate/rateThunks';
 import type { Settings } from '../features/settings/settingsSchema';
@@ -8,10 +9,16 @@ import { deviceStatusSlice } from '../state/deviceStatusSlice';
 import { queryApi } from '../state/queryApi';
 import type { AppContext, AppDispatch } from '../state/thunk';
 
-const rootReducer = combineSlices(queryApi, deviceStatusSlice, settingsSlice, exchangeRateSlice);
+const rootReducer = combineSlices(
+  queryApi,
+  deviceStatusSlice,
+  settingsSlice,
+  exchangeRateSlice,
+  draftsSlice,
+);
 
 /** The thunks that read what the first screen needs from the device. None uses the network. */
-const startupThunks = [loadStoredRates];
+const startupThunks = [loadStoredRates, loadDrafts];
 
 export async function createStore(context: AppContext, settings: Settings) {
   const store = configureStore({

@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 
+import type { DraftRow } from './tables/drafts';
 import type { QuoteProductRow, QuoteRow } from './tables/quotes';
 import type { RateAlertRow } from './tables/rateAlerts';
 import type { RateSnapshotRow } from './tables/rateSnapshots';
@@ -8,6 +9,7 @@ import type { ShipmentEventRow, ShipmentRow } from './tables/shipments';
 /** Decimals are text, instants are ISO 8601 text in UTC, and booleans are 0 or 1. */
 export interface DatabaseSchema {
   rateSnapshots: RateSnapshotRow;
+  drafts: DraftRow;
   quotes: QuoteRow;
   quoteProducts: QuoteProductRow;
   rateAlerts: RateAlertRow;

@@ -1,3 +1,4 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ import { ThemeCard } from '../features/settings/components/ThemeCard';
 import type { PageProps } from './routes';
 
 export function MorePage({ navigation }: PageProps<'More'>) {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'common', 'importGuide']);
   return (
     <>
       <TabHeader title={t('common:tabs.more')} />
@@ -23,6 +24,11 @@ export function MorePage({ navigation }: PageProps<'More'>) {
           <NotificationsRow />
         </ListCard>
         <ListCard>
+          <ListRow
+            icon={BookOpen}
+            title={t('importGuide:title')}
+            onPress={() => navigation.navigate('ImportGuide')}
+          />
           <ListRow
             icon={Info}
             title={t('about.title')}

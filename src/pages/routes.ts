@@ -1,10 +1,18 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { QuoteRoute } from '../features/calculator/quoteResult';
+import type { ArticleId } from '../features/import-guide/articles';
+import type { CategoryId } from '../features/import-guide/categories';
+
 export type PageParamList = {
   CalculateHome: undefined;
+  Calculator: { route: QuoteRoute };
   Rate: undefined;
   More: undefined;
+  ImportGuide: undefined;
+  GuideCategory: { categoryId: CategoryId };
+  GuideArticle: { articleId: ArticleId };
   About: undefined;
 };
 

@@ -7,6 +7,10 @@ import type { IconComponent } from '../../components/Icon';
 import type { es } from '../../i18n/es';
 import { AboutPage } from '../../pages/AboutPage';
 import { CalculateHomePage } from '../../pages/CalculateHomePage';
+import { CalculatorPage } from '../../pages/CalculatorPage';
+import { GuideArticlePage } from '../../pages/GuideArticlePage';
+import { GuideCategoryPage } from '../../pages/GuideCategoryPage';
+import { ImportGuidePage } from '../../pages/ImportGuidePage';
 import { MorePage } from '../../pages/MorePage';
 import { RatePage } from '../../pages/RatePage';
 import type { PageParamList, PageProps, TabName } from '../../pages/routes';
@@ -34,8 +38,13 @@ export const tabs: readonly Tab[] = [
 
 /** Pages that open in the current stack: inside a tab, or above a full-screen page. */
 export const detailPages: Pages = {
+  ImportGuide: ImportGuidePage,
+  GuideCategory: GuideCategoryPage,
+  GuideArticle: GuideArticlePage,
   About: AboutPage,
 };
 
 /** Pages that cover the tab bar. */
-export const fullScreenPages: Pages = {};
+export const fullScreenPages: Pages = {
+  Calculator: CalculatorPage,
+};

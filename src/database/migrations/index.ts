@@ -1,5 +1,6 @@
 import type { Migration } from '../applyMigrations';
 import { rateSnapshotsMigration } from './001_rateSnapshots';
+import { draftsMigration } from './002_drafts';
 import { quotesMigration } from './003_quotes';
 import { rateAlertsMigration } from './004_rateAlerts';
 import { shipmentsMigration } from './005_shipments';
@@ -7,6 +8,7 @@ import { shipmentsMigration } from './005_shipments';
 /** A released migration never changes, and a new one goes last. */
 export const migrations: readonly Migration[] = [
   rateSnapshotsMigration,
+  draftsMigration,
   quotesMigration,
   rateAlertsMigration,
   shipmentsMigration,

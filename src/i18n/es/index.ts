@@ -1,13 +1,17 @@
+import { calculator } from './calculator';
 import { common } from './common';
 import { exchangeRate } from './exchangeRate';
 import { failures } from './failures';
+import { importGuide } from './importGuide';
 import { rateAlerts } from './rateAlerts';
 import { settings } from './settings';
 
 export const es = {
+  calculator,
   common,
   exchangeRate,
   failures,
+  importGuide,
   rateAlerts,
   settings,
 };
