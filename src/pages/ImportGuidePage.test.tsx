@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillFields, openCalculator, pressButton } from '../../test/actions/calculator';
 import { renderApp } from '../../test/renderApp';
+import { fillFields, openCalculator } from '../../test/steps/calculator';
+import { pressButton } from '../../test/steps/controls';
 
 beforeEach(() => renderApp());
 

@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  EXEMPT_ORDER,
-  fillFields,
-  openCalculator,
-  pressButton,
-  selectOption,
-} from '../actions/calculator';
 import { renderApp } from '../renderApp';
+import { EXEMPT_ORDER, fillFields, openCalculator } from '../steps/calculator';
+import { chooseOption, pressButton } from '../steps/controls';
 
 it('acceptance check 1: the exempt calculator shows the cost and the margin', async () => {
   await renderApp();
@@ -41,7 +36,7 @@ it('acceptance check 3: the simplified calculator shows CIF and each tax', async
   await openCalculator('Simplified');
 
   await fillFields({ Quantity: '1', 'Unit price': '500', Freight: '50', Insurance: '1.5' });
-  await selectOption('6 %');
+  await chooseOption('6 %');
 
   expect(screen.getByLabelText('CIF value: US$ 558.25')).toBeOnTheScreen();
   expect(screen.getByLabelText('Ad valorem 6 %: US$ 33.50')).toBeOnTheScreen();

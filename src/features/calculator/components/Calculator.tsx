@@ -41,6 +41,7 @@ interface CalculatorProps extends DraftProviderProps, SaveProps {
 export function Calculator({
   draftKey,
   initialContent,
+  isCopy,
   route,
   onRouteChange,
   onOpenGuide,
@@ -62,7 +63,12 @@ export function Calculator({
   }
 
   return (
-    <DraftProvider draftKey={draftKey} initialContent={initialContent} route={route}>
+    <DraftProvider
+      draftKey={draftKey}
+      initialContent={initialContent}
+      isCopy={isCopy}
+      route={route}
+    >
       <SubmissionProvider>
         <TermSheetProvider>
           <CalculatorHeader title={title} actions={headerActions} />

@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  EXEMPT_ORDER,
-  fillFields,
-  openCalculator,
-  pressButton,
-} from '../../../../test/actions/calculator';
 import { renderApp } from '../../../../test/renderApp';
+import { EXEMPT_ORDER, fillFields, openCalculator } from '../../../../test/steps/calculator';
+import { pressButton } from '../../../../test/steps/controls';
 
 async function openPreview() {
   const { services } = await renderApp();

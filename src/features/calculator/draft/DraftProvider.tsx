@@ -51,6 +51,8 @@ export interface DraftProviderProps {
    * tax rates and regime. Without it the calculator starts blank, at the current rate and settings.
    */
   initialContent?: QuoteContent;
+  /** Makes `initialContent` the start of a new quote, which follows the current rate and settings. */
+  isCopy?: boolean;
   /** The calculator to show. The route of the result is decided by `calculateQuote` alone. */
   route: QuoteRoute;
 }
@@ -58,6 +60,7 @@ export interface DraftProviderProps {
 export function DraftProvider({
   draftKey,
   initialContent,
+  isCopy,
   route,
   children,
 }: DraftProviderProps & { children: ReactNode }) {
@@ -66,7 +69,7 @@ export function DraftProvider({
 
   const editor = useMemo((): DraftEditor => {
     const initialDraft = initialContent
-      ? createDraftFromContent(initialContent)
+      ? { ...createDraftFromContent(initialContent), ...(isCopy && { storedTerms: null }) }
       : createBlankDraft(settings);
     const selectors = createDraftSelectors({ draftKey, initialDraft, route });
     const getDraft = () => selectors.selectDraft(store.getState());
@@ -77,7 +80,7 @@ export function DraftProvider({
       }
     }
     return { ...selectors, draftKey, route, getDraft, changeDraft };
-  }, [store, settings, draftKey, initialContent, route]);
+  }, [store, settings, draftKey, initialContent, isCopy, route]);
 
   return <DraftEditorContext value={editor}>{children}</DraftEditorContext>;
 }

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { fillFields, openCalculator, pressButton } from '../../../../test/actions/calculator';
 import { createFakeServices } from '../../../../test/createFakeServices';
 import { renderApp } from '../../../../test/renderApp';
+import { fillFields, openCalculator } from '../../../../test/steps/calculator';
+import { pressButton } from '../../../../test/steps/controls';
 import { DRAFT_WRITE_DELAY_MS } from './useDraftPersistence';
 
 async function typeDraft() {

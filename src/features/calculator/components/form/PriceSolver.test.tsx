@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  EXEMPT_ORDER,
-  fillFields,
-  openCalculator,
-  pressButton,
-  selectOption,
-} from '../../../../../test/actions/calculator';
 import { renderApp } from '../../../../../test/renderApp';
+import { EXEMPT_ORDER, fillFields, openCalculator } from '../../../../../test/steps/calculator';
+import { chooseOption, pressButton } from '../../../../../test/steps/controls';
 
 const SALE_PRICE_LABEL = 'Selling price per unit (optional)';
 
@@ -19,7 +14,7 @@ beforeEach(async () => {
 });
 
 it('applies the selling price for a target margin with one tap', async () => {
-  await selectOption('40 %');
+  await chooseOption('40 %');
 
   await pressButton('Use this price');
 
@@ -35,7 +30,7 @@ it('restores the typed selling price on Undo', async () => {
 });
 
 it('explains a supplier price that stops at the exempt limit', async () => {
-  await selectOption('30 %');
+  await chooseOption('30 %');
 
   expect(screen.getByLabelText(/pay the supplier.*US\$ 20\.00/)).toBeOnTheScreen();
   expect(screen.getByText(/where taxes take you below that margin/)).toBeOnTheScreen();

@@ -1,14 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { renderApp } from '../../../../../test/renderApp';
 import {
   EXEMPT_ORDER,
   fillFields,
   openCalculator,
-  pressButton,
-  selectOption,
   SIMPLIFIED_ORDER,
-} from '../../../../../test/actions/calculator';
-import { renderApp } from '../../../../../test/renderApp';
+} from '../../../../../test/steps/calculator';
+import { chooseOption, pressButton } from '../../../../../test/steps/controls';
 
 beforeEach(() => renderApp());
 
@@ -53,7 +52,7 @@ describe('exempt calculator', () => {
   });
 
   it('converts a price typed in soles', async () => {
-    await selectOption('Prices in soles');
+    await chooseOption('Prices in soles');
 
     await fillFields({ Quantity: '1', 'Unit price': '350' });
 
@@ -63,7 +62,7 @@ describe('exempt calculator', () => {
   it('takes the commission as a percentage of FOB', async () => {
     await fillFields(EXEMPT_ORDER);
 
-    await selectOption('Commission as a percentage of FOB');
+    await chooseOption('Commission as a percentage of FOB');
 
     expect(screen.getByText('US$ 177.50')).toBeOnTheScreen();
   });
@@ -119,7 +118,7 @@ describe('simplified calculator', () => {
   });
 
   it('applies a custom ad valorem rate', async () => {
-    await selectOption('Other');
+    await chooseOption('Other');
 
     await fillFields({ ...SIMPLIFIED_ORDER, 'Ad valorem rate': '20' });
 
@@ -127,7 +126,7 @@ describe('simplified calculator', () => {
   });
 
   it('replaces a declared insurance with the default percentage of FOB when uninsured', async () => {
-    await selectOption('Insurance in dollars');
+    await chooseOption('Insurance in dollars');
     await fillFields({ ...SIMPLIFIED_ORDER, Insurance: '50' });
     await pressButton('More options');
 

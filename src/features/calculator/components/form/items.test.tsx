@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  fillFields,
-  openCalculator,
-  pressButton,
-  selectOption,
-} from '../../../../../test/actions/calculator';
 import { renderApp } from '../../../../../test/renderApp';
+import { fillFields, openCalculator } from '../../../../../test/steps/calculator';
+import { chooseOption, pressButton } from '../../../../../test/steps/controls';
 
 beforeEach(() => renderApp());
 
@@ -91,7 +87,7 @@ describe('categories', () => {
     await pressButton('More options');
     await pressButton('Category, No category');
 
-    await selectOption('Clothing');
+    await chooseOption('Clothing');
 
     expect(screen.getByRole('button', { name: 'Category, Clothing' })).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: '4 %' })).toBeChecked();

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeServices } from '../../../../../test/createFakeServices';
+import { renderApp } from '../../../../../test/renderApp';
 import {
   EXEMPT_ORDER,
   fillFields,
   openCalculator,
-  pressButton,
   SIMPLIFIED_ORDER,
-} from '../../../../../test/actions/calculator';
-import { createFakeServices } from '../../../../../test/createFakeServices';
-import { renderApp } from '../../../../../test/renderApp';
+} from '../../../../../test/steps/calculator';
+import { pressButton } from '../../../../../test/steps/controls';
 import { lightColors } from '../../../../theme/colors';
 
 async function showResults(order: Record<string, string>, services = createFakeServices()) {

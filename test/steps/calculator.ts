@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from './controls';
+
 /** The fields of acceptance check 1, by label. */
 export const EXEMPT_ORDER = {
   Quantity: '10',
@@ -11,14 +13,6 @@ export const EXEMPT_ORDER = {
 
 /** A FOB of 500 USD with 50 USD of freight. */
 export const SIMPLIFIED_ORDER = { Quantity: '50', 'Unit price': '10', Freight: '50' };
-
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function selectOption(name: string) {
-  await fireEvent.press(screen.getByRole('radio', { name }));
-}
 
 /** Opens a calculator from the Calculate tab's first page. */
 export async function openCalculator(name: 'Exempt' | 'Simplified') {
