@@ -5,7 +5,10 @@ import { FailureBanner } from './FailureBanner';
 import { TextField, type TextFieldProps } from './TextField';
 import { useExclusiveAction } from './useExclusiveAction';
 
-interface ValueFormProps extends Pick<TextFieldProps, 'label' | 'prefix' | 'suffix' | 'autoFocus'> {
+interface ValueFormProps extends Pick<
+  TextFieldProps,
+  'label' | 'prefix' | 'suffix' | 'autoFocus' | 'inputMode' | 'maxLength'
+> {
   initialText: string;
   parseValue: (text: string) => string | null;
   invalidMessage: string;
@@ -17,7 +20,7 @@ interface ValueFormProps extends Pick<TextFieldProps, 'label' | 'prefix' | 'suff
   onSubmit: (value: string) => Promise<unknown>;
 }
 
-/** A form of one decimal field and its button. */
+/** A form of one field, decimal by default, and its button. */
 export function ValueForm({
   initialText,
   parseValue,
@@ -44,6 +47,7 @@ export function ValueForm({
   return (
     <>
       <TextField
+        inputMode="decimal"
         {...fieldProps}
         value={text}
         onChangeText={setText}
@@ -51,7 +55,6 @@ export function ValueForm({
         onSubmitEditing={submit}
         error={isTouched ? fieldError : undefined}
         hint={getHint?.(value)}
-        inputMode="decimal"
         returnKeyType="done"
         selectTextOnFocus
       />

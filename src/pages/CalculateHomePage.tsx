@@ -1,24 +1,37 @@
+import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { TabHeader } from '../components/TabHeader';
 import { RouteCards } from '../features/calculator/components/RouteCards';
 import { RateStatusBanner } from '../features/exchange-rate/components/RateStatusBanner';
 import { RateSummaryCard } from '../features/exchange-rate/components/RateSummaryCard';
 import { refreshRate } from '../features/exchange-rate/rateThunks';
+import { RecentQuotes } from '../features/quotes/components/RecentQuotes';
 import { useAppDispatch } from '../state/thunk';
 import type { PageProps } from './routes';
 
 export function CalculateHomePage({ navigation }: PageProps<'CalculateHome'>) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'quotes']);
   const dispatch = useAppDispatch();
+  const openHistory = () => navigation.navigate('QuoteHistory');
   return (
     <>
-      <TabHeader title={t('tabs.calculate')} />
+      <TabHeader
+        title={t('tabs.calculate')}
+        actions={
+          <IconButton icon={History} label={t('quotes:history.open')} onPress={openHistory} />
+        }
+      />
       <Screen onRefresh={() => dispatch(refreshRate())}>
         <RateStatusBanner />
         <RateSummaryCard onPress={() => navigation.navigate('Tabs', { screen: 'RateTab' })} />
         <RouteCards onSelect={(route) => navigation.navigate('Calculator', { route })} />
+        <RecentQuotes
+          onOpenQuote={(quoteId) => navigation.navigate('Quote', { quoteId })}
+          onShowAll={openHistory}
+        />
       </Screen>
     </>
   );

@@ -4,10 +4,18 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { QuoteRoute } from '../features/calculator/quoteResult';
 import type { ArticleId } from '../features/import-guide/articles';
 import type { CategoryId } from '../features/import-guide/categories';
+import type { CopyKind } from '../features/quotes/copyQuote';
 
 export type PageParamList = {
   CalculateHome: undefined;
   Calculator: { route: QuoteRoute };
+  Quote: { quoteId: string };
+  QuoteCopy: { quoteId: string; kind: CopyKind };
+  QuoteHistory: undefined;
+  Scenarios: { quoteId: string };
+  ComparisonProducts: undefined;
+  ComparisonQuotes: { productName: string; originQuoteId?: string };
+  Comparison: { productName: string; quoteIds: string[] };
   Rate: undefined;
   More: undefined;
   ImportGuide: undefined;

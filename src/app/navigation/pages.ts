@@ -8,12 +8,19 @@ import type { es } from '../../i18n/es';
 import { AboutPage } from '../../pages/AboutPage';
 import { CalculateHomePage } from '../../pages/CalculateHomePage';
 import { CalculatorPage } from '../../pages/CalculatorPage';
+import { ComparisonPage } from '../../pages/ComparisonPage';
+import { ComparisonProductsPage } from '../../pages/ComparisonProductsPage';
+import { ComparisonQuotesPage } from '../../pages/ComparisonQuotesPage';
 import { GuideArticlePage } from '../../pages/GuideArticlePage';
 import { GuideCategoryPage } from '../../pages/GuideCategoryPage';
 import { ImportGuidePage } from '../../pages/ImportGuidePage';
 import { MorePage } from '../../pages/MorePage';
+import { QuoteCopyPage } from '../../pages/QuoteCopyPage';
+import { QuoteHistoryPage } from '../../pages/QuoteHistoryPage';
+import { QuotePage } from '../../pages/QuotePage';
 import { RatePage } from '../../pages/RatePage';
 import type { PageParamList, PageProps, TabName } from '../../pages/routes';
+import { ScenariosPage } from '../../pages/ScenariosPage';
 
 export type Pages = { [Name in keyof PageParamList]?: ComponentType<PageProps<Name>> };
 
@@ -38,6 +45,11 @@ export const tabs: readonly Tab[] = [
 
 /** Pages that open in the current stack: inside a tab, or above a full-screen page. */
 export const detailPages: Pages = {
+  QuoteHistory: QuoteHistoryPage,
+  Scenarios: ScenariosPage,
+  ComparisonProducts: ComparisonProductsPage,
+  ComparisonQuotes: ComparisonQuotesPage,
+  Comparison: ComparisonPage,
   ImportGuide: ImportGuidePage,
   GuideCategory: GuideCategoryPage,
   GuideArticle: GuideArticlePage,
@@ -47,4 +59,6 @@ export const detailPages: Pages = {
 /** Pages that cover the tab bar. */
 export const fullScreenPages: Pages = {
   Calculator: CalculatorPage,
+  Quote: QuotePage,
+  QuoteCopy: QuoteCopyPage,
 };

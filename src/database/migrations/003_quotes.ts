@@ -19,6 +19,7 @@ export const quotesMigration = [
     taxesUsd text not null,
     customsPaymentPen text not null,
     marginPct text,
+    hasPartialMargin integer not null check (hasPartialMargin in (0, 1)),
     input text not null check (json_valid(input))
   ) strict`,
   `create index quotesByShipment on quotes (shipmentId)`,

@@ -25,6 +25,7 @@ interface DerivedQuoteColumns {
   taxesUsd: string;
   customsPaymentPen: string;
   marginPct: string | null;
+  hasPartialMargin: 0 | 1;
 }
 
 /** One row for each distinct product name in a base quote. Derived from `QuoteRow.input`. */

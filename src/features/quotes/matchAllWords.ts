@@ -2,7 +2,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { normalizeSearchText } from '../../lib/text/normalizeSearchText';
 
-type NormalizedColumn = 'searchText' | 'supplierKey' | 'productKey';
+type NormalizedColumn = 'searchText' | 'key';
 
 /**
  * Builds the condition that `column` contains every word of `search`, in any order. It uses

@@ -1,6 +1,14 @@
+import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, quoteInputSchema } from '../calculator/quoteInput';
+import { calculateQuoteTotals } from '../calculator/calculateQuote';
+import {
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  quoteInputSchema,
+  type QuoteContent,
+  type QuoteInput,
+} from '../calculator/quoteInput';
 
 export const MAX_SCENARIO_NAME_LENGTH = 40;
 
@@ -28,3 +36,53 @@ export const quoteSchema = z
 
 /** A saved `QuoteContent`: a base quote or one of its scenarios. */
 export type Quote = z.infer<typeof quoteSchema>;
+
+export interface QuoteFamily {
+  /** The requested quote: `baseQuote` itself or one of `scenarios`. */
+  quote: Quote;
+  baseQuote: Quote;
+  scenarios: Quote[];
+}
+
+/** The last quote of the previous page. */
+export type QuoteCursor = Pick<Quote, 'createdAt' | 'id'>;
+
+export type SaveRejection = 'overLimit' | 'outOfRange';
+
+export function createQuote(
+  { input, supplier, notes, rateFetchedAt }: QuoteContent,
+  now: Date,
+): Quote {
+  const createdAt = now.toISOString();
+  return {
+    id: createUuid(),
+    parentQuoteId: null,
+    scenarioName: null,
+    shipmentId: null,
+    input,
+    supplier,
+    notes,
+    rateFetchedAt,
+    createdAt,
+    updatedAt: createdAt,
+  };
+}
+
+export function editQuote(quote: Quote, changes: Partial<Quote>, now: Date): Quote {
+  return { ...quote, ...changes, updatedAt: now.toISOString() };
+}
+
+export function getQuoteKind({ scenarioName }: Pick<Quote, 'scenarioName'>): 'quote' | 'scenario' {
+  return scenarioName === null ? 'quote' : 'scenario';
+}
+
+/** Returns the items' names that are not blank. */
+export function listProductNames({ items }: QuoteInput): string[] {
+  return items.map((item) => item.productName.trim()).filter((productName) => productName !== '');
+}
+
+/** Applies the calculator's conditions for saving to an input that was derived instead of typed. */
+export function findSaveRejection(input: QuoteInput): SaveRejection | null {
+  if (calculateQuoteTotals(input).exceedsSimplifiedLimit) return 'overLimit';
+  return quoteInputSchema.safeParse(input).success ? null : 'outOfRange';
+}

@@ -2,7 +2,7 @@ import type { Transaction } from 'kysely';
 
 import type { DatabaseSchema, Db } from '../../database/schema';
 import { splitIntoBatches } from '../../database/splitIntoBatches';
-import type { Quote } from './quote';
+import type { Quote, QuoteCursor, QuoteFamily } from './quote';
 import { buildProductRows, buildQuoteRow, parseQuoteRow, QUOTE_COLUMNS } from './quoteRows';
 
 function selectQuotes(db: Db) {
@@ -15,11 +15,44 @@ export async function findQuote(db: Db, id: string): Promise<Quote | null> {
 }
 
 /** Returns the scenarios of a base quote, oldest first. */
-export async function listScenarios(db: Db, parentQuoteId: string): Promise<Quote[]> {
+async function listScenarios(db: Db, parentQuoteId: string): Promise<Quote[]> {
   const rows = await selectQuotes(db)
     .where('parentQuoteId', '=', parentQuoteId)
     .orderBy('createdAt')
     .orderBy('id')
+    .execute();
+  return rows.map(parseQuoteRow);
+}
+
+export async function findQuoteFamily(db: Db, id: string): Promise<QuoteFamily | null> {
+  const quote = await findQuote(db, id);
+  const baseQuote = quote?.parentQuoteId ? await findQuote(db, quote.parentQuoteId) : quote;
+  if (!quote || !baseQuote) return null;
+  return { quote, baseQuote, scenarios: await listScenarios(db, baseQuote.id) };
+}
+
+export async function listQuotesById(db: Db, ids: readonly string[]): Promise<Quote[]> {
+  const rows = await selectQuotes(db).where('id', 'in', ids).orderBy('createdAt', 'desc').execute();
+  return rows.map(parseQuoteRow);
+}
+
+/** Returns a page of the base quotes that hold a product, newest first. */
+export async function listProductQuotes(
+  db: Db,
+  { productKey, cursor, limit }: { productKey: string; cursor: QuoteCursor | null; limit: number },
+): Promise<Quote[]> {
+  let query = selectQuotes(db)
+    .innerJoin('quoteProducts', 'quoteId', 'id')
+    .where('productKey', '=', productKey);
+  if (cursor) {
+    query = query.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('quoteProducts.createdAt', 'quoteId'), '<', tuple(cursor.createdAt, cursor.id)),
+    );
+  }
+  const rows = await query
+    .orderBy('quoteProducts.createdAt', 'desc')
+    .orderBy('quoteId', 'desc')
+    .limit(limit)
     .execute();
   return rows.map(parseQuoteRow);
 }
@@ -60,6 +93,7 @@ async function upsertQuoteRows(db: Db, quotes: readonly Quote[]): Promise<void> 
         taxesUsd: ref('excluded.taxesUsd'),
         customsPaymentPen: ref('excluded.customsPaymentPen'),
         marginPct: ref('excluded.marginPct'),
+        hasPartialMargin: ref('excluded.hasPartialMargin'),
         input: ref('excluded.input'),
       })),
     )

@@ -1,8 +1,8 @@
 import type { QuoteProductRow, QuoteRow } from '../../database/tables/quotes';
 import { normalizeSearchText } from '../../lib/text/normalizeSearchText';
-import { calculateQuoteTotals } from '../calculator/calculateQuote';
 import type { QuoteInput } from '../calculator/quoteInput';
-import type { Quote } from './quote';
+import { listProductNames, type Quote } from './quote';
+import { summarizeQuote } from './quoteSummary';
 
 export const QUOTE_COLUMNS = [
   'id',
@@ -17,29 +17,18 @@ export const QUOTE_COLUMNS = [
   'updatedAt',
 ] as const;
 
-function listProductNames({ items }: QuoteInput): string[] {
-  return items.map((item) => item.productName.trim()).filter((productName) => productName !== '');
-}
-
 export function parseQuoteRow(row: Pick<QuoteRow, keyof Quote>): Quote {
   return { ...row, input: JSON.parse(row.input) as QuoteInput };
 }
 
 export function buildQuoteRow(quote: Quote): QuoteRow {
-  const totals = calculateQuoteTotals(quote.input);
-  const productNames = listProductNames(quote.input);
+  const { input, supplier, notes } = quote;
   return {
     ...quote,
-    input: JSON.stringify(quote.input),
-    supplierKey: normalizeSearchText(quote.supplier),
-    searchText: normalizeSearchText([...productNames, quote.supplier, quote.notes].join(' ')),
-    productName: productNames[0] ?? '',
-    itemCount: quote.input.items.length,
-    route: totals.route,
-    totalCostPen: totals.totalCostPen,
-    taxesUsd: totals.taxesUsd,
-    customsPaymentPen: totals.customsPaymentPen,
-    marginPct: totals.marginPct,
+    ...summarizeQuote(quote),
+    input: JSON.stringify(input),
+    supplierKey: normalizeSearchText(supplier),
+    searchText: normalizeSearchText([...listProductNames(input), supplier, notes].join(' ')),
   };
 }
 

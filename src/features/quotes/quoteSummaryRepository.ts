@@ -1,24 +1,8 @@
 import type { Db } from '../../database/schema';
-import type { QuoteRow } from '../../database/tables/quotes';
 import type { QuoteRoute } from '../calculator/quoteResult';
 import { matchAllWords } from './matchAllWords';
-
-const SUMMARY_COLUMNS = [
-  'id',
-  'scenarioName',
-  'productName',
-  'itemCount',
-  'supplier',
-  'route',
-  'totalCostPen',
-  'taxesUsd',
-  'customsPaymentPen',
-  'marginPct',
-  'createdAt',
-] as const;
-
-/** What a list shows of a quote, read from its cached results. */
-export type QuoteSummary = Pick<QuoteRow, (typeof SUMMARY_COLUMNS)[number]>;
+import type { QuoteCursor } from './quote';
+import { SUMMARY_COLUMNS, type QuoteSummary } from './quoteSummary';
 
 export interface QuoteFilter {
   search?: string;
@@ -26,10 +10,7 @@ export interface QuoteFilter {
   supplierKey?: string;
 }
 
-/** The last quote of the previous page. */
-export type QuoteCursor = Pick<QuoteSummary, 'createdAt' | 'id'>;
-
-export interface QuotePageRequest extends QuoteFilter {
+interface QuotePageRequest extends QuoteFilter {
   cursor?: QuoteCursor | null;
   limit: number;
 }
@@ -56,8 +37,8 @@ export function listQuoteSummaries(
   if (route) query = query.where('route', '=', route);
   if (supplierKey) query = query.where('supplierKey', '=', supplierKey);
   if (cursor) {
-    query = query.where((builder) =>
-      builder(builder.refTuple('createdAt', 'id'), '<', builder.tuple(cursor.createdAt, cursor.id)),
+    query = query.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('createdAt', 'id'), '<', tuple(cursor.createdAt, cursor.id)),
     );
   }
   return query.orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(limit).execute();

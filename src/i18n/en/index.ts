@@ -3,6 +3,7 @@ import { common } from './common';
 import { exchangeRate } from './exchangeRate';
 import { failures } from './failures';
 import { importGuide } from './importGuide';
+import { quotes } from './quotes';
 import { rateAlerts } from './rateAlerts';
 import { settings } from './settings';
 
@@ -12,6 +13,7 @@ export const en = {
   exchangeRate,
   failures,
   importGuide,
+  quotes,
   rateAlerts,
   settings,
 };

@@ -1,0 +1,48 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Divider } from '../../../components/Divider';
+import { SearchField } from '../../../components/SearchField';
+import { Sheet, type SheetProps } from '../../../components/Sheet';
+import { useListHistoryInfiniteQuery } from '../quotesApi';
+import type { QuoteSummary } from '../quoteSummary';
+import { NoMatchState } from './NoMatchState';
+import { NoQuotesState } from './NoQuotesState';
+import { PagedList } from './PagedList';
+import { QuoteRow } from './QuoteRow';
+
+interface QuotePickerProps {
+  onSelect: (quote: QuoteSummary) => unknown;
+}
+
+function QuotePicker({ onSelect }: QuotePickerProps) {
+  const { t } = useTranslation('quotes');
+  const [search, setSearch] = useState('');
+  const query = useListHistoryInfiniteQuery({ search });
+  const quotes = useMemo(() => query.data?.pages.flat() ?? [], [query.data]);
+  return (
+    <>
+      <SearchField label={t('search')} value={search} onChangeText={setSearch} />
+      <PagedList
+        query={query}
+        items={quotes}
+        keyExtractor={(quote) => quote.id}
+        renderItem={({ item }) => <QuoteRow quote={item} onPress={() => onSelect(item)} />}
+        ItemSeparatorComponent={Divider}
+        emptyState={search === '' ? <NoQuotesState /> : <NoMatchState />}
+      />
+    </>
+  );
+}
+
+/** Lists the base quotes. The caller closes it once it has handled the selection. */
+export function QuotePickerSheet({
+  onSelect,
+  ...sheetProps
+}: QuotePickerProps & Pick<SheetProps, 'isOpen' | 'title' | 'onClose'>) {
+  return (
+    <Sheet {...sheetProps} layout="list">
+      <QuotePicker onSelect={onSelect} />
+    </Sheet>
+  );
+}

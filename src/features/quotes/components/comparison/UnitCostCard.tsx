@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { Box } from '../../../../components/Box';
+import { Card } from '../../../../components/Card';
+import { CardHeading } from '../../../../components/Heading';
+import { NumericText } from '../../../../components/NumericText';
+import { Text } from '../../../../components/Text';
+import { formatPen } from '../../../../lib/money';
+import type { Comparison } from '../../comparison/compareSuppliers';
+import { useComparisonText } from '../../comparison/useComparisonText';
+
+const BAR_HEIGHT = 10;
+
+export function UnitCostCard({ comparison }: { comparison: Comparison }) {
+  const { t } = useTranslation('calculator');
+  const { formatSupplier } = useComparisonText(comparison);
+  const { productName, offers, winners } = comparison;
+  const maxCostPen = Math.max(...offers.map((offer) => Number(offer.unitCostPen))) || 1;
+
+  return (
+    <Card>
+      <Box gap="xxs">
+        <CardHeading title={t('figures.unitCost')} />
+        <Text variant="caption">{productName}</Text>
+      </Box>
+      {offers.map((offer) => (
+        <Box key={offer.quoteId} accessible gap="xs">
+          <Box flexDirection="row" alignItems="flex-end" gap="m">
+            <Text flex={1}>{formatSupplier(offer)}</Text>
+            <NumericText variant="bodyStrong">{formatPen(offer.unitCostPen)}</NumericText>
+          </Box>
+          <Box
+            width={`${(Number(offer.unitCostPen) / maxCostPen) * 100}%`}
+            minWidth={BAR_HEIGHT}
+            height={BAR_HEIGHT}
+            borderRadius="pill"
+            backgroundColor={winners.includes(offer) ? 'primary' : 'border'}
+          />
+        </Box>
+      ))}
+    </Card>
+  );
+}

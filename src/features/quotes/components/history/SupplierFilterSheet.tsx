@@ -1,0 +1,60 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Divider } from '../../../../components/Divider';
+import { ListRow } from '../../../../components/ListRow';
+import { SearchField } from '../../../../components/SearchField';
+import { Sheet, type SheetProps } from '../../../../components/Sheet';
+import { Text } from '../../../../components/Text';
+import { useListSavedNamesInfiniteQuery } from '../../quotesApi';
+import type { SavedName } from '../../savedNameRepository';
+import { NoMatchState } from '../NoMatchState';
+import { PagedList } from '../PagedList';
+
+interface SupplierListProps {
+  onSelect: (supplier: SavedName) => void;
+}
+
+function SupplierList({ onSelect }: SupplierListProps) {
+  const { t } = useTranslation('quotes');
+  const [search, setSearch] = useState('');
+  const query = useListSavedNamesInfiniteQuery({ field: 'supplier', search });
+  const suppliers = useMemo(() => query.data?.pages.flat() ?? [], [query.data]);
+  return (
+    <>
+      <SearchField label={t('history.searchSupplier')} value={search} onChangeText={setSearch} />
+      <PagedList
+        query={query}
+        items={suppliers}
+        keyExtractor={(supplier) => supplier.key}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            subtitle={t('quoteCount', { count: item.quoteCount })}
+            onPress={() => onSelect(item)}
+          />
+        )}
+        ItemSeparatorComponent={Divider}
+        emptyState={
+          search === '' ? (
+            <Text color="textMuted">{t('history.noSuppliers')}</Text>
+          ) : (
+            <NoMatchState />
+          )
+        }
+      />
+    </>
+  );
+}
+
+export function SupplierFilterSheet({
+  onSelect,
+  ...sheetProps
+}: SupplierListProps & Pick<SheetProps, 'isOpen' | 'onClose'>) {
+  const { t } = useTranslation('quotes');
+  return (
+    <Sheet {...sheetProps} title={t('history.supplier')} layout="list">
+      <SupplierList onSelect={onSelect} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+
+import { useBottomInset } from '../../../components/useBottomInset';
+import { useTheme } from '../../../theme/theme';
+
+/** Gives a list that fills a page the margins of a `Screen`. */
+export function useListContentStyle() {
+  const { spacing } = useTheme();
+  const bottomInset = useBottomInset();
+  return useMemo(
+    () => ({ paddingHorizontal: spacing.l, paddingBottom: spacing.l + bottomInset }),
+    [spacing, bottomInset],
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatPen, formatPercent } from '../../lib/money';
+import type { QuoteSummary } from './quoteSummary';
+
+export function useQuoteLabels() {
+  const { t } = useTranslation(['quotes', 'calculator']);
+
+  /** A scenario's name, or a base quote's products: "Watch and 2 more". */
+  function formatName({ scenarioName, productName, itemCount }: QuoteSummary): string {
+    if (scenarioName !== null) return scenarioName;
+    if (productName === '') return t('untitled');
+    if (itemCount === 1) return productName;
+    return t('withMoreItems', { name: productName, moreCount: itemCount - 1 });
+  }
+
+  /** "Exempt · Yiwu Time" */
+  function formatDetails({ route, supplier }: QuoteSummary): string {
+    return [t(`calculator:routes.${route}`), supplier].filter(Boolean).join(' · ');
+  }
+
+  function formatMargin({ marginPct, hasPartialMargin }: QuoteSummary): string | null {
+    if (marginPct === null) return null;
+    const percent = formatPercent(marginPct);
+    return hasPartialMargin ? t('partialMargin', { percent }) : percent;
+  }
+
+  function formatAccessibleName(quote: QuoteSummary): string {
+    const margin = formatMargin(quote);
+    return [
+      formatName(quote),
+      formatDetails(quote),
+      formatPen(quote.totalCostPen),
+      margin && t('history.margin', { margin }),
+      quote.scenarioName !== null && t('history.scenario'),
+    ]
+      .filter(Boolean)
+      .join(', ');
+  }
+
+  return { formatName, formatDetails, formatMargin, formatAccessibleName };
+}

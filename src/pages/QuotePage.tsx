@@ -1,0 +1,83 @@
+import { QuoteEditor } from '../features/quotes/components/editor/QuoteEditor';
+import { RecalculationOffer } from '../features/quotes/components/editor/RecalculationOffer';
+import { SavedQuoteActions } from '../features/quotes/components/editor/SavedQuoteActions';
+import { SavedQuoteCard } from '../features/quotes/components/editor/SavedQuoteCard';
+import { SavedScenarioCard } from '../features/quotes/components/editor/SavedScenarioCard';
+import { QuoteFamilyLoader } from '../features/quotes/components/QuoteFamilyLoader';
+import { getQuoteKind, type QuoteFamily } from '../features/quotes/quote';
+import { summarizeQuote } from '../features/quotes/quoteSummary';
+import { useQuoteLabels } from '../features/quotes/useQuoteLabels';
+import { openGuide } from './quoteNavigation';
+import type { PageProps } from './routes';
+
+interface SavedQuoteProps {
+  family: QuoteFamily;
+  navigation: PageProps<'Quote'>['navigation'];
+}
+
+function SavedQuote({ family, navigation }: SavedQuoteProps) {
+  const { formatName } = useQuoteLabels();
+  const { quote, baseQuote } = family;
+  const quoteId = quote.id;
+  const summary = summarizeQuote(quote);
+  const isScenario = getQuoteKind(quote) === 'scenario';
+
+  /** Returns to the side-by-side page, or replaces this page with it if it is not in the stack. */
+  function showScenarios(): void {
+    navigation.popTo('Scenarios', { quoteId: baseQuote.id });
+  }
+
+  function openComparison(): void {
+    const { productName, itemCount } = summary;
+    if (productName === '' || itemCount > 1) navigation.navigate('ComparisonProducts');
+    else navigation.navigate('ComparisonQuotes', { productName, originQuoteId: quoteId });
+  }
+
+  const aboveForm = isScenario ? (
+    <SavedScenarioCard family={family} onOpenScenarios={showScenarios} />
+  ) : (
+    <>
+      <SavedQuoteCard
+        family={family}
+        summary={summary}
+        onOpenScenarios={() => navigation.navigate('Scenarios', { quoteId })}
+        onCompare={openComparison}
+        onRepeatOrder={() => navigation.navigate('QuoteCopy', { quoteId, kind: 'repeatOrder' })}
+      />
+      <RecalculationOffer family={family} />
+    </>
+  );
+
+  return (
+    <QuoteEditor
+      key={quoteId}
+      family={family}
+      draftKey={quoteId}
+      initialContent={quote}
+      defaultRoute={summary.route}
+      title={formatName(summary)}
+      onOpenGuide={(categoryId) => openGuide(navigation, categoryId)}
+      onSaved={isScenario ? showScenarios : undefined}
+      onScenarioCreated={({ scenarioId }) => navigation.push('Quote', { quoteId: scenarioId })}
+      aboveForm={aboveForm}
+      belowResults={
+        <SavedQuoteActions
+          quote={quote}
+          onQuoteAnotherSupplier={() =>
+            navigation.navigate('QuoteCopy', { quoteId, kind: 'anotherSupplier' })
+          }
+          onDeleted={() => navigation.goBack()}
+        />
+      }
+    />
+  );
+}
+
+/** A saved quote or scenario, open for editing. */
+export function QuotePage({ navigation, route: { params } }: PageProps<'Quote'>) {
+  return (
+    <QuoteFamilyLoader quoteId={params.quoteId} onBack={() => navigation.goBack()}>
+      {(family) => <SavedQuote family={family} navigation={navigation} />}
+    </QuoteFamilyLoader>
+  );
+}
