@@ -12,7 +12,7 @@ import (
 	"arribo/server/api"
 )
 
-const publishTimeout = 500 * time.Millisecond
+const publishTimeout = time.Second
 
 // Publisher sends updates to the Hub of every replica.
 type Publisher struct {
