@@ -1,6 +1,7 @@
 import { useDraftPersistence } from '../features/calculator/draft/useDraftPersistence';
 import { useRateRefresh } from '../features/exchange-rate/useRateRefresh';
 import { useForegroundRateAlerts } from '../features/rate-alerts/useForegroundRateAlerts';
+import { usePushedShipments } from '../features/tracking/usePushedShipments';
 import { useBackgroundSchedule } from './useBackgroundSchedule';
 import { useDeviceStatusSync } from './useDeviceStatusSync';
 import { useRealtimeConnection } from './useRealtimeConnection';
@@ -13,5 +14,6 @@ export function AppEffects() {
   useRateRefresh();
   useDraftPersistence();
   useForegroundRateAlerts();
+  usePushedShipments();
   return null;
 }

@@ -4,6 +4,8 @@ import { checkRateAlerts } from '../features/rate-alerts/checkRateAlerts';
 import { rateAlertsApi } from '../features/rate-alerts/rateAlertsApi';
 import { readSettings } from '../features/settings/readSettings';
 import { resolveLanguage } from '../features/settings/resolveLanguage';
+import { checkShipments } from '../features/tracking/checkShipments';
+import { trackingApi } from '../features/tracking/trackingApi';
 import type { Services } from '../services/Services';
 import type { Thunk } from '../state/thunk';
 
@@ -13,13 +15,14 @@ export async function runBackgroundTask(services: Services): Promise<void> {
   const settings = await readSettings(services.settingsStorage);
   const language = resolveLanguage(settings.language, services.device.getLocale());
   // A step that fails, usually for lack of a network, runs again in the next task.
-  await Promise.allSettled([checkRateAlerts(context, language)]);
+  await Promise.allSettled([checkRateAlerts(context, language), checkShipments(context, language)]);
 }
 
 /** Shows a mounted app what the task wrote to the database. */
 export function reloadBackgroundChanges(): Thunk<Promise<void>> {
   return async (dispatch) => {
     dispatch(rateAlertsApi.util.invalidateTags(['RateAlert']));
+    dispatch(trackingApi.util.invalidateTags(['Shipment']));
     await dispatch(loadStoredRates());
   };
 }

@@ -7,6 +7,7 @@ import { QuoteFamilyLoader } from '../features/quotes/components/QuoteFamilyLoad
 import { getQuoteKind, type QuoteFamily } from '../features/quotes/quote';
 import { summarizeQuote } from '../features/quotes/quoteSummary';
 import { useQuoteLabels } from '../features/quotes/useQuoteLabels';
+import { LinkedShipmentCard } from '../features/tracking/components/LinkedShipmentCard';
 import { openGuide } from './quoteNavigation';
 import type { PageProps } from './routes';
 
@@ -61,13 +62,19 @@ function SavedQuote({ family, navigation }: SavedQuoteProps) {
       onScenarioCreated={({ scenarioId }) => navigation.push('Quote', { quoteId: scenarioId })}
       aboveForm={aboveForm}
       belowResults={
-        <SavedQuoteActions
-          quote={quote}
-          onQuoteAnotherSupplier={() =>
-            navigation.navigate('QuoteCopy', { quoteId, kind: 'anotherSupplier' })
-          }
-          onDeleted={() => navigation.goBack()}
-        />
+        <>
+          <LinkedShipmentCard
+            quoteId={quoteId}
+            onOpenShipment={(shipmentId) => navigation.navigate('ShipmentDetail', { shipmentId })}
+          />
+          <SavedQuoteActions
+            quote={quote}
+            onQuoteAnotherSupplier={() =>
+              navigation.navigate('QuoteCopy', { quoteId, kind: 'anotherSupplier' })
+            }
+            onDeleted={() => navigation.goBack()}
+          />
+        </>
       }
     />
   );

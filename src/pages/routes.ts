@@ -16,6 +16,8 @@ export type PageParamList = {
   ComparisonProducts: undefined;
   ComparisonQuotes: { productName: string; originQuoteId?: string };
   Comparison: { productName: string; quoteIds: string[] };
+  Track: undefined;
+  ShipmentDetail: { shipmentId: string };
   Rate: undefined;
   More: undefined;
   ImportGuide: undefined;

@@ -1,6 +1,7 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Package from 'lucide-react-native/icons/package';
 import type { ComponentType } from 'react';
 
 import type { IconComponent } from '../../components/Icon';
@@ -20,7 +21,9 @@ import { QuoteHistoryPage } from '../../pages/QuoteHistoryPage';
 import { QuotePage } from '../../pages/QuotePage';
 import { RatePage } from '../../pages/RatePage';
 import type { PageParamList, PageProps, TabName } from '../../pages/routes';
+import { ShipmentDetailPage } from '../../pages/ShipmentDetailPage';
 import { ScenariosPage } from '../../pages/ScenariosPage';
+import { TrackPage } from '../../pages/TrackPage';
 
 export type Pages = { [Name in keyof PageParamList]?: ComponentType<PageProps<Name>> };
 
@@ -39,6 +42,7 @@ export const tabs: readonly Tab[] = [
     icon: Calculator,
     firstPage: { CalculateHome: CalculateHomePage },
   },
+  { name: 'TrackTab', labelKey: 'track', icon: Package, firstPage: { Track: TrackPage } },
   { name: 'RateTab', labelKey: 'rate', icon: ChartLine, firstPage: { Rate: RatePage } },
   { name: 'MoreTab', labelKey: 'more', icon: Ellipsis, firstPage: { More: MorePage } },
 ];
@@ -53,6 +57,7 @@ export const detailPages: Pages = {
   ImportGuide: ImportGuidePage,
   GuideCategory: GuideCategoryPage,
   GuideArticle: GuideArticlePage,
+  ShipmentDetail: ShipmentDetailPage,
   About: AboutPage,
 };
 

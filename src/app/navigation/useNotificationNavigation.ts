@@ -10,7 +10,15 @@ function getTabParams(target: NotificationTarget): NavigatorScreenParams<TabPara
     case 'rate':
       return { screen: 'RateTab' };
     case 'shipment':
-      return { screen: 'TrackTab' };
+      return {
+        screen: 'TrackTab',
+        params: {
+          screen: 'ShipmentDetail',
+          params: { shipmentId: target.shipmentId },
+          initial: false,
+          pop: true,
+        },
+      };
   }
 }
 

@@ -6,6 +6,7 @@ import { importGuide } from './importGuide';
 import { quotes } from './quotes';
 import { rateAlerts } from './rateAlerts';
 import { settings } from './settings';
+import { tracking } from './tracking';
 
 export const es = {
   calculator,
@@ -16,4 +17,5 @@ export const es = {
   quotes,
   rateAlerts,
   settings,
+  tracking,
 };

@@ -1,0 +1,35 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { SplitRow } from '../../../components/SplitRow';
+import { Text } from '../../../components/Text';
+import { TextButton } from '../../../components/TextButton';
+import { useDateFormat } from '../../../i18n/useDateFormat';
+import { useTheme } from '../../../theme/theme';
+
+interface RefreshStatusProps {
+  lastCheckedAt: string;
+  now: Date;
+  isRefreshing: boolean;
+  onRefresh: () => Promise<void>;
+}
+
+/** Says when DHL was last asked. Its button is the accessible equivalent of pull-to-refresh. */
+export function RefreshStatus({ lastCheckedAt, now, isRefreshing, onRefresh }: RefreshStatusProps) {
+  const { t } = useTranslation(['tracking', 'common']);
+  const { colors } = useTheme();
+  const { formatAge } = useDateFormat();
+  return (
+    <SplitRow minHeight={24}>
+      <Text variant="caption">
+        {t('refresh.lastChecked', { age: formatAge(lastCheckedAt, now) })}
+      </Text>
+      {isRefreshing ? (
+        <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />
+      ) : (
+        <TextButton icon={RefreshCw} label={t('refresh.action')} onPress={onRefresh} />
+      )}
+    </SplitRow>
+  );
+}

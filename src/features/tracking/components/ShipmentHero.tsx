@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../../components/Badge';
+import { Box } from '../../../components/Box';
+import { HeroCard } from '../../../components/HeroCard';
+import { SplitRow } from '../../../components/SplitRow';
+import { Stat } from '../../../components/Stat';
+import { Text } from '../../../components/Text';
+import { useDateFormat } from '../../../i18n/useDateFormat';
+import { getShipmentStage, getUpcomingDelivery, type Shipment } from '../shipment';
+import { StageProgress } from './StageProgress';
+
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Leads with the delivery date when there is one, and otherwise with the stage. */
+export function ShipmentHero({ shipment, now }: { shipment: Shipment; now: Date }) {
+  const { t } = useTranslation('tracking');
+  const { formatDate } = useDateFormat();
+  const { origin, destination } = shipment;
+  const stage = getShipmentStage(shipment);
+  const stageLabel = t(`stages.${stage}.label`);
+  const [date, dateCaption] =
+    stage === 'delivered'
+      ? [shipment.lastEventTimestamp, t('detail.deliveryDate')]
+      : [getUpcomingDelivery(shipment, now), t('detail.estimatedDelivery')];
+
+  return (
+    <HeroCard>
+      <Box>
+        <SplitRow>
+          <Text variant="caption" color="onHeroMuted">
+            {date ? dateCaption : t('detail.status')}
+          </Text>
+          {date !== null && <Badge label={stageLabel} tone="accent" />}
+        </SplitRow>
+        <Text variant="title" color="onHero">
+          {date ? capitalize(formatDate(date, 'shortWithWeekday')) : stageLabel}
+        </Text>
+      </Box>
+      <StageProgress stage={stage} color="accent" trackColor="heroRaised" />
+      {(origin !== null || destination !== null) && (
+        <SplitRow flexWrap="nowrap" alignItems="flex-start">
+          {origin !== null && <Stat isOnHero label={t('detail.origin')} value={origin} />}
+          {destination !== null && (
+            <Stat
+              isOnHero
+              label={t('detail.destination')}
+              value={destination}
+              textAlign={origin === null ? 'left' : 'right'}
+            />
+          )}
+        </SplitRow>
+      )}
+    </HeroCard>
+  );
+}

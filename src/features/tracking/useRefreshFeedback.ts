@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../components/Toast';
+import type { RefreshOutcome } from './refreshShipments';
+import { useLookupFailureMessage } from './useLookupFailureMessage';
+
+/** The symbols min and s are the same in both languages. */
+function formatWait(totalSeconds: number): string {
+  const minutes = Math.floor(totalSeconds / 60);
+  const seconds = totalSeconds % 60;
+  return [minutes > 0 && `${minutes} min`, seconds > 0 && `${seconds} s`].filter(Boolean).join(' ');
+}
+
+/** Returns a function that reports a failed refresh, or the wait when every shipment was throttled. */
+export function useRefreshFeedback(): (outcomes: readonly RefreshOutcome[]) => void {
+  const { t } = useTranslation('tracking');
+  const showToast = useToast();
+  const getFailureMessage = useLookupFailureMessage();
+  return (outcomes) => {
+    const failure = outcomes.find((outcome) => outcome.type === 'failed');
+    if (failure) {
+      showToast({ message: getFailureMessage(failure.code) });
+    } else if (outcomes.length > 0 && outcomes.every((outcome) => outcome.type === 'throttled')) {
+      const wait = formatWait(Math.min(...outcomes.map(({ waitSeconds }) => waitSeconds)));
+      showToast({ message: t('refresh.throttled', { wait }) });
+    }
+  };
+}

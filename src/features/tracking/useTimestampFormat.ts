@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDateFormat } from '../../i18n/useDateFormat';
+
+const TIME_WITH_OFFSET = /T.*[Z+-]/;
+
+/**
+ * Returns the formatter of DHL's timestamps. An instant is shown in the device's time zone. A date,
+ * or a local time whose zone DHL does not give, is shown as written.
+ */
+export function useTimestampFormat(): (timestamp: string, now: Date) => string {
+  const { t } = useTranslation('tracking');
+  const { formatDay, formatDayAndTime } = useDateFormat();
+  return (timestamp, now) => {
+    if (!timestamp.includes('T')) return formatDay(timestamp, now);
+    const time = formatDayAndTime(timestamp, now);
+    return TIME_WITH_OFFSET.test(timestamp) ? time : t('detail.localTime', { time });
+  };
+}
