@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"path"
 	"slices"
+	"strings"
 
 	"github.com/labstack/echo/v4"
 )
@@ -38,8 +39,9 @@ var assetContentTypes = map[string]string{
 // assetBundle serves the embedded assets under one fingerprinted directory, so that they can refer
 // to each other by relative URL and still be cached for a year.
 type assetBundle struct {
-	fingerprint string
-	documents   map[string]*document
+	fingerprint         string
+	documents           map[string]*document
+	compressedDocuments map[string]*document
 }
 
 func loadAssetBundle() (*assetBundle, error) {
@@ -47,15 +49,20 @@ func loadAssetBundle() (*assetBundle, error) {
 	if err != nil {
 		return nil, fmt.Errorf("read store page assets: %w", err)
 	}
-	documents := make(map[string]*document, len(bodies))
+	bundle := &assetBundle{documents: map[string]*document{}, compressedDocuments: map[string]*document{}}
 	var manifest []byte
 	for _, name := range slices.Sorted(maps.Keys(bodies)) {
-		if documents[name], err = newDocument(assetContentTypes[path.Ext(name)], bodies[name]); err != nil {
-			return nil, err
+		asset := newDocument(assetContentTypes[path.Ext(name)], bodies[name])
+		bundle.documents[name] = asset
+		if strings.HasPrefix(asset.contentType, "text/") {
+			if bundle.compressedDocuments[name], err = asset.compress(); err != nil {
+				return nil, err
+			}
 		}
-		manifest = fmt.Appendln(manifest, name, documents[name].entityTag)
+		manifest = fmt.Appendln(manifest, name, asset.entityTag)
 	}
-	return &assetBundle{fingerprint: computeFingerprint(manifest), documents: documents}, nil
+	bundle.fingerprint = computeFingerprint(manifest)
+	return bundle, nil
 }
 
 // readAssetBodies returns the content of each asset by its name.
@@ -88,6 +95,9 @@ func (b *assetBundle) serveAsset(c echo.Context) error {
 	asset, exists := b.documents[c.Param("name")]
 	if !exists {
 		return echo.ErrNotFound
+	}
+	if compressed, exists := b.compressedDocuments[c.Param("name")]; exists && acceptsGzip(c) {
+		asset = compressed
 	}
 	cacheControl := "public, max-age=31536000, immutable"
 	if c.Param("fingerprint") != b.fingerprint {

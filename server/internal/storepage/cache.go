@@ -4,7 +4,10 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"github.com/labstack/echo/v4"
 	"github.com/maypok86/otter/v2"
+
+	"arribo/server/internal/storefront"
 )
 
 const maxPageCacheBytes = 64 << 20
@@ -15,10 +18,16 @@ type pageKey struct {
 	storeID      uuid.UUID
 	storeVersion int64
 	locale       locale
+	// Each encoding is its own entry, because nearly every client takes the one that is a tenth of the size.
+	isCompressed bool
 	// A listing has a searchText and a pageNumber of 1 or more. A product page has a productID.
 	searchText string
 	pageNumber int
 	productID  uuid.UUID
+}
+
+func newPageKey(c echo.Context, store storefront.Store) pageKey {
+	return pageKey{storeID: store.ID, storeVersion: store.Version, locale: negotiateLocale(c), isCompressed: acceptsGzip(c)}
 }
 
 type renderFunc func(ctx context.Context) (*document, error)
@@ -32,15 +41,19 @@ func newPageCache(maxBytes uint64) *pageCache {
 	return &pageCache{entries: otter.Must(&otter.Options[pageKey, *document]{
 		MaximumWeight: maxBytes,
 		Weigher: func(_ pageKey, page *document) uint32 {
-			return uint32(cap(page.body) + cap(page.gzipBody))
+			return uint32(cap(page.body))
 		},
 	})}
 }
 
 // getOrRender calls render once for all concurrent misses of key. It does not cache errors.
 func (c *pageCache) getOrRender(ctx context.Context, key pageKey, render renderFunc) (*document, error) {
-	load := func(ctx context.Context, _ pageKey) (*document, error) {
-		return render(ctx)
+	load := func(ctx context.Context, key pageKey) (*document, error) {
+		page, err := render(ctx)
+		if err != nil || !key.isCompressed {
+			return page, err
+		}
+		return page.compress()
 	}
 	return c.entries.Get(ctx, key, otter.LoaderFunc[pageKey, *document](load))
 }

@@ -10,52 +10,61 @@ import (
 	"net/http"
 	"strconv"
 	"strings"
+	"sync"
 
 	"github.com/labstack/echo/v4"
 )
 
-// document is an immutable response body, compressed and hashed once for all the requests it serves.
+// gzipWriters reuses compressors, each of which allocates about 800 KB.
+var gzipWriters = sync.Pool{New: func() any { return gzip.NewWriter(nil) }}
+
+// document is an immutable response body, encoded and hashed once for all the requests it serves.
 type document struct {
-	contentType string
-	body        []byte
-	gzipBody    []byte
-	entityTag   string
+	contentType  string
+	body         []byte
+	isCompressed bool
+	entityTag    string
 }
 
-func newDocument(contentType string, body []byte) (*document, error) {
-	var compressed bytes.Buffer
-	writer := gzip.NewWriter(&compressed)
-	_, writeErr := writer.Write(body)
+func newDocument(contentType string, body []byte) *document {
+	// The tag is weak because the compressed document shares it.
+	return &document{contentType: contentType, body: body, entityTag: `W/"` + computeFingerprint(body) + `"`}
+}
+
+// compress returns a gzip-encoded copy of the document.
+func (d *document) compress() (*document, error) {
+	writer := gzipWriters.Get().(*gzip.Writer)
+	defer gzipWriters.Put(writer)
+
+	var body bytes.Buffer
+	writer.Reset(&body)
+	_, writeErr := writer.Write(d.body)
 	if err := errors.Join(writeErr, writer.Close()); err != nil {
-		return nil, fmt.Errorf("compress %s body: %w", contentType, err)
+		return nil, fmt.Errorf("compress %s body: %w", d.contentType, err)
 	}
-	return &document{
-		contentType: contentType,
-		body:        body,
-		gzipBody:    compressed.Bytes(),
-		// The tag is weak because both encodings share it.
-		entityTag: `W/"` + computeFingerprint(body) + `"`,
-	}, nil
+	// The clone drops the buffer's spare capacity, which the page cache would otherwise retain.
+	return &document{contentType: d.contentType, body: bytes.Clone(body.Bytes()), isCompressed: true, entityTag: d.entityTag}, nil
 }
 
 // send writes the document with status, or 304 when the client's copy of a 200 response is current.
 func (d *document) send(c echo.Context, status int) error {
-	requestHeader, responseHeader := c.Request().Header, c.Response().Header()
-	responseHeader.Add(echo.HeaderVary, echo.HeaderAcceptEncoding)
+	header := c.Response().Header()
+	header.Add(echo.HeaderVary, echo.HeaderAcceptEncoding)
 	if status == http.StatusOK {
-		responseHeader.Set("ETag", d.entityTag)
-		if strings.Contains(requestHeader.Get("If-None-Match"), d.entityTag) {
+		header.Set("ETag", d.entityTag)
+		if strings.Contains(c.Request().Header.Get("If-None-Match"), d.entityTag) {
 			return c.NoContent(http.StatusNotModified)
 		}
 	}
-
-	body := d.body
-	if len(d.gzipBody) < len(body) && strings.Contains(requestHeader.Get(echo.HeaderAcceptEncoding), "gzip") {
-		body = d.gzipBody
-		responseHeader.Set(echo.HeaderContentEncoding, "gzip")
+	if d.isCompressed {
+		header.Set(echo.HeaderContentEncoding, "gzip")
 	}
-	responseHeader.Set(echo.HeaderContentLength, strconv.Itoa(len(body)))
-	return c.Blob(status, d.contentType, body)
+	header.Set(echo.HeaderContentLength, strconv.Itoa(len(d.body)))
+	return c.Blob(status, d.contentType, d.body)
+}
+
+func acceptsGzip(c echo.Context) bool {
+	return strings.Contains(c.Request().Header.Get(echo.HeaderAcceptEncoding), "gzip")
 }
 
 func computeFingerprint(content []byte) string {

@@ -76,13 +76,8 @@ func (h *Handler) requireStore(serve storeHandlerFunc) echo.HandlerFunc {
 }
 
 func (h *Handler) serveListing(c echo.Context, store storefront.Store) error {
-	key := pageKey{
-		storeID:      store.ID,
-		storeVersion: store.Version,
-		locale:       negotiateLocale(c),
-		searchText:   parseSearchText(c),
-		pageNumber:   parsePageNumber(c),
-	}
+	key := newPageKey(c, store)
+	key.searchText, key.pageNumber = parseSearchText(c), parsePageNumber(c)
 	return h.serveCachedPage(c, key, func(ctx context.Context) (*document, error) {
 		listing, err := h.catalog.SearchProducts(ctx, store.ID, key.searchText, key.pageNumber)
 		if err != nil {
@@ -97,7 +92,8 @@ func (h *Handler) serveProduct(c echo.Context, store storefront.Store) error {
 	if err != nil {
 		return storefront.ErrProductNotFound
 	}
-	key := pageKey{storeID: store.ID, storeVersion: store.Version, locale: negotiateLocale(c), productID: productID}
+	key := newPageKey(c, store)
+	key.productID = productID
 	return h.serveCachedPage(c, key, func(ctx context.Context) (*document, error) {
 		product, err := h.catalog.FindProduct(ctx, store.ID, productID)
 		if err != nil {

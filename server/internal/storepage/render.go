@@ -125,6 +125,5 @@ func executeTemplate(page *template.Template, view any) (*document, error) {
 	if err := page.Execute(&body, view); err != nil {
 		return nil, fmt.Errorf("render %T: %w", view, err)
 	}
-	// The clone drops the buffer's spare capacity, which the page cache would otherwise retain.
-	return newDocument(echo.MIMETextHTMLCharsetUTF8, bytes.Clone(body.Bytes()))
+	return newDocument(echo.MIMETextHTMLCharsetUTF8, body.Bytes()), nil
 }
