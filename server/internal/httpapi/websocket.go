@@ -1,6 +1,8 @@
 package httpapi
 
 import (
+	"net/http"
+
 	"github.com/labstack/echo/v4"
 
 	"arribo/server/internal/realtime"
@@ -8,6 +10,11 @@ import (
 
 func newWebSocketHandler(hub *realtime.Hub) echo.HandlerFunc {
 	return func(c echo.Context) error {
-		return hub.Serve(c.Response(), c.Request(), getClientID(c.Request().Context()))
+		if err := hub.Serve(c.Response(), c.Request(), getClientID(c.Request().Context())); err != nil {
+			return err
+		}
+		// The handshake bypasses Echo's response, whose status the request log reads.
+		c.Response().Status = http.StatusSwitchingProtocols
+		return nil
 	}
 }

@@ -36,7 +36,7 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*Databas
 		connectionConfig.ConnectTimeout = connectTimeout
 	}
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsInUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
@@ -63,12 +63,14 @@ func (d *Database) Close() error {
 	return d.Pool.Close()
 }
 
-// scanTimestampsInUTC keeps responses independent of the host's time zone, which pgx uses by default.
-func scanTimestampsInUTC(_ context.Context, connection *pgx.Conn) error {
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
+	// UTC keeps responses independent of the host's time zone, which pgx uses by default.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	return nil
+	// A replica that loses power or its network mid-transaction would otherwise hold its row locks for hours.
+	_, err := connection.Exec(ctx, "SET idle_in_transaction_session_timeout = '30s'")
+	return err
 }
