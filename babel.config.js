@@ -1,3 +1,5 @@
+const { version: babelRuntimeVersion } = require('@babel/runtime/package.json');
+
 const { resolveApiBaseUrl } = require('./config/resolveApiBaseUrl');
 
 module.exports = (api) => {
@@ -16,5 +18,13 @@ module.exports = (api) => {
       // The worklets plugin must be last.
       'react-native-worklets/plugin',
     ],
+    env: {
+      // Without the version, Babel copies its newer helpers into every module that uses them.
+      production: {
+        presets: [
+          ['module:@react-native/babel-preset', { enableBabelRuntime: babelRuntimeVersion }],
+        ],
+      },
+    },
   };
 };
