@@ -2,6 +2,7 @@ package storefront
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"strings"
@@ -13,13 +14,22 @@ import (
 // PublicPageSize is the number of products in one page of a public listing.
 const PublicPageSize = 24
 
-// publicProductOrder lists products in stock before sold-out ones, each group newest first.
-const publicProductOrder = "stock = 0, created_at DESC, id DESC"
+const (
+	publicStoreCondition = "published AND NOT suspended"
+	// publicProductOrder lists products in stock before sold-out ones, each group newest first.
+	publicProductOrder = "stock = 0, created_at DESC, id DESC"
+)
 
 // PublicCatalog reads what a visitor may see: stores that are published and not suspended, and
 // their visible products.
 type PublicCatalog struct {
 	db *gorm.DB
+}
+
+// StoreVersion identifies one state of a store and its products.
+type StoreVersion struct {
+	StoreID uuid.UUID
+	Number  int64
 }
 
 // PublicListing is one page of the visible products that match a search.
@@ -38,19 +48,34 @@ func NewPublicCatalog(db *gorm.DB) *PublicCatalog {
 	return &PublicCatalog{db: db}
 }
 
-// FindStore returns ErrStoreNotFound when the store is unknown, unpublished or suspended.
-func (c *PublicCatalog) FindStore(ctx context.Context, username string) (Store, error) {
+// FindStoreVersion returns ErrStoreNotFound when the store is unknown, unpublished or suspended.
+// It is the only query of a request for a cached page, so it skips GORM's model mapping.
+func (c *PublicCatalog) FindStoreVersion(ctx context.Context, username string) (StoreVersion, error) {
 	// A URL can hold bytes that PostgreSQL rejects in text.
 	if !usernamePattern.MatchString(username) {
-		return Store{}, ErrStoreNotFound
+		return StoreVersion{}, ErrStoreNotFound
 	}
+	var version StoreVersion
+	err := c.db.WithContext(ctx).Raw("SELECT id, version FROM stores WHERE username = ? AND "+publicStoreCondition, username).
+		Row().Scan(&version.StoreID, &version.Number)
+	if errors.Is(err, sql.ErrNoRows) {
+		return StoreVersion{}, ErrStoreNotFound
+	}
+	if err != nil {
+		return StoreVersion{}, fmt.Errorf("read version of public store %q: %w", username, err)
+	}
+	return version, nil
+}
+
+// FindStore returns ErrStoreNotFound in the same cases as FindStoreVersion.
+func (c *PublicCatalog) FindStore(ctx context.Context, storeID uuid.UUID) (Store, error) {
 	var store Store
-	err := c.db.WithContext(ctx).Take(&store, "username = ? AND published AND NOT suspended", username).Error
+	err := c.db.WithContext(ctx).Where(publicStoreCondition).Take(&store, "id = ?", storeID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Store{}, ErrStoreNotFound
 	}
 	if err != nil {
-		return Store{}, fmt.Errorf("find public store %q: %w", username, err)
+		return Store{}, fmt.Errorf("read public store %s: %w", storeID, err)
 	}
 	return store, nil
 }

@@ -93,7 +93,9 @@ func TestCachedPageCostsOneQuery(t *testing.T) {
 	f.createProduct("Reloj")
 	f.get(storePath)
 	queryCount := 0
-	require.NoError(t, f.db.Callback().Query().Register("count_queries", func(*gorm.DB) { queryCount++ }))
+	countQuery := func(*gorm.DB) { queryCount++ }
+	require.NoError(t, f.db.Callback().Query().Register("count_query", countQuery))
+	require.NoError(t, f.db.Callback().Row().Register("count_query", countQuery))
 
 	f.get(storePath + "?utm_source=instagram")
 

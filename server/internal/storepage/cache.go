@@ -15,8 +15,7 @@ const maxPageCacheBytes = 64 << 20
 // pageKey holds everything on which a page's bytes depend. A change to a store increments its
 // version, so an outdated entry is never read again and needs no invalidation.
 type pageKey struct {
-	storeID      uuid.UUID
-	storeVersion int64
+	storeVersion storefront.StoreVersion
 	locale       locale
 	// Each encoding is its own entry, because nearly every client takes the one that is a tenth of the size.
 	isCompressed bool
@@ -26,11 +25,11 @@ type pageKey struct {
 	productID  uuid.UUID
 }
 
-func newPageKey(c echo.Context, store storefront.Store) pageKey {
-	return pageKey{storeID: store.ID, storeVersion: store.Version, locale: negotiateLocale(c), isCompressed: acceptsGzip(c)}
+func newPageKey(c echo.Context, version storefront.StoreVersion) pageKey {
+	return pageKey{storeVersion: version, locale: negotiateLocale(c), isCompressed: acceptsGzip(c)}
 }
 
-type renderFunc func(ctx context.Context) (*document, error)
+type renderFunc func(ctx context.Context, key pageKey) (*document, error)
 
 // pageCache holds rendered pages, up to a total size.
 type pageCache struct {
@@ -49,7 +48,7 @@ func newPageCache(maxBytes uint64) *pageCache {
 // getOrRender calls render once for all concurrent misses of key. It does not cache errors.
 func (c *pageCache) getOrRender(ctx context.Context, key pageKey, render renderFunc) (*document, error) {
 	load := func(ctx context.Context, key pageKey) (*document, error) {
-		page, err := render(ctx)
+		page, err := render(ctx, key)
 		if err != nil || !key.isCompressed {
 			return page, err
 		}

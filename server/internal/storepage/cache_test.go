@@ -9,7 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-func renderKilobytePage(context.Context) (*document, error) {
+func renderKilobytePage(context.Context, pageKey) (*document, error) {
 	return &document{body: make([]byte, 1000)}, nil
 }
 
@@ -27,7 +27,7 @@ func TestPageCacheEvictsPagesPastItsSize(t *testing.T) {
 
 func TestPageCacheRendersAgainAfterAFailure(t *testing.T) {
 	cache := newPageCache(10_000)
-	_, err := cache.getOrRender(t.Context(), pageKey{}, func(context.Context) (*document, error) { return nil, assert.AnError })
+	_, err := cache.getOrRender(t.Context(), pageKey{}, func(context.Context, pageKey) (*document, error) { return nil, assert.AnError })
 	require.ErrorIs(t, err, assert.AnError)
 
 	_, err = cache.getOrRender(t.Context(), pageKey{}, renderKilobytePage)
@@ -41,7 +41,7 @@ func TestPageCacheServesAWaitingRequestWhenTheFirstClientDisconnects(t *testing.
 		firstContext, disconnect := context.WithCancel(t.Context())
 		var firstErr, secondErr error
 		go func() {
-			_, firstErr = cache.getOrRender(firstContext, pageKey{}, func(ctx context.Context) (*document, error) {
+			_, firstErr = cache.getOrRender(firstContext, pageKey{}, func(ctx context.Context, _ pageKey) (*document, error) {
 				<-ctx.Done()
 				return nil, ctx.Err()
 			})

@@ -60,10 +60,14 @@ func newCartProduct(product storefront.Product) cartProduct {
 
 // serveCartCheck takes only ids and quantities from the browser. Names and prices in the order come
 // from the database, so an old cart cannot order at old data.
-func (h *Handler) serveCartCheck(c echo.Context, store storefront.Store) error {
+func (h *Handler) serveCartCheck(c echo.Context, version storefront.StoreVersion) error {
 	productIDs, quantities, err := parseCartLines(c.QueryParams()["line"])
 	if err != nil {
 		return c.String(http.StatusBadRequest, err.Error())
+	}
+	store, err := h.catalog.FindStore(c.Request().Context(), version.StoreID)
+	if err != nil {
+		return err
 	}
 	products, err := h.catalog.FindProducts(c.Request().Context(), store.ID, productIDs)
 	if err != nil {

@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"net/http"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/labstack/echo/v4"
@@ -13,10 +12,7 @@ import (
 	"arribo/server/internal/storefront"
 )
 
-const (
-	queryTimeout      = 5 * time.Second
-	otherProductCount = 4
-)
+const otherProductCount = 4
 
 // Handler serves the store pages, the cart check and the pages' assets.
 type Handler struct {
@@ -57,54 +53,62 @@ func (h *Handler) Register(router *echo.Echo) {
 	router.Match(methods, assetPathPrefix+":fingerprint/:name", h.assets.serveAsset)
 }
 
-type storeHandlerFunc func(c echo.Context, store storefront.Store) error
+type storeHandlerFunc func(c echo.Context, version storefront.StoreVersion) error
 
-// requireStore reads the store's row on every request, so that unpublishing, suspension and a new
-// version take effect at once on every replica.
+// requireStore reads the store's version on every request, so that unpublishing, suspension and any
+// other change take effect at once on every replica.
 func (h *Handler) requireStore(serve storeHandlerFunc) echo.HandlerFunc {
 	return func(c echo.Context) error {
-		ctx, cancel := context.WithTimeout(c.Request().Context(), queryTimeout)
-		defer cancel()
-		c.SetRequest(c.Request().WithContext(ctx))
-
-		store, err := h.catalog.FindStore(ctx, c.Param("username"))
+		version, err := h.catalog.FindStoreVersion(c.Request().Context(), c.Param("username"))
 		if err != nil {
 			return err
 		}
-		return serve(c, store)
+		return serve(c, version)
 	}
 }
 
-func (h *Handler) serveListing(c echo.Context, store storefront.Store) error {
-	key := newPageKey(c, store)
+func (h *Handler) serveListing(c echo.Context, version storefront.StoreVersion) error {
+	key := newPageKey(c, version)
 	key.searchText, key.pageNumber = parseSearchText(c), parsePageNumber(c)
-	return h.serveCachedPage(c, key, func(ctx context.Context) (*document, error) {
-		listing, err := h.catalog.SearchProducts(ctx, store.ID, key.searchText, key.pageNumber)
-		if err != nil {
-			return nil, err
-		}
-		return h.renderer.renderListing(key.locale, store, listing, key.searchText)
-	})
+	return h.serveCachedPage(c, key, h.loadListingPage)
 }
 
-func (h *Handler) serveProduct(c echo.Context, store storefront.Store) error {
+func (h *Handler) loadListingPage(ctx context.Context, key pageKey) (*document, error) {
+	store, err := h.catalog.FindStore(ctx, key.storeVersion.StoreID)
+	if err != nil {
+		return nil, err
+	}
+	listing, err := h.catalog.SearchProducts(ctx, store.ID, key.searchText, key.pageNumber)
+	if err != nil {
+		return nil, err
+	}
+	return h.renderer.renderListing(key.locale, store, listing, key.searchText)
+}
+
+func (h *Handler) serveProduct(c echo.Context, version storefront.StoreVersion) error {
 	productID, err := uuid.Parse(c.Param("productId"))
 	if err != nil {
 		return storefront.ErrProductNotFound
 	}
-	key := newPageKey(c, store)
+	key := newPageKey(c, version)
 	key.productID = productID
-	return h.serveCachedPage(c, key, func(ctx context.Context) (*document, error) {
-		product, err := h.catalog.FindProduct(ctx, store.ID, productID)
-		if err != nil {
-			return nil, err
-		}
-		otherProducts, err := h.catalog.ListOtherProducts(ctx, product, otherProductCount)
-		if err != nil {
-			return nil, err
-		}
-		return h.renderer.renderProduct(key.locale, store, product, otherProducts)
-	})
+	return h.serveCachedPage(c, key, h.loadProductPage)
+}
+
+func (h *Handler) loadProductPage(ctx context.Context, key pageKey) (*document, error) {
+	store, err := h.catalog.FindStore(ctx, key.storeVersion.StoreID)
+	if err != nil {
+		return nil, err
+	}
+	product, err := h.catalog.FindProduct(ctx, store.ID, key.productID)
+	if err != nil {
+		return nil, err
+	}
+	otherProducts, err := h.catalog.ListOtherProducts(ctx, product, otherProductCount)
+	if err != nil {
+		return nil, err
+	}
+	return h.renderer.renderProduct(key.locale, store, product, otherProducts)
 }
 
 func (h *Handler) serveCachedPage(c echo.Context, key pageKey, render renderFunc) error {
@@ -118,8 +122,8 @@ func (h *Handler) serveCachedPage(c echo.Context, key pageKey, render renderFunc
 	return page.send(c, http.StatusOK)
 }
 
-func redirectToListing(c echo.Context, store storefront.Store) error {
-	return c.Redirect(http.StatusFound, negotiateLocale(c).buildURL(buildStorePath(store.Username), nil))
+func redirectToListing(c echo.Context, _ storefront.StoreVersion) error {
+	return c.Redirect(http.StatusFound, negotiateLocale(c).buildURL(buildStorePath(c.Param("username")), nil))
 }
 
 // renderErrors answers a failed request with a page instead of the API's JSON error.
