@@ -1,7 +1,7 @@
 import { ThemeProvider } from '@shopify/restyle';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 
 import { Box } from '../components/Box';
 import { resolveLanguage } from '../features/settings/resolveLanguage';
@@ -22,6 +22,11 @@ export function AppearanceProvider({ settings, children }: AppearanceProviderPro
   const isDark = (settings.theme === 'system' ? systemColorScheme : settings.theme) === 'dark';
   const language = resolveLanguage(settings.language, device.getLocale());
   const i18n = useMemo(() => createI18n(language), [language]);
+
+  // Native views (the iOS status bar, dialogs, share sheets) follow this override, not the theme.
+  useEffect(() => {
+    Appearance.setColorScheme(settings.theme === 'system' ? 'auto' : settings.theme);
+  }, [settings.theme]);
 
   return (
     <I18nextProvider i18n={i18n}>
