@@ -8,43 +8,44 @@ import (
 	"github.com/labstack/echo/v4"
 )
 
-// connectionGracePeriod leaves a request that reached its timeout the time to send its error.
-const connectionGracePeriod = 30 * time.Second
+const handlerTimeout = 10 * time.Second
 
-type requestLimits struct {
+// transferLimits bounds a request's body, and the time to read it and write the response.
+type transferLimits struct {
 	maxBodyBytes int64
 	timeout      time.Duration
 }
 
 var (
-	defaultLimits = requestLimits{maxBodyBytes: 64 << 10, timeout: 10 * time.Second}
+	defaultLimits = transferLimits{maxBodyBytes: 64 << 10, timeout: 40 * time.Second}
 	// A 10 MB photo in its multipart envelope, over a slow mobile connection.
-	uploadLimits = requestLimits{maxBodyBytes: 11 << 20, timeout: 2 * time.Minute}
+	uploadLimits = transferLimits{maxBodyBytes: 11 << 20, timeout: 2 * time.Minute}
 )
 
-// limitRequest bounds a request's body size and the time to read it, handle it and write its response.
 func limitRequest(next echo.HandlerFunc) echo.HandlerFunc {
 	return func(c echo.Context) error {
-		request := c.Request()
-		limits := defaultLimits
-		if request.Method == http.MethodPost && c.Path() == "/photos" {
-			limits = uploadLimits
+		// An upload's context has no deadline, so that each query, decode and S3 call ends at its own timeout.
+		if c.Request().Method == http.MethodPost && c.Path() == "/photos" {
+			return serveWithLimits(c, next, uploadLimits)
 		}
-
-		deadline := time.Now().Add(limits.timeout)
-		controller := http.NewResponseController(c.Response())
-		// Setting a deadline fails only on a closed connection, where the next read or write fails too.
-		_ = controller.SetReadDeadline(deadline.Add(connectionGracePeriod))
-		_ = controller.SetWriteDeadline(deadline.Add(connectionGracePeriod))
-
-		if request.ContentLength > limits.maxBodyBytes {
-			return &http.MaxBytesError{Limit: limits.maxBodyBytes}
-		}
-		ctx, cancel := context.WithDeadline(request.Context(), deadline)
+		ctx, cancel := context.WithTimeout(c.Request().Context(), handlerTimeout)
 		defer cancel()
-		request = request.WithContext(ctx)
-		request.Body = http.MaxBytesReader(c.Response().Writer, request.Body, limits.maxBodyBytes)
-		c.SetRequest(request)
-		return next(c)
+		c.SetRequest(c.Request().WithContext(ctx))
+		return serveWithLimits(c, next, defaultLimits)
 	}
+}
+
+func serveWithLimits(c echo.Context, handler echo.HandlerFunc, limits transferLimits) error {
+	deadline := time.Now().Add(limits.timeout)
+	controller := http.NewResponseController(c.Response())
+	// Setting a deadline fails only on a closed connection, where the next read or write fails too.
+	_ = controller.SetReadDeadline(deadline)
+	_ = controller.SetWriteDeadline(deadline)
+
+	request := c.Request()
+	if request.ContentLength > limits.maxBodyBytes {
+		return &http.MaxBytesError{Limit: limits.maxBodyBytes}
+	}
+	request.Body = http.MaxBytesReader(c.Response().Writer, request.Body, limits.maxBodyBytes)
+	return handler(c)
 }

@@ -18,6 +18,8 @@ import (
 const (
 	connectTimeout        = 5 * time.Second
 	maxConnectionIdleTime = 5 * time.Minute
+	// defaultQueryTimeout applies to each query and transaction whose context has no deadline.
+	defaultQueryTimeout = 10 * time.Second
 )
 
 // Database is one connection pool, as GORM and as database/sql.
@@ -47,9 +49,11 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*Databas
 
 	db, err := gorm.Open(gormpostgres.New(gormpostgres.Config{Conn: pool}), &gorm.Config{
 		// GORM's logger prints query parameters, which hold emails and tracking numbers.
-		Logger:                 logger.Discard,
-		SkipDefaultTransaction: true,
-		DisableAutomaticPing:   true,
+		Logger:                    logger.Discard,
+		SkipDefaultTransaction:    true,
+		DisableAutomaticPing:      true,
+		DefaultContextTimeout:     defaultQueryTimeout,
+		DefaultTransactionTimeout: defaultQueryTimeout,
 	})
 	if err != nil {
 		pool.Close()
