@@ -24,6 +24,8 @@ export default defineConfig(({ mode }) => {
     plugins: [createWorkletsPlugin(), react()],
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     optimizeDeps: {
+      // Each icon is a dependency. With a cache from before one was added, the page loads blank first.
+      force: true,
       rolldownOptions: {
         moduleTypes,
         plugins: [createWorkletsPlugin()],
