@@ -2,9 +2,11 @@ package mail
 
 import (
 	"context"
+	"crypto/rand"
 	"embed"
 	"fmt"
 	htmltemplate "html/template"
+	"strings"
 	texttemplate "text/template"
 
 	gomail "github.com/wneessen/go-mail"
@@ -38,6 +40,9 @@ func (s *Sender) SendSignInCode(ctx context.Context, signInCode auth.CodeMessage
 	if err := message.From(s.options.From); err != nil {
 		return fmt.Errorf("set sender: %w", err)
 	}
+	// The default id has the replica's host name, which spam filters distrust.
+	_, senderDomain, _ := strings.Cut(message.GetFrom()[0].Address, "@")
+	message.SetMessageIDWithValue(rand.Text() + "@" + senderDomain)
 	if err := message.To(signInCode.Email); err != nil {
 		return fmt.Errorf("set recipient: %w", err)
 	}
