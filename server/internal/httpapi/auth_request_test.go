@@ -13,10 +13,10 @@ import (
 	"arribo/server/test/testserver"
 )
 
-func requestSignInCode(t *testing.T, server *testserver.Server, email string) string {
+func requestOwnerCode(t *testing.T, server *testserver.Server) string {
 	t.Helper()
-	require.Equal(t, http.StatusNoContent, server.Send(t, testserver.NewCodeRequest(email)).Status)
-	return testserver.ReadSignInCode(t, server.StandIns.SMTP, email)
+	require.Equal(t, http.StatusNoContent, server.Send(t, testserver.NewCodeRequest(ownerEmail)).Status)
+	return testserver.ReadSignInCode(t, server.StandIns.SMTP, ownerEmail)
 }
 
 func TestRequestCodeSendsMailToNormalizedAddress(t *testing.T) {
@@ -54,7 +54,7 @@ func TestRequestCodeRespondsAlikeForKnownAndUnknownEmail(t *testing.T) {
 func TestRequestCodeStoresNeitherEmailNorCode(t *testing.T) {
 	server := testserver.Start(t)
 
-	code := requestSignInCode(t, server, ownerEmail)
+	code := requestOwnerCode(t, server)
 
 	var stored struct{ EmailHash, CodeHash []byte }
 	require.NoError(t, server.DB.Table("sign_in_codes").Take(&stored).Error)
@@ -65,7 +65,7 @@ func TestRequestCodeStoresNeitherEmailNorCode(t *testing.T) {
 
 func TestRequestCodeRequiresSixtySecondsBetweenCodes(t *testing.T) {
 	server := testserver.Start(t)
-	requestSignInCode(t, server, ownerEmail)
+	requestOwnerCode(t, server)
 	server.Clock.Advance(15 * time.Second)
 
 	response := server.Send(t, testserver.NewCodeRequest("OWNER@example.com"))
@@ -85,7 +85,7 @@ func TestConcurrentCodeRequestsSendOneMessage(t *testing.T) {
 func TestRequestCodeAllowsTenCodesPerEmailPerDay(t *testing.T) {
 	server := testserver.Start(t)
 	for range 10 {
-		requestSignInCode(t, server, ownerEmail)
+		requestOwnerCode(t, server)
 		server.Clock.Advance(time.Hour)
 	}
 
@@ -129,7 +129,7 @@ func TestFailedDeliveriesDoNotCountTowardEmailLimits(t *testing.T) {
 
 func TestFailedDeliveryKeepsPreviousCodeValid(t *testing.T) {
 	server := testserver.Start(t)
-	code := requestSignInCode(t, server, ownerEmail)
+	code := requestOwnerCode(t, server)
 	server.Clock.Advance(time.Minute)
 	server.StandIns.SMTP.SetRefusing(true)
 

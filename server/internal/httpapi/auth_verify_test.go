@@ -27,7 +27,7 @@ func requireInvalidSignInCode(t *testing.T, response testserver.Response) {
 
 func TestVerifyCodeAcceptsPastedCodeAndEmail(t *testing.T) {
 	server := testserver.Start(t)
-	code := requestSignInCode(t, server, ownerEmail)
+	code := requestOwnerCode(t, server)
 
 	response := server.Send(t, testserver.NewVerifyRequest(" Owner@Example.com ", code[:3]+"\u00a0"+code[3:]+"\n"))
 
@@ -52,7 +52,7 @@ func TestSecondSignInReachesSameAccount(t *testing.T) {
 
 func TestCodeWorksOnceUnderConcurrentUse(t *testing.T) {
 	server := testserver.Start(t)
-	code := requestSignInCode(t, server, ownerEmail)
+	code := requestOwnerCode(t, server)
 
 	statusCounts := server.SendConcurrently(t, 5, func(int) testserver.Request { return testserver.NewVerifyRequest(ownerEmail, code) })
 
@@ -63,7 +63,7 @@ func TestCodeExpiresAfterTenMinutes(t *testing.T) {
 	for age, expectedStatus := range map[time.Duration]int{10*time.Minute - time.Second: http.StatusOK, 10 * time.Minute: http.StatusBadRequest} {
 		t.Run(age.String(), func(t *testing.T) {
 			server := testserver.Start(t)
-			code := requestSignInCode(t, server, ownerEmail)
+			code := requestOwnerCode(t, server)
 			server.Clock.Advance(age)
 
 			assert.Equal(t, expectedStatus, server.Send(t, testserver.NewVerifyRequest(ownerEmail, code)).Status)
@@ -75,7 +75,7 @@ func TestCodeAllowsFiveAttempts(t *testing.T) {
 	for failureCount, expectedStatus := range map[int]int{4: http.StatusOK, 5: http.StatusBadRequest} {
 		t.Run(fmt.Sprintf("after %d failures", failureCount), func(t *testing.T) {
 			server := testserver.Start(t)
-			code := requestSignInCode(t, server, ownerEmail)
+			code := requestOwnerCode(t, server)
 			for range failureCount {
 				server.Send(t, testserver.NewVerifyRequest(ownerEmail, getWrongCode(code)))
 			}
@@ -87,7 +87,7 @@ func TestCodeAllowsFiveAttempts(t *testing.T) {
 
 func TestConcurrentGuessesAreComparedFiveTimes(t *testing.T) {
 	server := testserver.Start(t)
-	code := requestSignInCode(t, server, ownerEmail)
+	code := requestOwnerCode(t, server)
 
 	server.SendConcurrently(t, 50, func(int) testserver.Request { return testserver.NewVerifyRequest(ownerEmail, getWrongCode(code)) })
 
@@ -99,20 +99,20 @@ func TestConcurrentGuessesAreComparedFiveTimes(t *testing.T) {
 
 func TestNewCodeResetsAttempts(t *testing.T) {
 	server := testserver.Start(t)
-	wrongCode := getWrongCode(requestSignInCode(t, server, ownerEmail))
+	wrongCode := getWrongCode(requestOwnerCode(t, server))
 	for range 5 {
 		server.Send(t, testserver.NewVerifyRequest(ownerEmail, wrongCode))
 	}
 	server.Clock.Advance(time.Minute)
 
-	newCode := requestSignInCode(t, server, ownerEmail)
+	newCode := requestOwnerCode(t, server)
 
 	assert.Equal(t, http.StatusOK, server.Send(t, testserver.NewVerifyRequest(ownerEmail, newCode)).Status)
 }
 
 func TestWrongUnknownAndExpiredCodesGetSameResponse(t *testing.T) {
 	server := testserver.Start(t)
-	code := requestSignInCode(t, server, ownerEmail)
+	code := requestOwnerCode(t, server)
 
 	wrong := server.Send(t, testserver.NewVerifyRequest(ownerEmail, getWrongCode(code)))
 	unknown := server.Send(t, testserver.NewVerifyRequest(otherEmail, code))

@@ -81,7 +81,7 @@ func TestSignOutKeepsOtherSessionsOfAccount(t *testing.T) {
 
 func TestSessionPurgeDeletesOnlyExpiredRows(t *testing.T) {
 	server, _ := startWithOwner(t)
-	requestSignInCode(t, server, ownerEmail)
+	requestOwnerCode(t, server)
 	server.Clock.Advance(auth.SessionLifetime)
 	server.SignIn(t, otherEmail)
 

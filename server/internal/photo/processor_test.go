@@ -35,9 +35,9 @@ func processFile(t *testing.T, file []byte) (photo.Renditions, error) {
 
 // declareJPEGDimensions changes the dimensions in a file's frame header, and none of its pixels.
 func declareJPEGDimensions(file []byte, width, height uint16) []byte {
-	frameHeader := file[bytes.Index(file, []byte{0xFF, 0xC0}):]
-	binary.BigEndian.PutUint16(frameHeader[5:], height)
-	binary.BigEndian.PutUint16(frameHeader[7:], width)
+	_, frameHeader, _ := bytes.Cut(file, []byte{0xFF, 0xC0})
+	binary.BigEndian.PutUint16(frameHeader[3:], height)
+	binary.BigEndian.PutUint16(frameHeader[5:], width)
 	return file
 }
 
