@@ -31,6 +31,8 @@ function runMetro(platform: Platform, apiBaseUrl: string, bundlePath: string): v
       `--platform=${platform}`,
       '--entry-file=index.js',
       '--dev=false',
+      // Metro's cache outlives a change to babel.config.js.
+      '--reset-cache',
       // Gradle and Xcode also leave minification to hermesc.
       '--minify=false',
       `--bundle-output=${bundlePath}`,
