@@ -55,7 +55,11 @@ func (s *Service) processUpload(ctx context.Context, upload io.Reader) (Renditio
 	if err != nil {
 		return Renditions{}, fmt.Errorf("create temporary file: %w", err)
 	}
-	defer os.Remove(file.Name())
+	// An unlinked file stays readable while it is open, and a killed replica leaves nothing behind.
+	if err := os.Remove(file.Name()); err != nil {
+		// Windows cannot remove an open file.
+		defer os.Remove(file.Name())
+	}
 	defer file.Close()
 
 	byteCount, err := io.Copy(file, io.LimitReader(upload, MaxFileBytes+1))
