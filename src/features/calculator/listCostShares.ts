@@ -1,8 +1,8 @@
-import { Decimal, toDecimalString, ZERO } from './decimal';
+import { Decimal, roundToCent, toDecimalString, ZERO } from './decimal';
 import { COST_COMPONENTS, type CostComponent, type QuoteTotals } from './quoteResult';
 import { roundShares } from './roundShares';
 
-export interface CostShare {
+interface CostShare {
   component: CostComponent;
   /** In whole cents that add up to the shown total. */
   amountPen: string;
@@ -13,11 +13,18 @@ export interface CostShare {
 /** Returns the components of the total cost that are not zero, rounded for display. */
 export function listCostShares({ costComponentsPen, totalCostPen }: QuoteTotals): CostShare[] {
   const components = COST_COMPONENTS.filter((component) => ZERO.lt(costComponentsPen[component]));
-  const amounts = components.map((component) => costComponentsPen[component]);
-  const percents = amounts.map((amount) =>
-    toDecimalString(new Decimal(amount).times(100).div(totalCostPen)),
+  // The taxes are shown again as the customs payment, so they must round as that figure does.
+  const amountsPen = {
+    ...costComponentsPen,
+    taxes: roundToCent(new Decimal(costComponentsPen.taxes)).toFixed(),
+  };
+  const shownAmounts = roundShares(
+    components.map((component) => amountsPen[component]),
+    totalCostPen,
   );
-  const shownAmounts = roundShares(amounts, totalCostPen);
+  const percents = components.map((component) =>
+    toDecimalString(new Decimal(costComponentsPen[component]).times(100).div(totalCostPen)),
+  );
   const shownPercents = roundShares(percents, '100', 0);
   return components.map((component, index) => ({
     component,

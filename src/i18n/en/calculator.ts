@@ -4,9 +4,8 @@ import type { calculator as source } from '../es/calculator';
 export const calculator: Catalog<typeof source> = {
   routes: { exempt: 'Exempt', simplified: 'Simplified' },
   routeCards: {
-    exempt: { label: 'Exempt (≤ 200 USD)', range: '(≤ 200 USD)', taxes: 'No taxes' },
+    exempt: { range: '(≤ 200 USD)', taxes: 'No taxes' },
     simplified: {
-      label: 'Simplified (200–2,000 USD)',
       range: '(200–2,000 USD)',
       taxes: 'Duty, IGV and IPM',
     },
@@ -62,7 +61,6 @@ export const calculator: Catalog<typeof source> = {
     headingMany: '{{itemCount}} products',
     numbered: 'Product {{number}}',
     add: 'Add product',
-    edit: 'Edit {{name}}',
     collapse: 'Collapse product',
     remove: 'Remove product',
     removed: 'Product removed',
@@ -126,8 +124,8 @@ export const calculator: Catalog<typeof source> = {
     divisorHint: 'Volumetric weight = length × width × height ÷ divisor.',
     result: 'Estimated freight',
     basis: {
-      actual: 'The actual weight is charged: {{weight}} kg.',
-      volumetric: 'The volumetric weight is greater, so it is charged: {{weight}} kg.',
+      actual: 'The actual weight is charged: {{weight}}\u00a0kg.',
+      volumetric: 'The volumetric weight is greater, so it is charged: {{weight}}\u00a0kg.',
     },
     incomplete: 'Enter the price and the weight. If you give a size, fill in all three sides.',
     apply: 'Use this freight',
@@ -176,6 +174,8 @@ export const calculator: Catalog<typeof source> = {
     landedCost: 'Landed cost',
     unitCost: 'Unit cost',
     unitProfit: 'Unit profit',
+    unitLoss: 'Unit loss',
+    customsPayment: 'Paid at customs',
     outlay: 'Outlay',
     income: 'Income',
     partialMargin: 'The profit covers only the products with a selling price.',
@@ -191,7 +191,8 @@ export const calculator: Catalog<typeof source> = {
   breakEven: {
     reachable_one: 'Sell your one unit',
     reachable_other: 'Sell {{required}} of {{available}} units',
-    unreachable: 'You have {{available}} and would need to sell {{required}}',
+    unreachable: 'You don’t recover your outlay',
+    shortfall: 'Covering {{outlay}} takes {{required}} units, and you are selling {{available}}.',
     outlay: 'That recovers the {{outlay}} you put in.',
     outlayAtAveragePrice: 'That recovers the {{outlay}} you put in, at your average selling price.',
   },
@@ -199,6 +200,7 @@ export const calculator: Catalog<typeof source> = {
     heading: 'Cost by product',
     cost: '{{quantity}} × {{cost}}',
     profit: 'Unit profit {{pen}} · {{usd}}',
+    loss: 'Unit loss {{pen}} · {{usd}}',
     noSalePrice: 'No selling price',
     showAll: 'Show all {{itemCount}}',
     showFewer: 'Show fewer',
@@ -216,7 +218,7 @@ export const calculator: Catalog<typeof source> = {
     igv: 'IGV {{percent}} %',
     total: 'Total taxes',
     statutoryRates:
-      'In {{year}} the law splits it into IGV {{igvPct}}\u00a0% and IPM {{ipmPct}}\u00a0%. The total is the same 18\u00a0%.',
+      'In {{year}} the law sets IGV at {{igvPct}}\u00a0% and IPM at {{ipmPct}}\u00a0%. The total is the same 18\u00a0%.',
     credit:
       'Of what you pay at customs, {{amount}} of IGV and IPM is a tax credit and not part of your cost.',
   },

@@ -21,7 +21,7 @@ export const importGuide: Catalog<typeof source> = {
   status: {
     permit: 'Needs a permit from {{agency}}',
     prohibited: 'Import prohibited',
-    unrestricted: 'No known permit',
+    unrestricted: 'No known restrictions',
   },
   warning: {
     permit: '{{category}}: you need a permit from {{agency}}',

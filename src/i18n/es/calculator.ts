@@ -1,9 +1,8 @@
 export const calculator = {
   routes: { exempt: 'Exonerada', simplified: 'Simplificada' },
   routeCards: {
-    exempt: { label: 'Exonerada, hasta US$ 200', range: 'Hasta US$ 200', taxes: 'Sin impuestos' },
+    exempt: { range: 'Hasta US$ 200', taxes: 'Sin impuestos' },
     simplified: {
-      label: 'Simplificada, de US$ 200 a 2,000',
       range: 'US$ 200 a 2,000',
       taxes: 'Arancel, IGV e IPM',
     },
@@ -59,7 +58,6 @@ export const calculator = {
     headingMany: '{{itemCount}} productos',
     numbered: 'Producto {{number}}',
     add: 'Agregar producto',
-    edit: 'Editar {{name}}',
     collapse: 'Cerrar producto',
     remove: 'Quitar producto',
     removed: 'Producto quitado',
@@ -123,8 +121,8 @@ export const calculator = {
     divisorHint: 'Peso volumétrico = largo × ancho × alto ÷ divisor.',
     result: 'Flete estimado',
     basis: {
-      actual: 'Se cobra el peso real: {{weight}} kg.',
-      volumetric: 'Se cobra el peso volumétrico, que es mayor: {{weight}} kg.',
+      actual: 'Se cobra el peso real: {{weight}}\u00a0kg.',
+      volumetric: 'Se cobra el peso volumétrico, que es mayor: {{weight}}\u00a0kg.',
     },
     incomplete: 'Escribe la tarifa y el peso. Si pones medidas, completa las tres.',
     apply: 'Usar este flete',
@@ -173,6 +171,8 @@ export const calculator = {
     landedCost: 'Puesto en el Perú',
     unitCost: 'Costo unit.',
     unitProfit: 'Ganancia unit.',
+    unitLoss: 'Pérdida unit.',
+    customsPayment: 'Pagas en aduana',
     outlay: 'Inversión',
     income: 'Ingresos',
     partialMargin: 'La ganancia solo cubre los productos con precio de venta.',
@@ -188,7 +188,9 @@ export const calculator = {
   breakEven: {
     reachable_one: 'Vende tu única unidad',
     reachable_other: 'Vende {{required}} de {{available}} unidades',
-    unreachable: 'Tienes {{available}} y tendrías que vender {{required}}',
+    unreachable: 'No recuperas tu inversión',
+    shortfall:
+      'Para cubrir {{outlay}} tendrías que vender {{required}} unidades, y vendes {{available}}.',
     outlay: 'Así recuperas los {{outlay}} que inviertes.',
     outlayAtAveragePrice:
       'Así recuperas los {{outlay}} que inviertes, a tu precio de venta promedio.',
@@ -197,6 +199,7 @@ export const calculator = {
     heading: 'Costo por producto',
     cost: '{{quantity}} × {{cost}}',
     profit: 'Ganancia unit. {{pen}} · {{usd}}',
+    loss: 'Pérdida unit. {{pen}} · {{usd}}',
     noSalePrice: 'Sin precio de venta',
     showAll: 'Ver los {{itemCount}}',
     showFewer: 'Ver menos',
@@ -215,7 +218,7 @@ export const calculator = {
     igv: 'IGV {{percent}} %',
     total: 'Total impuestos',
     statutoryRates:
-      'En {{year}} la ley lo reparte en IGV {{igvPct}}\u00a0% e IPM {{ipmPct}}\u00a0%. El total es el mismo 18\u00a0%.',
+      'En {{year}} la ley fija el IGV en {{igvPct}}\u00a0% y el IPM en {{ipmPct}}\u00a0%. El total es el mismo 18\u00a0%.',
     credit:
       'De lo que pagas en aduana, {{amount}} de IGV e IPM son crédito fiscal y no entran en tu costo.',
   },

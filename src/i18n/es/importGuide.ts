@@ -18,7 +18,7 @@ export const importGuide = {
   status: {
     permit: 'Necesita permiso de {{agency}}',
     prohibited: 'Importación prohibida',
-    unrestricted: 'Sin permiso conocido',
+    unrestricted: 'Sin restricciones conocidas',
   },
   warning: {
     permit: '{{category}}: necesitas permiso de {{agency}}',

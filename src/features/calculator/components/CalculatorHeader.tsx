@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Badge } from '../../../components/Badge';
+import { Box } from '../../../components/Box';
 import { StackHeader } from '../../../components/StackHeader';
 import { parseExchangeRate } from '../../../lib/money';
 import { formatRateInSoles } from '../../exchange-rate/formatRateInSoles';
@@ -17,10 +18,12 @@ export function CalculatorHeader({ title, actions }: { title?: string; actions?:
   const baseRate = useSelector((state: CalculatorRootState) => selectTerms(state).rateUsed);
   const rate = rateOverride ?? baseRate;
   const rateBadge = rate && (
-    <Badge
-      tone={rateOverride ? 'warning' : 'primary'}
-      label={t('rateBadge', { rate: formatRateInSoles(rate) })}
-    />
+    <Box paddingRight="s">
+      <Badge
+        tone={rateOverride ? 'warning' : 'primary'}
+        label={t('rateBadge', { rate: formatRateInSoles(rate) })}
+      />
+    </Box>
   );
   return <StackHeader title={title ?? t(`routes.${route}`)} actions={actions ?? rateBadge} />;
 }

@@ -20,8 +20,8 @@ function RouteCard({ route, onPress }: { route: QuoteRoute; onPress: () => void 
   const { t } = useTranslation('calculator');
   return (
     <Touchable
-      label={t(`routeCards.${route}.label`)}
-      accessibilityHint={t(`routeCards.${route}.taxes`)}
+      label={null}
+
       onPress={onPress}
       style={styles.card}
     >

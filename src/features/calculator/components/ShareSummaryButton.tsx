@@ -1,5 +1,5 @@
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -18,6 +18,20 @@ import type { CalculatedQuote } from '../quoteResult';
 
 /** Keeps the Share button in view under the summary of a long order. */
 const PREVIEW_MAX_HEIGHT = 340;
+
+/** Shows the spans that start a line between asterisks in bold, as WhatsApp will. */
+function renderBoldSpans(text: string): ReactNode {
+  // split puts each captured span at an odd index.
+  return text.split(/^\*(.+)\*/m).map((span, index) =>
+    index % 2 === 0 ? (
+      span
+    ) : (
+      <Text key={index} variant="label">
+        {span}
+      </Text>
+    ),
+  );
+}
 
 function SummaryPreview({ onShared, ...quote }: CalculatedQuote & { onShared: () => void }) {
   const { t } = useTranslation('calculator');
@@ -46,7 +60,7 @@ function SummaryPreview({ onShared, ...quote }: CalculatedQuote & { onShared: ()
       <Box maxHeight={PREVIEW_MAX_HEIGHT} borderRadius="field" backgroundColor="primaryMuted">
         <ScrollView nestedScrollEnabled tabIndex={0}>
           <Text variant="caption" color="text" padding="m" selectable>
-            {text}
+            {renderBoldSpans(text)}
           </Text>
         </ScrollView>
       </Box>

@@ -1,4 +1,5 @@
 import { formatExchangeRateInput, parseExchangeRate } from '../../../lib/money';
+import { suggestCategory } from '../../import-guide/suggestCategory';
 import { changeExchangeRate } from '../changeExchangeRate';
 import { MAX_ITEM_COUNT } from '../quoteInput';
 import { createBlankItem } from './createDraft';
@@ -13,6 +14,15 @@ export function getItem(draft: Draft, itemId: number): DraftItem {
 export function changeItem(draft: Draft, itemId: number, changes: Partial<DraftItem>): Draft {
   const items = draft.items.map((item) => (item.id === itemId ? { ...item, ...changes } : item));
   return { ...draft, items };
+}
+
+/** Drops a category that the previous name suggested and `productName` does not. */
+export function renameItem(draft: Draft, itemId: number, productName: string): Draft {
+  const item = getItem(draft, itemId);
+  const isStale =
+    item.categoryId === suggestCategory(item.productName) &&
+    item.categoryId !== suggestCategory(productName);
+  return changeItem(draft, itemId, { productName, categoryId: isStale ? null : item.categoryId });
 }
 
 export function getNextItemId(draft: Draft): number {

@@ -9,7 +9,7 @@ import { QuoteField } from './DraftFields';
 import { FreightEstimator } from './FreightEstimator';
 
 /** The second field of a row also holds a mode selector. */
-const FIELD_MIN_WIDTHS = [128, 176];
+const FIELD_MIN_WIDTHS = [124, 174];
 
 function ModeSelector({ name }: { name: 'commissionMode' | 'insuranceMode' }) {
   const { t } = useTranslation('calculator');

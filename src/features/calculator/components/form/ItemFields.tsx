@@ -29,7 +29,7 @@ function CurrencySelector() {
 
 export function QuantityAndPriceFields({ itemId }: { itemId: number }) {
   return (
-    <FieldRow minWidths={[84, 208]}>
+    <FieldRow minWidths={[88, 180]}>
       <ItemField itemId={itemId} name="quantity" />
       <ItemField itemId={itemId} name="unitPrice" accessory={<CurrencySelector />} />
     </FieldRow>

@@ -30,11 +30,7 @@ export const ItemRow = memo(function ItemRow({ itemId, index, onExpand }: ItemRo
   const detail = validInput ? formatOrderLine(validInput, currency) : t('items.incomplete');
 
   return (
-    <Touchable
-      label={t('items.edit', { name })}
-      accessibilityHint={detail}
-      onPress={() => onExpand(itemId)}
-    >
+    <Touchable label={null} aria-expanded={false} onPress={() => onExpand(itemId)}>
       <Box
         flexDirection="row"
         alignItems="center"

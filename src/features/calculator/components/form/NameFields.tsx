@@ -8,6 +8,7 @@ import { TextField } from '../../../../components/TextField';
 import { getCategoryStatus } from '../../../import-guide/categories';
 import { suggestCategory } from '../../../import-guide/suggestCategory';
 import { useDraftEditor, useDraftValue, useItemField } from '../../draft/DraftProvider';
+import { renameItem } from '../../draft/editDraft';
 import { MAX_NAME_LENGTH } from '../../quoteInput';
 
 export interface NameSuggestionsProps {
@@ -69,7 +70,8 @@ export function SupplierField() {
 /** Offers the name's category only when it carries a warning, which keeps the usual form short. */
 export function ProductNameField({ itemId, autoFocus }: { itemId: number; autoFocus?: boolean }) {
   const { t } = useTranslation(['calculator', 'importGuide']);
-  const [text, setText] = useItemField(itemId, 'productName');
+  const { getDraft, changeDraft } = useDraftEditor();
+  const [text] = useItemField(itemId, 'productName');
   const [categoryId, setCategoryId] = useItemField(itemId, 'categoryId');
   const suggestedId = suggestCategory(text);
   const isOffered =
@@ -77,7 +79,12 @@ export function ProductNameField({ itemId, autoFocus }: { itemId: number; autoFo
 
   return (
     <Box gap="s">
-      <NameField field="productName" text={text} onChangeText={setText} autoFocus={autoFocus} />
+      <NameField
+        field="productName"
+        text={text}
+        onChangeText={(productName) => changeDraft(renameItem(getDraft(), itemId, productName))}
+        autoFocus={autoFocus}
+      />
       {isOffered && (
         <TextButton
           icon={ShieldAlert}

@@ -66,6 +66,8 @@ export function NumberField({
       {...PROPS_BY_KIND[kind]}
       {...(fieldProps.accessory ? NO_UNIT_PROPS : undefined)}
       {...fieldProps}
+      // An empty accessory keeps the error icon from taking the width of a narrow field.
+      accessory={fieldProps.accessory ?? false}
       value={value}
       error={error && !isTyping ? t(`errors.${error}`) : undefined}
       onChangeText={onChangeText}

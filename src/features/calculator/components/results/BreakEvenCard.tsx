@@ -14,6 +14,8 @@ export function BreakEvenCard({ input, result }: CalculatedQuote) {
     return null;
   }
   const isReachable = breakEven.requiredUnitCount <= breakEven.availableUnitCount;
+  const outlayKey =
+    input.items.length === 1 ? 'breakEven.outlay' : 'breakEven.outlayAtAveragePrice';
   const values = {
     count: breakEven.availableUnitCount,
     required: formatQuantity(breakEven.requiredUnitCount),
@@ -26,10 +28,7 @@ export function BreakEvenCard({ input, result }: CalculatedQuote) {
         icon={Flag}
         tone={isReachable ? 'positive' : 'negative'}
         title={t(isReachable ? 'breakEven.reachable' : 'breakEven.unreachable', values)}
-        subtitle={t(
-          input.items.length === 1 ? 'breakEven.outlay' : 'breakEven.outlayAtAveragePrice',
-          values,
-        )}
+        subtitle={t(isReachable ? outlayKey : 'breakEven.shortfall', values)}
       />
     </ListCard>
   );

@@ -57,7 +57,7 @@ it("gives the current year's split between IGV and IPM", async () => {
 
   await showResults(SIMPLIFIED_ORDER, services);
 
-  expect(screen.getByText(/In 2028 .* IGV 14\.5 % and IPM 3\.5 %/)).toBeOnTheScreen();
+  expect(screen.getByText(/In 2028 .* IGV at 14\.5 % and IPM at 3\.5 %/)).toBeOnTheScreen();
 });
 
 it("shows an IGV filer's tax credit", async () => {

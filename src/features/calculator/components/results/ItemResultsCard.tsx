@@ -46,7 +46,7 @@ function ItemResultRow({ name, item, itemResult, shownSharePen, rateUsed }: Item
       {marginUnitPen && marginPct ? (
         <SplitRow>
           <NumericText variant="caption" flexShrink={1}>
-            {t('itemResults.profit', {
+            {t(isLoss(marginPct) ? 'itemResults.loss' : 'itemResults.profit', {
               pen: formatPen(marginUnitPen),
               usd: formatUsd(convertToUsd(marginUnitPen, rateUsed)),
             })}

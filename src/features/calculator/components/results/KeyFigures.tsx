@@ -12,14 +12,20 @@ import { useSubmission } from '../../draft/SubmissionProvider';
 import { isLoss } from '../../quoteResult';
 
 const MIN_WIDTH = 150;
+/** On a narrower screen, two large figures do not fit beside the button. */
+const LARGE_FIGURES_MIN_SCREEN_WIDTH = 384;
 
 function BarButton({
   children,
   ...touchableProps
-}: Pick<TouchableProps, 'label' | 'accessibilityHint' | 'onPress'> & { children: ReactNode }) {
+}: Pick<TouchableProps, 'accessibilityHint' | 'onPress'> & { children: ReactNode }) {
   const { fontScale } = useWindowDimensions();
   return (
-    <Touchable {...touchableProps} style={[styles.button, { flexBasis: MIN_WIDTH * fontScale }]}>
+    <Touchable
+      label={null}
+      {...touchableProps}
+      style={[styles.button, { flexBasis: MIN_WIDTH * fontScale }]}
+    >
       {children}
     </Touchable>
   );
@@ -41,8 +47,8 @@ function MissingResult() {
       : t('bar.invalid', { field: t(`fields.${field.name}`) });
   }
   return (
-    <BarButton label={message} onPress={() => setRejectedFields(invalidFields)}>
-      <Text variant="caption" color="onHeroMuted">
+    <BarButton onPress={() => setRejectedFields(invalidFields)}>
+      <Text variant="caption" color="onHeroMuted" flexShrink={1}>
         {message}
       </Text>
     </BarButton>
@@ -54,6 +60,8 @@ export function KeyFigures({ onShowBreakdown }: { onShowBreakdown: () => void })
   const { t } = useTranslation('calculator');
   const totals = useSelector(useDraftEditor().selectTotals);
   const hasOneItem = useDraftValue((draft) => draft.items.length === 1);
+  const { width, fontScale } = useWindowDimensions();
+  const valueVariant = width / fontScale < LARGE_FIGURES_MIN_SCREEN_WIDTH ? 'bodyStrong' : 'amount';
   if (!totals) {
     return <MissingResult />;
   }
@@ -73,13 +81,9 @@ export function KeyFigures({ onShowBreakdown }: { onShowBreakdown: () => void })
   }
 
   return (
-    <BarButton
-      label={figures.map(({ label, value }) => `${label} ${value}`).join(', ')}
-      accessibilityHint={t('bar.showBreakdown')}
-      onPress={onShowBreakdown}
-    >
+    <BarButton accessibilityHint={t('bar.showBreakdown')} onPress={onShowBreakdown}>
       {figures.map((figure) => (
-        <Stat key={figure.label} isOnHero valueVariant="amount" {...figure} />
+        <Stat key={figure.label} isOnHero valueVariant={valueVariant} {...figure} />
       ))}
     </BarButton>
   );

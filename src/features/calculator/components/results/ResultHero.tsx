@@ -59,12 +59,17 @@ export function ResultHero({ input, result }: CalculatedQuote) {
   const { marginTotalPen, marginPct } = result;
   const onlyItem = result.items.length === 1 ? result.items[0] : undefined;
   const hasMargin = marginTotalPen !== null && marginPct !== null;
+  const isAtLoss = hasMargin && isLoss(marginPct);
 
   const stats = [
     { label: t('hero.unitCost'), amountPen: onlyItem?.unitCostPen },
-    { label: t('hero.unitProfit'), amountPen: onlyItem?.marginUnitPen },
+    {
+      label: t(isAtLoss ? 'hero.unitLoss' : 'hero.unitProfit'),
+      amountPen: onlyItem?.marginUnitPen,
+    },
     { label: t('hero.outlay'), amountPen: hasMargin && !onlyItem && result.cashOutlayPen },
     { label: t('hero.income'), amountPen: result.projectedIncomePen },
+    { label: t('hero.customsPayment'), amountPen: !hasMargin && result.customsPaymentPen },
   ];
   const notes = [
     result.hasPartialMargin && t('hero.partialMargin'),
@@ -76,15 +81,10 @@ export function ResultHero({ input, result }: CalculatedQuote) {
     <HeroCard>
       {hasMargin ? (
         <Headline
-          label={t(isLoss(marginTotalPen) ? 'figures.totalLoss' : 'figures.totalProfit')}
+          label={t(isAtLoss ? 'figures.totalLoss' : 'figures.totalProfit')}
           amountPen={marginTotalPen}
           rateUsed={rateUsed}
-          badge={
-            <Badge
-              tone={isLoss(marginPct) ? 'negative' : 'accent'}
-              label={formatPercent(marginPct)}
-            />
-          }
+          badge={<Badge tone={isAtLoss ? 'negative' : 'accent'} label={formatPercent(marginPct)} />}
         />
       ) : (
         <Headline
@@ -93,15 +93,13 @@ export function ResultHero({ input, result }: CalculatedQuote) {
           rateUsed={rateUsed}
         />
       )}
-      {(hasMargin || onlyItem) && (
-        <Box flexDirection="row" flexWrap="wrap" gap="m">
-          {stats.map(({ label, amountPen }) =>
-            amountPen ? (
-              <MoneyStat key={label} label={label} amountPen={amountPen} rateUsed={rateUsed} />
-            ) : null,
-          )}
-        </Box>
-      )}
+      <Box flexDirection="row" flexWrap="wrap" gap="m">
+        {stats.map(({ label, amountPen }) =>
+          amountPen ? (
+            <MoneyStat key={label} label={label} amountPen={amountPen} rateUsed={rateUsed} />
+          ) : null,
+        )}
+      </Box>
       {notes.length > 0 && (
         <Text variant="caption" color="onHeroMuted">
           {notes.join(' ')}
