@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 
 import type { DraftRow } from './tables/drafts';
+import type { ProductCostRow } from './tables/productCosts';
 import type { QuoteProductRow, QuoteRow } from './tables/quotes';
 import type { RateAlertRow } from './tables/rateAlerts';
 import type { RateSnapshotRow } from './tables/rateSnapshots';
@@ -15,6 +16,7 @@ export interface DatabaseSchema {
   rateAlerts: RateAlertRow;
   shipments: ShipmentRow;
   shipmentEvents: ShipmentEventRow;
+  productCosts: ProductCostRow;
 }
 
 export type Db = Kysely<DatabaseSchema>;

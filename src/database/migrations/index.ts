@@ -4,6 +4,7 @@ import { draftsMigration } from './002_drafts';
 import { quotesMigration } from './003_quotes';
 import { rateAlertsMigration } from './004_rateAlerts';
 import { shipmentsMigration } from './005_shipments';
+import { productCostsMigration } from './006_productCosts';
 
 /** A released migration never changes, and a new one goes last. */
 export const migrations: readonly Migration[] = [
@@ -12,4 +13,5 @@ export const migrations: readonly Migration[] = [
   quotesMigration,
   rateAlertsMigration,
   shipmentsMigration,
+  productCostsMigration,
 ];
