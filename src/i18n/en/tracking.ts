@@ -7,7 +7,7 @@ export const tracking: Catalog<typeof source> = {
     paste: 'Paste',
     clear: 'Clear the number',
     submit: 'Track',
-    invalid: 'A tracking number has 10 to 39 letters or digits.',
+    invalid: 'Enter 10 to 39 letters or digits.',
     emptyClipboard: 'There is nothing to paste. Copy the tracking number first.',
     notFoundHint: 'Check the number. A new shipment can take 30 minutes to appear.',
   },

@@ -1,10 +1,10 @@
 export const tracking = {
   form: {
-    label: 'Número de guía DHL',
+    label: 'N.º de guía DHL',
     paste: 'Pegar',
     clear: 'Borrar el número',
     submit: 'Rastrear',
-    invalid: 'La guía tiene de 10 a 39 letras o números.',
+    invalid: 'Escribe de 10 a 39 letras o números.',
     emptyClipboard: 'No hay nada que pegar. Copia primero el número de guía.',
     notFoundHint: 'Revisa el número. Un envío nuevo puede tardar 30 minutos en aparecer.',
   },

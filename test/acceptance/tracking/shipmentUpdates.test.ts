@@ -28,7 +28,7 @@ it('marks a pushed change in the list', async () => {
   await pushChange(services, { customsStage: 'in-customs' });
 
   expect(
-    await screen.findByRole('button', { name: /In customs, Has an update/ }),
+    await screen.findByRole('button', { name: /In customs.*Has an update/ }),
   ).toBeOnTheScreen();
 });
 

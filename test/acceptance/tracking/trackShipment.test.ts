@@ -37,7 +37,7 @@ it('lists a tracked shipment with its status', async () => {
   await openTrackTab();
 
   expect(
-    await screen.findByRole('button', { name: /^1234567891, In transit, Shenzhen → Lima/ }),
+    await screen.findByRole('button', { name: /^1234567891, Shenzhen → Lima, In transit/ }),
   ).toBeOnTheScreen();
 });
 

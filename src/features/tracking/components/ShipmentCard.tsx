@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { Badge } from '../../../components/Badge';
 import { Box } from '../../../components/Box';
@@ -8,6 +9,7 @@ import { SplitRow } from '../../../components/SplitRow';
 import { SwipeableRow } from '../../../components/SwipeableRow';
 import { Text } from '../../../components/Text';
 import { useDateFormat } from '../../../i18n/useDateFormat';
+import { selectIsOnline } from '../../../state/deviceStatusSlice';
 import { useTheme } from '../../../theme/theme';
 import { tones } from '../../../theme/tones';
 import { getShipmentName, getShipmentStage, getUpcomingDelivery, type Shipment } from '../shipment';
@@ -47,7 +49,8 @@ interface ShipmentCardProps {
 export function ShipmentCard({ shipment, now, onOpen, onDelete }: ShipmentCardProps) {
   const { t } = useTranslation('tracking');
   const { borderRadii } = useTheme();
-  const { formatDate } = useDateFormat();
+  const { formatDate, formatAge } = useDateFormat();
+  const isOnline = useSelector(selectIsOnline);
   const formatTimestamp = useTimestampFormat();
 
   const { id, statusDescription, lastEventTimestamp } = shipment;
@@ -63,7 +66,18 @@ export function ShipmentCard({ shipment, now, onOpen, onDelete }: ShipmentCardPr
     : [statusDescription, lastEventTimestamp && formatTimestamp(lastEventTimestamp, now)]
         .filter(Boolean)
         .join(' · ');
-  const labelParts = [name, stageLabel, hasUnseenChange && t('list.unseenChange'), route, summary];
+  const offlineNote =
+    !isOnline &&
+    stage !== 'delivered' &&
+    t('refresh.offline', { age: formatAge(shipment.lastCheckedAt, now) });
+  const labelParts = [
+    name,
+    route,
+    stageLabel,
+    summary,
+    offlineNote,
+    hasUnseenChange && t('list.unseenChange'),
+  ];
 
   return (
     <SwipeableRow
@@ -91,6 +105,11 @@ export function ShipmentCard({ shipment, now, onOpen, onDelete }: ShipmentCardPr
         {summary !== '' && (
           <Text variant="caption" numberOfLines={2}>
             {summary}
+          </Text>
+        )}
+        {offlineNote && (
+          <Text variant="caption" color="warning">
+            {offlineNote}
           </Text>
         )}
       </Card>

@@ -39,7 +39,11 @@ export function ShipmentHero({ shipment, now }: { shipment: Shipment; now: Date 
           {date ? capitalize(formatDate(date, 'shortWithWeekday')) : stageLabel}
         </Text>
       </Box>
-      <StageProgress stage={stage} color="accent" trackColor="heroRaised" />
+      <StageProgress
+        stage={stage}
+        color={stage === 'failure' ? 'negativeOnHero' : 'accent'}
+        trackColor="heroRaised"
+      />
       {(origin !== null || destination !== null) && (
         <SplitRow flexWrap="nowrap" alignItems="flex-start">
           {origin !== null && <Stat isOnHero label={t('detail.origin')} value={origin} />}

@@ -17,7 +17,7 @@ import { useTrackShipmentMutation } from '../trackingApi';
 import { LookupFailureBanner } from './LookupFailureBanner';
 
 /** Below this width the placeholder is clipped, so the button moves to its own line. */
-const MIN_INPUT_WIDTH = 220;
+const MIN_INPUT_WIDTH = 210;
 
 export function TrackingForm({ onTracked }: { onTracked: (shipmentId: string) => void }) {
   const { t } = useTranslation('tracking');
