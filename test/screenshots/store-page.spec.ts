@@ -68,6 +68,16 @@ test('sold-out product', async ({ page, sampleStore, takeScreenshot }) => {
   await takeScreenshot('sold-out-product', VIEWPORT_ONLY);
 });
 
+test('200 % text', async ({ page, context, sampleStore, takeScreenshot }) => {
+  const session = await context.newCDPSession(page);
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.goto(`${sampleStore.url}?page=2`);
+  await takeScreenshot('large-text-listing');
+  await addToCart(page, [0]);
+  await page.locator('#cart-open').click();
+  await takeScreenshot('large-text-cart');
+});
+
 test('search', async ({ page, sampleStore, takeScreenshot }) => {
   await page.goto(`${sampleStore.url}?q=plegable`);
   await takeScreenshot('search', VIEWPORT_ONLY);

@@ -155,6 +155,7 @@ html:has(.cart-dialog[open]) {
 }
 
 .cart-hint {
+  text-wrap: balance;
   text-align: center;
 }
 

@@ -41,6 +41,13 @@
   font-size: 0.8125rem;
 }
 
+@media (max-width: 22em) {
+  .button {
+    padding-inline: 18px;
+    font-size: 0.9375rem;
+  }
+}
+
 @media (hover: hover) {
   .button:hover,
   .icon-button:hover {

@@ -67,6 +67,34 @@
   margin-top: 0;
 }
 
+@media (max-width: 24em) {
+  .hero {
+    --logo-size: 48px;
+    padding: 16px;
+  }
+
+  .hero h1 {
+    font-size: 1.1875rem;
+  }
+
+  .hero-contact {
+    min-width: 44px;
+    min-height: 44px;
+  }
+}
+
+/* Enlarged text does not fit between the logo and the button. */
+@media (max-width: 18em) {
+  .hero :is(.logo, .hero-contact) {
+    grid-row: 1;
+  }
+
+  .hero :is(h1, p) {
+    grid-area: auto / 1 / auto / -1;
+    margin-top: 8px;
+  }
+}
+
 @media (min-width: 48em) {
   .top-bar {
     padding-block: 10px;
