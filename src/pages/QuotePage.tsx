@@ -6,7 +6,6 @@ import { SavedScenarioCard } from '../features/quotes/components/editor/SavedSce
 import { QuoteFamilyLoader } from '../features/quotes/components/QuoteFamilyLoader';
 import { getQuoteKind, type QuoteFamily } from '../features/quotes/quote';
 import { summarizeQuote } from '../features/quotes/quoteSummary';
-import { useQuoteLabels } from '../features/quotes/useQuoteLabels';
 import { LinkedShipmentCard } from '../features/tracking/components/LinkedShipmentCard';
 import { openGuide } from './quoteNavigation';
 import type { PageProps } from './routes';
@@ -17,7 +16,6 @@ interface SavedQuoteProps {
 }
 
 function SavedQuote({ family, navigation }: SavedQuoteProps) {
-  const { formatName } = useQuoteLabels();
   const { quote, baseQuote } = family;
   const quoteId = quote.id;
   const summary = summarizeQuote(quote);
@@ -56,7 +54,6 @@ function SavedQuote({ family, navigation }: SavedQuoteProps) {
       draftKey={quoteId}
       initialContent={quote}
       defaultRoute={summary.route}
-      title={formatName(summary)}
       onOpenGuide={(categoryId) => openGuide(navigation, categoryId)}
       onSaved={isScenario ? showScenarios : undefined}
       onScenarioCreated={({ scenarioId }) => navigation.push('Quote', { quoteId: scenarioId })}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { QuoteItemInput } from '../../src/features/calculator/quoteInput';
 import type { Quote } from '../../src/features/quotes/quote';
 import { buildExemptInput } from './quoteInput';
 
@@ -30,4 +31,15 @@ export function buildScenario(baseQuote: Quote, overrides: Partial<Quote> = {}):
     scenarioName: 'Scenario 1',
     ...overrides,
   };
+}
+
+/** `buildQuote` from `supplier`, with changes to its one item. */
+export function buildOffer(
+  supplier: string,
+  itemOverrides: Partial<QuoteItemInput> = {},
+  inputOverrides: Partial<Quote['input']> = {},
+): Quote {
+  const [item] = buildExemptInput().items;
+  const items = [{ ...item, ...itemOverrides }];
+  return buildQuote({ supplier, input: buildExemptInput({ items, ...inputOverrides }) });
 }

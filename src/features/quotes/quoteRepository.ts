@@ -15,7 +15,7 @@ export async function findQuote(db: Db, id: string): Promise<Quote | null> {
 }
 
 /** Returns the scenarios of a base quote, oldest first. */
-async function listScenarios(db: Db, parentQuoteId: string): Promise<Quote[]> {
+export async function listScenarios(db: Db, parentQuoteId: string): Promise<Quote[]> {
   const rows = await selectQuotes(db)
     .where('parentQuoteId', '=', parentQuoteId)
     .orderBy('createdAt')

@@ -1,9 +1,16 @@
 import type { Thunk } from '../../state/thunk';
 import { discardDraft, setDraft, type DraftsRootState } from '../calculator/draft/draftsSlice';
+import type { QuoteContent } from '../calculator/quoteInput';
 import { COPY_KINDS, getCopyDraftKey } from './copyQuote';
-import type { Quote } from './quote';
-import { deleteQuote, saveQuotes } from './quoteRepository';
+import { findSaveRejection, type Quote, type SaveRejection } from './quote';
+import { deleteQuote, listScenarios, saveQuotes } from './quoteRepository';
 import { quotesApi } from './quotesApi';
+import {
+  createScenario,
+  isScenarioNameTaken,
+  MAX_SCENARIO_COUNT,
+  type ScenarioIdentity,
+} from './scenarios/scenario';
 
 /** Resolves once the cache holds the family of `shownQuoteId` as it is after the write. */
 export function writeQuotes(quotes: readonly Quote[], shownQuoteId: string): Thunk<Promise<void>> {
@@ -11,6 +18,27 @@ export function writeQuotes(quotes: readonly Quote[], shownQuoteId: string): Thu
     await saveQuotes(db, quotes);
     dispatch(quotesApi.util.invalidateTags(['Quote']));
     await dispatch(quotesApi.endpoints.getQuoteFamily.initiate(shownQuoteId, { subscribe: false }));
+  };
+}
+
+/**
+ * Saves a scenario that no form has validated, or resolves to the reason why it cannot. It reads the
+ * stored scenarios, since a second tap can arrive before the first one's result is rendered.
+ */
+export function addScenario(
+  content: QuoteContent,
+  identity: ScenarioIdentity,
+): Thunk<Promise<SaveRejection | 'alreadyAdded' | 'scenarioLimit' | null>> {
+  return async (dispatch, _getState, { db, services }) => {
+    const scenarios = await listScenarios(db, identity.parentQuoteId);
+    if (isScenarioNameTaken(scenarios, identity.scenarioName)) return 'alreadyAdded';
+    if (scenarios.length >= MAX_SCENARIO_COUNT) return 'scenarioLimit';
+    const rejection = findSaveRejection(content.input);
+    if (rejection) return rejection;
+
+    const scenario = createScenario(content, identity, services.clock.now());
+    await dispatch(writeQuotes([scenario], identity.parentQuoteId));
+    return null;
   };
 }
 

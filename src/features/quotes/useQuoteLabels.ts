@@ -14,9 +14,10 @@ export function useQuoteLabels() {
     return t('withMoreItems', { name: productName, moreCount: itemCount - 1 });
   }
 
-  /** "Exempt · Yiwu Time" */
-  function formatDetails({ route, supplier }: QuoteSummary): string {
-    return [t(`calculator:routes.${route}`), supplier].filter(Boolean).join(' · ');
+  /** "Exempt · Yiwu Time". A scenario is listed with its base quote, which names the supplier. */
+  function formatDetails({ route, supplier, scenarioName }: QuoteSummary): string {
+    const routeName = t(`calculator:routes.${route}`);
+    return supplier === '' || scenarioName !== null ? routeName : `${routeName} · ${supplier}`;
   }
 
   function formatMargin({ marginPct, hasPartialMargin }: QuoteSummary): string | null {

@@ -14,6 +14,8 @@ export const quotes: Catalog<typeof source> = {
   delete: { quote: 'Delete quote', scenario: 'Delete scenario' },
   deleted: { quote: 'Quote deleted', scenario: 'Scenario deleted' },
   rejections: {
+    alreadyAdded: 'You already added this scenario.',
+    scenarioLimit: 'A quote holds up to {{limit}} scenarios. Delete one to create another.',
     overLimit:
       'Exceeds simplified limit: the FOB value would be over US$\u00a02,000, so it can’t be saved.',
     outOfRange: 'A value would be outside its allowed range, so it can’t be saved.',
@@ -114,10 +116,8 @@ export const quotes: Catalog<typeof source> = {
     defaultName: 'Scenario {{number}}',
     nameRequired: 'Enter a name, such as “Air freight”.',
     nameTaken: 'You already have a scenario with that name.',
-    alreadyAdded: 'You already added this scenario.',
     savesBase: 'We’ll save this calculation as the base and open a copy for you to change.',
     keepsBase: 'It is a copy that you can change. What you already saved stays as it is.',
-    limit: 'A quote holds up to {{limit}} scenarios. Delete one to create another.',
     listHeading: 'Your scenarios',
     emptyHint:
       'See what happens if the dollar rises or you lower your price. Tap an option above, or create your own scenario.',

@@ -11,6 +11,8 @@ export const quotes = {
   delete: { quote: 'Eliminar cotización', scenario: 'Eliminar escenario' },
   deleted: { quote: 'Cotización eliminada', scenario: 'Escenario eliminado' },
   rejections: {
+    alreadyAdded: 'Ya agregaste este escenario.',
+    scenarioLimit: 'Una cotización admite hasta {{limit}} escenarios. Elimina uno para crear otro.',
     overLimit:
       'Supera el límite simplificado: el valor FOB pasaría de US$\u00a02,000 y no se puede guardar.',
     outOfRange: 'Un dato quedaría fuera del rango permitido, así que no se puede guardar.',
@@ -115,10 +117,8 @@ export const quotes = {
     defaultName: 'Escenario {{number}}',
     nameRequired: 'Escribe un nombre, como «Flete aéreo».',
     nameTaken: 'Ya tienes un escenario con ese nombre.',
-    alreadyAdded: 'Ya agregaste este escenario.',
     savesBase: 'Guardaremos este cálculo como base y abriremos una copia para que la cambies.',
     keepsBase: 'Es una copia que puedes cambiar. Lo que ya guardaste queda igual.',
-    limit: 'Una cotización admite hasta {{limit}} escenarios. Elimina uno para crear otro.',
     listHeading: 'Tus escenarios',
     emptyHint:
       'Prueba qué pasa si sube el dólar o bajas tu precio. Toca una opción de arriba o crea tu propio escenario.',

@@ -1,6 +1,12 @@
-/** An upper bound of the mean character width in the label text variant, in points. */
-const CHARACTER_WIDTH = 8.2;
+const NARROW_CHARACTER = /[.,fijlrtí]/;
+const WIDE_CHARACTER = /[A-Zmw]/;
 
+function estimateCharacterWidth(character: string): number {
+  if (NARROW_CHARACTER.test(character)) return 4.6;
+  return WIDE_CHARACTER.test(character) ? 10.8 : 8.4;
+}
+
+/** Returns the approximate width of `text` in the label text variant, in points. */
 export function estimateLabelWidth(text: string): number {
-  return text.length * CHARACTER_WIDTH;
+  return Array.from(text, estimateCharacterWidth).reduce((sum, width) => sum + width, 0);
 }

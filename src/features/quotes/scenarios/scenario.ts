@@ -4,9 +4,14 @@ import { createQuote, type Quote } from '../quote';
 
 export const MAX_SCENARIO_COUNT = 50;
 
+export interface ScenarioIdentity {
+  parentQuoteId: string;
+  scenarioName: string;
+}
+
 export function createScenario(
   content: QuoteContent,
-  identity: { parentQuoteId: string; scenarioName: string },
+  identity: ScenarioIdentity,
   now: Date,
 ): Quote {
   return { ...createQuote(content, now), ...identity };

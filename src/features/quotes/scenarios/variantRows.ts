@@ -98,34 +98,30 @@ function buildInputRow(
   };
 }
 
-function hasChange({ cells }: Row): boolean {
-  return cells.some((cell) => cell.isChanged);
-}
-
 /** Marks the inputs that differ from those of the first variant. */
 export function buildInputRows(variants: readonly Variant[], t: Translate): Row[] {
   return INPUT_ROWS.flatMap((inputRow) => {
     const row = buildInputRow(inputRow, variants, t);
-    return inputRow.isAlwaysShown || hasChange(row) ? [row] : [];
+    return inputRow.isAlwaysShown || row.cells.some((cell) => cell.isChanged) ? [row] : [];
   });
 }
 
-export function buildResultRows(variants: readonly Variant[], t: Translate): Row[] {
+/** Marks the taxes of a variant whose route differs from that of the first. */
+export function buildResultRows(variants: readonly Variant[]): Row[] {
   const results = variants.map((variant) => variant.totals);
   const buildRow = (id: RowId, createCell: (totals: Variant['totals']) => Cell): Row => ({
     id,
     cells: results.map(createCell),
   });
-  const routeRow = buildRow('route', ({ route }) => ({
-    text: t(`calculator:routes.${route}`),
-    isChanged: route !== results[0]?.route,
-  }));
   const hasTaxes = results.some(({ route }) => route === 'simplified');
   const hasMargin = results.some(({ marginPct }) => marginPct !== null);
 
   return [
-    hasChange(routeRow) && routeRow,
-    hasTaxes && buildRow('taxes', (totals) => ({ text: formatAmount(totals.customsPaymentPen) })),
+    hasTaxes &&
+      buildRow('taxes', (totals) => ({
+        text: formatAmount(totals.customsPaymentPen),
+        isChanged: totals.route !== results[0]?.route,
+      })),
     buildRow('totalCost', (totals) => ({ text: formatAmount(totals.totalCostPen) })),
     buildRow('unitCost', (totals) => ({ text: formatAmount(totals.averageUnitCostPen) })),
     hasMargin &&

@@ -8,28 +8,25 @@ import { createMarginCell, type Cell, type Row, type RowId } from '../../figureT
 import { FigureTable } from '../table/FigureTable';
 
 export function OfferTable({ comparison }: { comparison: Comparison }) {
-  const { t } = useTranslation(['quotes', 'calculator']);
+  const { t } = useTranslation('quotes');
   const { formatSupplier } = useComparisonText(comparison);
   const { offers, winners } = comparison;
   const buildRow = (id: RowId, createCell: (offer: Offer) => Cell): Row => ({
     id,
     cells: offers.map(createCell),
   });
-  const hasBothRoutes = new Set(offers.map((offer) => offer.route)).size > 1;
 
   const columns = offers.map((offer) => ({
     title: formatSupplier(offer),
     highlightLabel: winners.includes(offer) ? t('comparison.lowestCost') : undefined,
   }));
   const rows = [
-    hasBothRoutes &&
-      buildRow('route', (offer) => ({ text: t(`calculator:routes.${offer.route}`) })),
     buildRow('quantity', (offer) => ({ text: formatQuantity(offer.quantity) })),
     buildRow('unitCost', (offer) => ({ text: formatAmount(offer.unitCostPen) })),
     buildRow('totalCost', (offer) => ({ text: formatAmount(offer.totalCostPen) })),
     buildRow('profit', (offer) => createMarginCell(offer.marginTotalPen, formatAmount)),
     buildRow('margin', (offer) => createMarginCell(offer.marginPct, formatPercent)),
-  ].filter((row) => row !== false);
+  ];
 
   return (
     <Card>

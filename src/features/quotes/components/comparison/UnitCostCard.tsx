@@ -16,6 +16,7 @@ export function UnitCostCard({ comparison }: { comparison: Comparison }) {
   const { formatSupplier } = useComparisonText(comparison);
   const { productName, offers, winners } = comparison;
   const maxCostPen = Math.max(...offers.map((offer) => Number(offer.unitCostPen))) || 1;
+  const hasBothRoutes = new Set(offers.map((offer) => offer.route)).size > 1;
 
   return (
     <Card>
@@ -26,7 +27,10 @@ export function UnitCostCard({ comparison }: { comparison: Comparison }) {
       {offers.map((offer) => (
         <Box key={offer.quoteId} accessible gap="xs">
           <Box flexDirection="row" alignItems="flex-end" gap="m">
-            <Text flex={1}>{formatSupplier(offer)}</Text>
+            <Box flex={1}>
+              <Text>{formatSupplier(offer)}</Text>
+              {hasBothRoutes && <Text variant="caption">{t(`routes.${offer.route}`)}</Text>}
+            </Box>
             <NumericText variant="bodyStrong">{formatPen(offer.unitCostPen)}</NumericText>
           </Box>
           <Box

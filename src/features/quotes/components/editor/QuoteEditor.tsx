@@ -16,7 +16,7 @@ import { NameSuggestions } from './NameSuggestions';
 
 type CalculatorProps = Pick<
   ComponentProps<typeof Calculator>,
-  'draftKey' | 'initialContent' | 'isCopy' | 'title' | 'aboveForm' | 'belowResults' | 'onOpenGuide'
+  'draftKey' | 'initialContent' | 'isCopy' | 'aboveForm' | 'belowResults' | 'onOpenGuide'
 >;
 
 export interface QuoteEditorProps extends CalculatorProps {

@@ -37,7 +37,14 @@ export function RecalculationChanges({ previousInput, input }: RecalculationChan
       })),
     },
     { id: 'fob', cells: variants.map(({ totals }) => ({ text: formatAmount(totals.fobUsd) })) },
-    ...buildResultRows(variants, t),
+    {
+      id: 'route',
+      cells: variants.map(({ totals }) => ({
+        text: t(`calculator:routes.${totals.route}`),
+        isChanged: totals.route !== before.totals.route,
+      })),
+    },
+    ...buildResultRows(variants),
   ];
 
   return (

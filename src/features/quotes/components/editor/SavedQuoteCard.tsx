@@ -3,9 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../../../components/Badge';
 import { Card } from '../../../../components/Card';
-import { SplitRow } from '../../../../components/SplitRow';
 import { Stat } from '../../../../components/Stat';
 import { Text } from '../../../../components/Text';
 import { useDateFormat } from '../../../../i18n/useDateFormat';
@@ -30,7 +28,7 @@ export function SavedQuoteCard({
   onCompare,
   onRepeatOrder,
 }: SavedQuoteCardProps) {
-  const { t } = useTranslation(['quotes', 'calculator']);
+  const { t } = useTranslation('quotes');
   const { formatDayAndTime } = useDateFormat();
   const now = useNow();
   const scenariosLabel =
@@ -40,17 +38,12 @@ export function SavedQuoteCard({
 
   return (
     <Card>
-      <SplitRow alignItems="flex-start">
-        <Stat
-          label={t('savedQuote.savedAt', { date: formatDayAndTime(quote.createdAt, now) })}
-          value={formatPen(summary.totalCostPen)}
-          valueVariant="amount"
-        />
-        <Badge
-          tone={summary.route === 'exempt' ? 'positive' : 'warning'}
-          label={t(`calculator:routes.${summary.route}`)}
-        />
-      </SplitRow>
+      <Stat
+        label={t('savedQuote.savedAt', { date: formatDayAndTime(quote.createdAt, now) })}
+        value={formatPen(summary.totalCostPen)}
+        valueVariant="amount"
+      />
+
       {quote.notes !== '' && (
         <Text color="textMuted" numberOfLines={4} selectable>
           {quote.notes}

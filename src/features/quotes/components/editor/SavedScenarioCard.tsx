@@ -3,7 +3,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Box } from '../../../../components/Box';
 import { Card } from '../../../../components/Card';
+import { CardHeading } from '../../../../components/Heading';
 import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
 import { useServices } from '../../../../services/ServicesContext';
@@ -29,6 +31,7 @@ export function SavedScenarioCard({
   const { formatName } = useQuoteLabels();
   const dispatch = useAppDispatch();
   const [isRenaming, setIsRenaming] = useState(false);
+  const name = quote.scenarioName ?? '';
 
   async function renameScenario(scenarioName: string): Promise<void> {
     await dispatch(writeQuotes([editQuote(quote, { scenarioName }, clock.now())], quote.id));
@@ -37,9 +40,12 @@ export function SavedScenarioCard({
 
   return (
     <Card>
-      <Text color="textMuted">
-        {t('savedQuote.scenarioOf', { name: formatName(summarizeQuote(baseQuote)) })}
-      </Text>
+      <Box gap="xxs">
+        <CardHeading title={name} />
+        <Text variant="caption">
+          {t('savedQuote.scenarioOf', { name: formatName(summarizeQuote(baseQuote)) })}
+        </Text>
+      </Box>
       <ShortcutRow
         shortcuts={[
           { icon: ChartColumn, label: t('savedQuote.scenarios'), onPress: onOpenScenarios },
@@ -48,7 +54,7 @@ export function SavedScenarioCard({
       />
       <Sheet isOpen={isRenaming} title={t('scenarios.rename')} onClose={() => setIsRenaming(false)}>
         <ScenarioNameForm
-          initialName={quote.scenarioName ?? ''}
+          initialName={name}
           otherScenarios={scenarios.filter((scenario) => scenario.id !== quote.id)}
           submitLabel={t('scenarios.saveName')}
           onSubmit={renameScenario}

@@ -1,9 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Box } from '../../../../components/Box';
 import { Icon, type IconComponent } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
+
+/** Fits three shortcuts across a card on a screen of 320 pt. */
+const MIN_SHORTCUT_WIDTH = 78;
 
 interface Shortcut {
   icon: IconComponent;
@@ -12,16 +15,18 @@ interface Shortcut {
 }
 
 export function ShortcutRow({ shortcuts }: { shortcuts: readonly Shortcut[] }) {
+  const { fontScale } = useWindowDimensions();
+  const style = { flexGrow: 1, flexBasis: MIN_SHORTCUT_WIDTH * fontScale };
   return (
     <Box flexDirection="row" flexWrap="wrap" gap="s">
       {shortcuts.map(({ icon, label, onPress }) => (
-        <Touchable key={label} label={label} onPress={onPress} style={styles.shortcut}>
+        <Touchable key={label} label={label} onPress={onPress} style={style}>
           <Box
             alignItems="center"
-            justifyContent="center"
+            flexGrow={1}
             gap="xxs"
-            minHeight={60}
-            padding="s"
+            paddingVertical="s"
+            paddingHorizontal="xs"
             borderRadius="field"
             backgroundColor="primaryMuted"
           >
@@ -35,5 +40,3 @@ export function ShortcutRow({ shortcuts }: { shortcuts: readonly Shortcut[] }) {
     </Box>
   );
 }
-
-const styles = StyleSheet.create({ shortcut: { flexGrow: 1, maxWidth: '100%' } });

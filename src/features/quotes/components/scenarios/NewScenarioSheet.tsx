@@ -44,7 +44,10 @@ export function NewScenarioSheet({ content, family, onCreated, onClose }: NewSce
   return (
     <Sheet isOpen title={t('scenarios.new')} onClose={onClose}>
       {otherScenarios.length >= MAX_SCENARIO_COUNT ? (
-        <Banner tone="warning" message={t('scenarios.limit', { limit: MAX_SCENARIO_COUNT })} />
+        <Banner
+          tone="warning"
+          message={t('rejections.scenarioLimit', { limit: MAX_SCENARIO_COUNT })}
+        />
       ) : (
         <>
           <Text color="textMuted">{t(family ? 'scenarios.keepsBase' : 'scenarios.savesBase')}</Text>

@@ -19,7 +19,7 @@ const MIN_BAR_WIDTH = 36;
 const BAR_GAP = 3;
 const BAR_RADIUS = 8;
 const MIN_GROUP_WIDTH = 80;
-const MIN_GROUP_GAP = 14;
+const MIN_GROUP_GAP = 12;
 
 export function ScenarioBars({ variants }: { variants: readonly Variant[] }) {
   const { t } = useTranslation('quotes');
@@ -48,6 +48,7 @@ export function ScenarioBars({ variants }: { variants: readonly Variant[] }) {
     visibleWidth / groups.length,
   );
   const chartWidth = groupWidth * groups.length;
+  const groupGap = groupWidth - barsWidth;
 
   const data = groups.flatMap(({ bars }) =>
     bars.map(({ series, amountPen }, index): barDataItem => ({
@@ -65,12 +66,12 @@ export function ScenarioBars({ variants }: { variants: readonly Variant[] }) {
   return (
     <HorizontalScroller columnCount={groups.length}>
       <Box width={chartWidth}>
-        <Box aria-hidden overflow="hidden">
+        <Box aria-hidden overflow="hidden" style={{ marginHorizontal: groupGap / 2 }}>
           <BarChart
             data={data}
-            width={chartWidth}
+            width={chartWidth - groupGap}
             barWidth={barWidth}
-            initialSpacing={(groupWidth - barsWidth) / 2}
+            initialSpacing={0}
             endSpacing={0}
             stepHeight={SECTION_HEIGHT}
             stepValue={scale.stepValue}

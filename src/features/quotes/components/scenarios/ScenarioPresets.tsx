@@ -3,21 +3,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '../../../../components/Box';
-import { Chip, ChipRow } from '../../../../components/Chip';
+import { Chip } from '../../../../components/Chip';
 import { SectionHeading } from '../../../../components/Heading';
 import { useToast } from '../../../../components/Toast';
 import { useFailureToast } from '../../../../components/useFailureToast';
 import { formatExchangeRate } from '../../../../lib/money';
-import { useServices } from '../../../../services/ServicesContext';
 import { useAppDispatch } from '../../../../state/thunk';
-import { findSaveRejection, type QuoteFamily } from '../../quote';
-import { writeQuotes } from '../../quoteThunks';
+import type { QuoteFamily } from '../../quote';
+import { addScenario } from '../../quoteThunks';
 import { applyPreset, listPresets, type PresetId } from '../../scenarios/presets';
-import { createScenario, isScenarioNameTaken, MAX_SCENARIO_COUNT } from '../../scenarios/scenario';
+import { isScenarioNameTaken, MAX_SCENARIO_COUNT } from '../../scenarios/scenario';
 
 function PresetChip({ family, presetId }: { family: QuoteFamily; presetId: PresetId }) {
   const { t } = useTranslation('quotes');
-  const { clock } = useServices();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const showFailure = useFailureToast();
@@ -32,24 +30,12 @@ function PresetChip({ family, presetId }: { family: QuoteFamily; presetId: Prese
       : label;
   const isAdded = isScenarioNameTaken(scenarios, scenarioName);
 
-  function findRejectionMessage(): string | null {
-    if (isAdded) return t('scenarios.alreadyAdded');
-    if (scenarios.length >= MAX_SCENARIO_COUNT) {
-      return t('scenarios.limit', { limit: MAX_SCENARIO_COUNT });
-    }
-    const rejection = findSaveRejection(input);
-    return rejection && t(`rejections.${rejection}`);
-  }
-
-  async function addScenario(): Promise<void> {
-    const message = findRejectionMessage();
-    if (message !== null) {
-      showToast({ message });
-      return;
-    }
+  async function savePreset(): Promise<void> {
     const identity = { parentQuoteId: baseQuote.id, scenarioName };
-    const scenario = createScenario({ ...baseQuote, input }, identity, clock.now());
-    await dispatch(writeQuotes([scenario], baseQuote.id)).catch(showFailure);
+    const rejection = await dispatch(addScenario({ ...baseQuote, input }, identity));
+    if (rejection) {
+      showToast({ message: t(`rejections.${rejection}`, { limit: MAX_SCENARIO_COUNT }) });
+    }
   }
 
   return (
@@ -57,7 +43,7 @@ function PresetChip({ family, presetId }: { family: QuoteFamily; presetId: Prese
       variant={isAdded ? 'suggestion' : 'filter'}
       icon={isAdded ? Check : Plus}
       label={label}
-      onPress={addScenario}
+      onPress={() => savePreset().catch(showFailure)}
     />
   );
 }
@@ -67,11 +53,11 @@ export function ScenarioPresets({ family }: { family: QuoteFamily }) {
   return (
     <Box gap="xs">
       <SectionHeading title={t('scenarios.presetsHeading')} />
-      <ChipRow>
+      <Box flexDirection="row" flexWrap="wrap" columnGap="s">
         {listPresets(family.baseQuote.input).map((presetId) => (
           <PresetChip key={presetId} family={family} presetId={presetId} />
         ))}
-      </ChipRow>
+      </Box>
     </Box>
   );
 }

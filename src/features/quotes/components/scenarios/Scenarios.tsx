@@ -59,7 +59,7 @@ export function Scenarios({ family, onOpenScenario }: ScenariosProps) {
   const variants = [baseQuote, ...scenarios].map(({ scenarioName, input }) =>
     calculateVariant(scenarioName ?? t('scenarios.base'), input),
   );
-  const rows = [...buildInputRows(variants, t), ...buildResultRows(variants, t)];
+  const rows = [...buildInputRows(variants, t), ...buildResultRows(variants)];
 
   return (
     <Screen>

@@ -13,11 +13,11 @@ import { RowBox } from './RowBox';
 
 const MIN_TITLE_WIDTH = 56;
 const MAX_TITLE_WIDTH = 112;
-const TITLE_LINE_COUNT = 4;
+const TITLE_LINE_COUNT = 3;
 
-/** Fits the longest word of `title`, so that it wraps between words. */
+/** Fits each word that can start a full line of `title`, so that it wraps between words. */
 function getTitleWidth(title: string): number {
-  const wordWidths = title.split(' ').map(estimateLabelWidth);
+  const wordWidths = title.split(' ', TITLE_LINE_COUNT - 1).map(estimateLabelWidth);
   return Math.min(Math.max(MIN_TITLE_WIDTH, ...wordWidths), MAX_TITLE_WIDTH);
 }
 

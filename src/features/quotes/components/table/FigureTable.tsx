@@ -8,7 +8,7 @@ import { HorizontalScroller } from '../HorizontalScroller';
 import { FigureColumn } from './FigureColumn';
 import { RowBox } from './RowBox';
 
-const LABEL_WIDTH = 86;
+const LABEL_WIDTH = 88;
 /** Leaves room for a whole column beside the labels on a narrow screen. */
 const MAX_LABEL_SCALE = 1.4;
 

@@ -1,0 +1,192 @@
+import { subDays } from 'date-fns/subDays';
+
+import type { Quote } from '../../src/features/quotes/quote';
+import { CalculatorScreen } from '../browser/CalculatorScreen';
+import { createQuoteDatabase, QuoteScreens } from '../browser/QuoteScreens';
+import { buildOffer, buildScenario } from '../builders/quote';
+import { buildItem } from '../builders/quoteInput';
+import { test as base } from './fixtures';
+
+const PRODUCT_NAME = 'Audífonos Bluetooth';
+const LONG_SUPPLIER_NAMES = [
+  'Shenzhen Huaqiang Electronics Technology Co., Ltd.',
+  'Guangzhou Panyu International Trading Company',
+  'Importaciones y Distribuciones del Pacífico S.A.C.',
+  'Yiwu Shuangtong Daily Necessities Factory',
+  'Miami Wholesale Electronics & Accessories LLC',
+];
+
+function buildEarphonesQuote(supplier: string, item = {}, input = {}) {
+  return buildOffer(
+    supplier,
+    { productName: PRODUCT_NAME, quantity: 50, unitPrice: '10', salePricePen: '89', ...item },
+    { freightUsd: '50', adValoremPct: '6', commissionMode: 'percent', ...input },
+  );
+}
+
+function setAge(quote: Quote, dayCount: number) {
+  return { ...quote, createdAt: subDays(new Date(), dayCount).toISOString() };
+}
+
+const baseQuote = setAge(buildEarphonesQuote('Shenzhen Audio'), 0);
+const scenarios = Object.entries({
+  'Dólar a 3.700': [{}, { rateUsed: '3.7' }],
+  'Remate a S/ 39': [{ salePricePen: '39' }],
+  'Flete aéreo urgente por Navidad': [{}, { freightUsd: '240' }],
+  'Doble cantidad': [{ quantity: 100 }],
+  'Muestra de 15': [{ quantity: 15 }],
+  'Con Mercado Libre': [{}, { sellingFeePct: '14' }],
+}).map(([scenarioName, changes], index) =>
+  buildScenario(baseQuote, {
+    scenarioName,
+    input: buildEarphonesQuote('', ...changes).input,
+    createdAt: new Date(Date.now() + index).toISOString(),
+  }),
+);
+const history = [
+  baseQuote,
+  ...scenarios.slice(0, 2),
+  setAge(buildOffer('Yiwu Time'), 1),
+  setAge(
+    buildOffer('Ningbo Light', { productName: 'Lámpara LED', quantity: 30, salePricePen: '65' }),
+    1,
+  ),
+  setAge(
+    buildOffer(
+      '',
+      {},
+      { items: [buildItem({ productName: 'Mochila', salePricePen: '690' }), buildItem()] },
+    ),
+    3,
+  ),
+  setAge(buildEarphonesQuote('Canton Tech', { unitPrice: '10.75' }), 40),
+  setAge(buildEarphonesQuote('Miami Deals', { unitPrice: '12' }), 41),
+];
+
+const test = base.extend<{
+  openQuotes: (quotes: Quote[], width?: number) => Promise<QuoteScreens>;
+}>({
+  openQuotes: ({ app, page, language }, use) =>
+    use(async (quotes, width) => {
+      await app.open({ databasePath: await createQuoteDatabase(quotes), width });
+      return new QuoteScreens(page, language);
+    }),
+});
+
+test('first quote', async ({ page, language, openQuotes, takeScreenshot }) => {
+  const screens = await openQuotes([]);
+  const calculator = new CalculatorScreen(page, language);
+  await takeScreenshot('home-empty');
+
+  await screens.press(screens.text.history.open);
+  await takeScreenshot('history-empty');
+
+  await screens.press(screens.text.startCalculation);
+  await calculator.fill({ productName: 'Reloj deportivo', quantity: '10', unitPrice: '15' });
+  await calculator.press(/^(Guardar|Save)$/);
+  await takeScreenshot('saved', { fullPage: false });
+
+  await screens.press(screens.text.savedQuote.scenarios);
+  await takeScreenshot('scenarios-empty');
+
+  await screens.goBack();
+  await screens.press(screens.text.savedQuote.compare);
+  await takeScreenshot('comparison-one-quote');
+
+  await screens.goBack();
+  await screens.goBack();
+  await screens.press(screens.text.savedQuote.compare);
+  await takeScreenshot('comparison-empty');
+});
+
+test('history', async ({ page, openQuotes, takeScreenshot }) => {
+  const screens = await openQuotes(history);
+  await takeScreenshot('home');
+
+  await screens.press(screens.text.history.open);
+  await screens.swipeLeft('Reloj deportivo');
+  await takeScreenshot('history');
+
+  await screens.press(screens.text.history.supplier);
+  await takeScreenshot('history-suppliers', { fullPage: false });
+
+  await page.getByRole('dialog').getByText('Canton Tech').click();
+  await screens.getSearchField().fill('reloj');
+  await takeScreenshot('history-no-match');
+});
+
+test('saved quote', async ({ page, language, openQuotes, takeScreenshot }) => {
+  const quote = {
+    ...buildOffer(
+      'Mesa Redonda',
+      { productName: 'Mochila', unitPrice: '71' },
+      { inputCurrency: 'PEN', rateUsed: '3.62' },
+    ),
+    notes: 'Pide 30 % de adelanto. Entrega en 12 días.',
+  };
+  const screens = await openQuotes([baseQuote, quote]);
+  await screens.press('Mochila');
+  await takeScreenshot('quote');
+
+  await screens.press(screens.text.recalculation.title);
+  await takeScreenshot('recalculation', { fullPage: false });
+
+  await screens.press(screens.text.recalculation.confirm, screens.text.copy.anotherSupplier);
+  await new CalculatorScreen(page, language).getField('supplier').focus();
+  await takeScreenshot('another-supplier', { fullPage: false });
+});
+
+test('scenarios', async ({ openQuotes, takeScreenshot }) => {
+  const screens = await openQuotes(history);
+  await screens.press(PRODUCT_NAME, screens.text.savedQuote.scenarios);
+  await takeScreenshot('scenarios');
+
+  await screens.press(screens.text.scenarios.new);
+  await takeScreenshot('scenario-name', { fullPage: false });
+
+  await screens.press(screens.text.scenarios.create);
+  await takeScreenshot('scenario', { fullPage: false });
+});
+
+test('six scenarios at 320 pt', async ({ openQuotes, takeScreenshot }) => {
+  const screens = await openQuotes([baseQuote, ...scenarios], 320);
+  await screens.press(screens.text.history.open);
+  await takeScreenshot('narrow-history');
+
+  await screens.press(PRODUCT_NAME);
+  await takeScreenshot('narrow-quote', { fullPage: false });
+
+  await screens.press(screens.text.savedQuote.scenarios);
+  await takeScreenshot('narrow-scenarios');
+});
+
+test('comparison', async ({ openQuotes, takeScreenshot }) => {
+  const screens = await openQuotes(history);
+  await screens.press(screens.text.history.open, screens.text.savedQuote.compare);
+  await takeScreenshot('comparison-products');
+
+  await screens.press(PRODUCT_NAME);
+  await takeScreenshot('comparison-quotes');
+
+  await screens.getCompareButton(3).click();
+  await takeScreenshot('comparison');
+});
+
+test('tied comparison', async ({ openQuotes, takeScreenshot }) => {
+  const screens = await openQuotes([baseQuote, buildEarphonesQuote('Canton Tech')]);
+  await screens.press(PRODUCT_NAME, screens.text.savedQuote.compare);
+  await screens.getCompareButton(2).click();
+  await takeScreenshot('comparison-tie');
+});
+
+test('five long supplier names at 320 pt', async ({ openQuotes, takeScreenshot }) => {
+  const quotes = LONG_SUPPLIER_NAMES.map((supplier, index) =>
+    buildEarphonesQuote(supplier, { unitPrice: `${10 + index * 2.5}` }),
+  );
+  const screens = await openQuotes(quotes, 320);
+  await screens.press(screens.text.history.open, screens.text.savedQuote.compare, PRODUCT_NAME);
+  await takeScreenshot('narrow-comparison-quotes');
+
+  await screens.getCompareButton(5).click();
+  await takeScreenshot('narrow-comparison');
+});
