@@ -45,8 +45,12 @@ export async function listProductQuotes(
     .innerJoin('quoteProducts', 'quoteId', 'id')
     .where('productKey', '=', productKey);
   if (cursor) {
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('quoteProducts.createdAt', 'quoteId'), '<', tuple(cursor.createdAt, cursor.id)),
+    query = query.where((eb) =>
+      eb(
+        eb.refTuple('quoteProducts.createdAt', 'quoteId'),
+        '<',
+        eb.tuple(cursor.createdAt, cursor.id),
+      ),
     );
   }
   const rows = await query
@@ -75,26 +79,26 @@ async function upsertQuoteRows(db: Db, quotes: readonly Quote[]): Promise<void> 
     .insertInto('quotes')
     .values(quotes.map(buildQuoteRow))
     .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet(({ ref }) => ({
-        parentQuoteId: ref('excluded.parentQuoteId'),
-        scenarioName: ref('excluded.scenarioName'),
-        shipmentId: ref('excluded.shipmentId'),
-        supplier: ref('excluded.supplier'),
-        notes: ref('excluded.notes'),
-        rateFetchedAt: ref('excluded.rateFetchedAt'),
-        createdAt: ref('excluded.createdAt'),
-        updatedAt: ref('excluded.updatedAt'),
-        supplierKey: ref('excluded.supplierKey'),
-        searchText: ref('excluded.searchText'),
-        productName: ref('excluded.productName'),
-        itemCount: ref('excluded.itemCount'),
-        route: ref('excluded.route'),
-        totalCostPen: ref('excluded.totalCostPen'),
-        taxesUsd: ref('excluded.taxesUsd'),
-        customsPaymentPen: ref('excluded.customsPaymentPen'),
-        marginPct: ref('excluded.marginPct'),
-        hasPartialMargin: ref('excluded.hasPartialMargin'),
-        input: ref('excluded.input'),
+      conflict.column('id').doUpdateSet((eb) => ({
+        parentQuoteId: eb.ref('excluded.parentQuoteId'),
+        scenarioName: eb.ref('excluded.scenarioName'),
+        shipmentId: eb.ref('excluded.shipmentId'),
+        supplier: eb.ref('excluded.supplier'),
+        notes: eb.ref('excluded.notes'),
+        rateFetchedAt: eb.ref('excluded.rateFetchedAt'),
+        createdAt: eb.ref('excluded.createdAt'),
+        updatedAt: eb.ref('excluded.updatedAt'),
+        supplierKey: eb.ref('excluded.supplierKey'),
+        searchText: eb.ref('excluded.searchText'),
+        productName: eb.ref('excluded.productName'),
+        itemCount: eb.ref('excluded.itemCount'),
+        route: eb.ref('excluded.route'),
+        totalCostPen: eb.ref('excluded.totalCostPen'),
+        taxesUsd: eb.ref('excluded.taxesUsd'),
+        customsPaymentPen: eb.ref('excluded.customsPaymentPen'),
+        marginPct: eb.ref('excluded.marginPct'),
+        hasPartialMargin: eb.ref('excluded.hasPartialMargin'),
+        input: eb.ref('excluded.input'),
       })),
     )
     .execute();

@@ -37,8 +37,8 @@ export function listQuoteSummaries(
   if (route) query = query.where('route', '=', route);
   if (supplierKey) query = query.where('supplierKey', '=', supplierKey);
   if (cursor) {
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('createdAt', 'id'), '<', tuple(cursor.createdAt, cursor.id)),
+    query = query.where((eb) =>
+      eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(cursor.createdAt, cursor.id)),
     );
   }
   return query.orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(limit).execute();
