@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import { ThemeCard } from '../features/settings/components/ThemeCard';
 import type { PageProps } from './routes';
 
 export function MorePage({ navigation }: PageProps<'More'>) {
-  const { t } = useTranslation(['settings', 'common', 'importGuide']);
+  const { t } = useTranslation(['settings', 'common', 'importGuide', 'backup']);
   return (
     <>
       <TabHeader title={t('common:tabs.more')} />
@@ -22,6 +23,11 @@ export function MorePage({ navigation }: PageProps<'More'>) {
         <PreferencesCard />
         <ListCard>
           <NotificationsRow />
+          <ListRow
+            icon={Archive}
+            title={t('backup:title')}
+            onPress={() => navigation.navigate('Backup')}
+          />
         </ListCard>
         <ListCard>
           <ListRow

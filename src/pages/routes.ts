@@ -20,6 +20,7 @@ export type PageParamList = {
   ShipmentDetail: { shipmentId: string };
   Rate: undefined;
   More: undefined;
+  Backup: undefined;
   ImportGuide: undefined;
   GuideCategory: { categoryId: CategoryId };
   GuideArticle: { articleId: ArticleId };

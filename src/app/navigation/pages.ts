@@ -7,6 +7,7 @@ import type { ComponentType } from 'react';
 import type { IconComponent } from '../../components/Icon';
 import type { es } from '../../i18n/es';
 import { AboutPage } from '../../pages/AboutPage';
+import { BackupPage } from '../../pages/BackupPage';
 import { CalculateHomePage } from '../../pages/CalculateHomePage';
 import { CalculatorPage } from '../../pages/CalculatorPage';
 import { ComparisonPage } from '../../pages/ComparisonPage';
@@ -66,4 +67,5 @@ export const fullScreenPages: Pages = {
   Calculator: CalculatorPage,
   Quote: QuotePage,
   QuoteCopy: QuoteCopyPage,
+  Backup: BackupPage,
 };

@@ -1,3 +1,4 @@
+import { backup } from './backup';
 import { calculator } from './calculator';
 import { common } from './common';
 import { exchangeRate } from './exchangeRate';
@@ -9,6 +10,7 @@ import { settings } from './settings';
 import { tracking } from './tracking';
 
 export const es = {
+  backup,
   calculator,
   common,
   exchangeRate,

@@ -1,0 +1,117 @@
+import type { Catalog } from '../Catalog';
+import type { backup as source } from '../es/backup';
+
+export const backup: Catalog<typeof source> = {
+  title: 'Backup',
+  overview: {
+    onThisPhone: 'Only on this phone',
+    quoteCount_one: '{{quantity}} quote',
+    quoteCount_other: '{{quantity}} quotes',
+    save: 'Save a backup',
+    restore: 'Restore a backup',
+    restoreHint: 'You’ll see what changes first',
+    csv: 'Export for Excel',
+    csvHint: 'Your quotes as a CSV file',
+    csvUnavailable: 'Save a quote first',
+  },
+  advice: {
+    title: 'Good to know',
+    location:
+      'Keep the backup in Drive, iCloud or your email, so you have it if you lose or change your phone.',
+    privacy: 'The file has no password. Anyone who opens it sees your costs and suppliers.',
+    store: 'Your store is already in your account. The backup only holds its product costs.',
+  },
+  kinds: {
+    quotes: 'Quotes',
+    scenarios: 'Scenarios',
+    drafts: 'Drafts',
+    shipments: 'Shipments',
+    rateAlerts: 'Rate alerts',
+    rateSnapshots: 'Exchange rates',
+    productCosts: 'Product costs',
+    settings: 'Settings',
+  },
+  preview: {
+    title: 'Restore backup',
+    savedOn: 'Backup saved on',
+    mergeRule:
+      'Nothing is deleted. If something is both in the backup and on your phone, the newer version stays.',
+    upToDate: 'There is nothing to restore. Your phone already has this data, or newer.',
+    alertLimit:
+      'You can have up to {{limit}} alerts. To get back those that don’t fit, delete some and restore again.',
+    outcomes: {
+      added: '{{quantity}} to add',
+      updated: '{{quantity}} to update',
+      kept: '{{quantity}} unchanged',
+      skipped: '{{quantity}} won’t fit',
+    },
+    localSettings: 'Yours stay',
+    incomingSettings: 'From the backup',
+    confirm: 'Restore',
+  },
+  tasks: {
+    backup: {
+      running: 'Preparing your backup',
+      succeeded: 'Backup ready',
+      failed: 'We couldn’t save the backup',
+    },
+    csv: {
+      running: 'Preparing the file',
+      succeeded: 'Quotes exported',
+      failed: 'We couldn’t export your quotes',
+    },
+    preview: { running: 'Checking the backup', failed: 'We couldn’t use that file' },
+    restore: {
+      running: 'Restoring',
+      succeeded: 'Backup restored',
+      cancelled: 'Restore cancelled.',
+      failed: 'We couldn’t restore the backup',
+    },
+  },
+  errors: {
+    dataTooLarge:
+      'It would be over {{megabytes}} MB and couldn’t be restored. Export your quotes for Excel and delete those you no longer use.',
+    fileTooLarge: 'It is over {{megabytes}} MB, the limit for a backup. Choose another file.',
+    unreadable:
+      'It couldn’t be read. Check that it is an Arribo backup and is downloaded to your phone.',
+    empty: 'It is empty. Download it again or choose another backup.',
+    csv: 'It is a CSV for Excel, not a backup. Choose the file that ends in .json.',
+    notBackup:
+      'It isn’t an Arribo backup. Look for a file that starts with “arribo” and ends in .json.',
+    newerVersion: 'It was saved by a newer version of Arribo. Update the app and try again.',
+    malformed: 'The backup is damaged or incomplete. Download it again or choose another.',
+    invalidRecord: 'The backup is damaged: {{record}} has an invalid value. Choose another.',
+    duplicateRecord: 'The backup is damaged: {{record}} is repeated. Choose another.',
+    invalidReference: 'The backup is damaged: {{record}} has a broken link. Choose another.',
+  },
+  recordLocation: 'record {{number}} of “{{kind}}”',
+  deviceError: 'Check that your phone has free space and try again.',
+  dataUnchanged: 'Your data hasn’t changed.',
+  fileNames: { backup: 'arribo-backup', csv: 'arribo-quotes' },
+  csvColumns: {
+    quoteNumber: 'Quote',
+    date: 'Date',
+    supplier: 'Supplier',
+    route: 'Route',
+    productName: 'Product',
+    quantity: 'Quantity',
+    inputCurrency: 'Currency',
+    unitPrice: 'Unit price',
+    rateUsed: 'Exchange rate',
+    unitCostPen: 'Unit cost (S/)',
+    totalCostPen: 'Product total cost (S/)',
+    salePricePen: 'Selling price (S/)',
+    marginUnitPen: 'Unit profit (S/)',
+    marginPct: 'Margin (%)',
+    fobUsd: 'Order FOB (US$)',
+    freightUsd: 'Order freight (US$)',
+    adValoremUsd: 'Order ad valorem (US$)',
+    igvUsd: 'Order IGV (US$)',
+    ipmUsd: 'Order IPM (US$)',
+    taxesUsd: 'Order taxes (US$)',
+    totalCostUsd: 'Order total cost (US$)',
+    projectedIncomePen: 'Order income (S/)',
+    marginTotalPen: 'Order profit (S/)',
+    notes: 'Notes',
+  },
+};
