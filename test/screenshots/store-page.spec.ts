@@ -72,10 +72,11 @@ test('200 % text', async ({ page, context, sampleStore, takeScreenshot }) => {
   const session = await context.newCDPSession(page);
   await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
   await page.goto(`${sampleStore.url}?page=2`);
-  await takeScreenshot('large-text-listing');
-  await addToCart(page, [0]);
+  await takeScreenshot('large-text-listing', VIEWPORT_ONLY);
+  await page.locator('.add-button').click();
+  await takeScreenshot('large-text-card', VIEWPORT_ONLY);
   await page.locator('#cart-open').click();
-  await takeScreenshot('large-text-cart');
+  await takeScreenshot('large-text-cart', VIEWPORT_ONLY);
 });
 
 test('search', async ({ page, sampleStore, takeScreenshot }) => {

@@ -51,7 +51,7 @@
 }
 
 .cart-total {
-  font-size: min(1.3125rem, 8vw);
+  font-size: min(1.3125rem, 11vw);
   font-weight: 700;
   line-height: 1.25;
 }
@@ -106,7 +106,7 @@
   }
 
   .cart-bar .cart-total {
-    font-size: min(1.125rem, 8vw);
+    font-size: min(1.125rem, 11vw);
   }
 }
 

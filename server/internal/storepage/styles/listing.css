@@ -28,6 +28,7 @@
   outline: 0;
   color: var(--text);
   font-size: 1rem;
+  text-overflow: ellipsis;
   appearance: none;
 }
 
