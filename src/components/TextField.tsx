@@ -13,7 +13,7 @@ import { ThemedTextInput, type TextInputHandle } from './ThemedTextInput';
 import { Touchable } from './Touchable';
 
 /** Extends upward, so that a tap on the value below still focuses the input. */
-const EXPLAIN_HIT_SLOP = { top: 26, bottom: 4, left: 15, right: 15 };
+const EXPLAIN_HIT_SLOP = { top: 18, bottom: 2, left: 10, right: 10 };
 
 export interface TextFieldHandle {
   focus(): void;
@@ -89,6 +89,7 @@ export function TextField({
                 label={t('explainTerm', { term: label })}
                 onPress={onExplain}
                 hitSlop={EXPLAIN_HIT_SLOP}
+                style={styles.explainButton}
               >
                 <Icon icon={Info} color="textMuted" size={14} />
               </Touchable>
@@ -139,6 +140,15 @@ export function TextField({
 
 const styles = StyleSheet.create({
   body: { flex: 1, minHeight: 54, justifyContent: 'center', paddingLeft: 12, paddingVertical: 7 },
+  // 24 pt, WCAG's minimum without hitSlop, in the space of its 14 pt icon.
+  explainButton: {
+    padding: 5,
+    paddingTop: 8,
+    paddingBottom: 2,
+    margin: -5,
+    marginTop: -8,
+    marginBottom: -2,
+  },
   value: { fontFamily: fonts.semiBold, fontSize: 16 },
   singleLine: { minHeight: 22 },
   multiline: { minHeight: 72, paddingTop: 2, textAlignVertical: 'top' },
