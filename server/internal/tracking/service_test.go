@@ -30,6 +30,25 @@ func TestLookUpShipmentMergesConcurrentLookupsAcrossReplicasAndModes(t *testing.
 	assert.Equal(t, 1, f.getCallCount())
 }
 
+func TestLookUpShipmentDoesNotShareAClientsRefusalWithMergedLookups(t *testing.T) {
+	f := newFixture(t)
+	f.limits.DailyCallsPerClient = 1
+	f.mustLookUp(newRequest(1, ModeStandard))
+	replica := f.newReplica()
+	limitedRequest, allowedRequest := newRequest(2, ModeStandard), newRequest(2, ModeStandard)
+	allowedRequest.ClientID = "other client"
+
+	var lookups sync.WaitGroup
+	for range 20 {
+		lookups.Go(func() {
+			_, err := replica.LookUpShipment(t.Context(), allowedRequest)
+			assert.NoError(t, err)
+		})
+		lookups.Go(func() { _, _ = replica.LookUpShipment(t.Context(), limitedRequest) })
+	}
+	lookups.Wait()
+}
+
 func TestLookUpShipmentTakesOverAnExpiredLease(t *testing.T) {
 	f := newFixture(t)
 	_, err := f.newReplica().acquireLease(t.Context(), newRequest(1, ModeStandard))

@@ -4,7 +4,7 @@ import { saveQuotes } from '../../../src/features/quotes/quoteRepository';
 import { buildQuote } from '../../builders/quote';
 import { buildExemptInput, buildSimplifiedInput } from '../../builders/quoteInput';
 import { createTestDatabase } from '../../createTestDatabase';
-import { pressButton } from '../../steps/controls';
+import { pressButton, typeInField } from '../../steps/controls';
 import {
   createServicesWithShipment,
   openShipment,
@@ -66,4 +66,17 @@ it('links a new tracking number from the quote’s page', async () => {
 
   expect(await screen.findByText('Linked shipment')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: '5550001112, In transit' })).toBeOnTheScreen();
+});
+
+it('keeps the link when the quote is edited', async () => {
+  await renderLinkedShipment(buildExemptInput());
+  await pressButton('Reloj deportivo, S/ 612.50');
+
+  await typeInField('Quantity', '12');
+  await pressButton(/^Save/);
+  await pressButton('Earphones, Payment due');
+
+  expect(
+    await screen.findByRole('button', { name: 'Reloj deportivo, S/ 717.50' }),
+  ).toBeOnTheScreen();
 });
