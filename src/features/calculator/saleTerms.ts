@@ -25,7 +25,7 @@ export function getSaleTerms({ taxRegime, taxRates, sellingFeePct }: QuoteInput)
 
 /** A selling price of 0 means that the item is not for sale. */
 export function hasSalePrice(item: QuoteItemInput): boolean {
-  return ZERO.lt(item.salePricePen ?? ZERO);
+  return Number(item.salePricePen) > 0;
 }
 
 /** Returns null when `incomePen` is zero: goods that are not sold make no loss. */

@@ -61,6 +61,9 @@ export const calculator: Catalog<typeof source> = {
     headingMany: '{{itemCount}} products',
     numbered: 'Product {{number}}',
     add: 'Add product',
+    showEarlier_one: 'Show the earlier product',
+    showEarlier_other: 'Show the {{count}} earlier products',
+    hideEarlier: 'Show only the last ones',
     collapse: 'Collapse product',
     remove: 'Remove product',
     removed: 'Product removed',
@@ -156,6 +159,7 @@ export const calculator: Catalog<typeof source> = {
   bar: {
     incomplete: 'Enter the quantity and price to see your cost.',
     invalid: 'Check “{{field}}” to see your cost.',
+    perUnit: 'Cost each',
     noRate: 'An exchange rate is needed to calculate.',
     showBreakdown: 'Shows the breakdown',
     saved: 'Saved',

@@ -58,6 +58,9 @@ export const calculator = {
     headingMany: '{{itemCount}} productos',
     numbered: 'Producto {{number}}',
     add: 'Agregar producto',
+    showEarlier_one: 'Ver el producto anterior',
+    showEarlier_other: 'Ver los {{count}} productos anteriores',
+    hideEarlier: 'Ver solo los últimos',
     collapse: 'Cerrar producto',
     remove: 'Quitar producto',
     removed: 'Producto quitado',
@@ -153,6 +156,7 @@ export const calculator = {
   bar: {
     incomplete: 'Completa cantidad y precio para ver tu costo.',
     invalid: 'Revisa “{{field}}” para ver tu costo.',
+    perUnit: 'Costo unit.',
     noRate: 'Falta el tipo de cambio para calcular.',
     showBreakdown: 'Muestra el detalle',
     saved: 'Guardada',

@@ -1,7 +1,7 @@
-import { useMemo, useRef, type ComponentType, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ComponentType, type ReactNode } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { Box } from '../../../components/Box';
+import { Box, type BoxProps } from '../../../components/Box';
 import { Screen, type ScreenScrollHandle } from '../../../components/Screen';
 import type { CategoryId } from '../../import-guide/categories';
 import { TermSheetProvider } from '../../import-guide/components/TermSheetProvider';
@@ -35,6 +35,29 @@ interface CalculatorProps extends DraftProviderProps, SaveProps {
   aboveForm?: ReactNode;
   belowResults?: ReactNode;
   NameSuggestions?: ComponentType<NameSuggestionsProps>;
+}
+
+interface FormWithBreakdownProps {
+  children: ReactNode;
+  onFormLayout: BoxProps['onLayout'];
+}
+
+/** Tracks the focus events that bubble from the fields, without rendering `children` again. */
+function FormWithBreakdown({ children, onFormLayout }: FormWithBreakdownProps) {
+  const [isFormFocused, setIsFormFocused] = useState(false);
+  return (
+    <>
+      <Box
+        gap="m"
+        onLayout={onFormLayout}
+        onFocus={() => setIsFormFocused(true)}
+        onBlur={() => setIsFormFocused(false)}
+      >
+        {children}
+      </Box>
+      <Breakdown isFormFocused={isFormFocused} />
+    </>
+  );
 }
 
 /** Both calculators. Only its leaves subscribe to the draft, so a keystroke does not render it. */
@@ -83,9 +106,8 @@ export function Calculator({
               />
             }
           >
-            <Box
-              gap="m"
-              onLayout={(event) => {
+            <FormWithBreakdown
+              onFormLayout={(event) => {
                 formHeightRef.current = event.nativeEvent.layout.height;
               }}
             >
@@ -100,8 +122,7 @@ export function Calculator({
               {route === 'simplified' && <AdValoremCard onOpenGuide={() => onOpenGuide()} />}
               <SaleCard />
               <MoreOptionsCard />
-            </Box>
-            <Breakdown />
+            </FormWithBreakdown>
             <QuoteActionsCard actions={quoteActions} />
             {belowResults}
           </Screen>

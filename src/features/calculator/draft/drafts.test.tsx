@@ -4,7 +4,7 @@ import { createFakeServices } from '../../../../test/createFakeServices';
 import { renderApp } from '../../../../test/renderApp';
 import { fillFields, openCalculator } from '../../../../test/steps/calculator';
 import { pressButton } from '../../../../test/steps/controls';
-import { DRAFT_WRITE_DELAY_MS } from './useDraftPersistence';
+import { DRAFT_WRITE_DELAY_MS } from './draftsSlice';
 
 async function typeDraft() {
   const app = await renderApp();

@@ -7,6 +7,9 @@ import { readDrafts, writeDrafts, type DraftsByKey } from './draftRepository';
 /** The key of the new quote, which both calculators share. */
 export const NEW_QUOTE_DRAFT_KEY = 'new';
 
+/** The pause in typing after which changed drafts are written to SQLite. */
+export const DRAFT_WRITE_DELAY_MS = 500;
+
 export interface DraftsRootState {
   drafts: DraftsByKey;
 }

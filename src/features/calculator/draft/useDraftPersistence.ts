@@ -6,9 +6,7 @@ import { useToast } from '../../../components/Toast';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch } from '../../../state/thunk';
 import type { DraftsByKey } from './draftRepository';
-import { persistDrafts, type DraftsRootState } from './draftsSlice';
-
-export const DRAFT_WRITE_DELAY_MS = 500;
+import { DRAFT_WRITE_DELAY_MS, persistDrafts, type DraftsRootState } from './draftsSlice';
 
 function listChangedKeys(previous: DraftsByKey, current: DraftsByKey): string[] {
   return Object.keys({ ...previous, ...current }).filter((key) => previous[key] !== current[key]);

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TextFieldHandle } from '../../../../components/TextField';
@@ -32,6 +32,7 @@ type DraftFieldProps = LabelProps &
 function DraftField({ name, itemId, label, termId, ...fieldProps }: DraftFieldProps) {
   const { t } = useTranslation('calculator');
   const explainTerm = useExplainTerm();
+  const onExplain = useMemo(() => termId && (() => explainTerm(termId)), [termId, explainTerm]);
   const fieldRef = useRef<TextFieldHandle>(null);
   const { rejectedFields } = useSubmission();
   const isThisField = (field: FieldPath) => field.name === name && field.itemId === itemId;
@@ -49,7 +50,7 @@ function DraftField({ name, itemId, label, termId, ...fieldProps }: DraftFieldPr
       ref={fieldRef}
       label={label ?? t(`fields.${name}`)}
       isRequired={isRequiredField(name) && rejectedFields.some(isThisField)}
-      onExplain={termId && (() => explainTerm(termId))}
+      onExplain={onExplain}
     />
   );
 }

@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Box } from '../../../../components/Box';
@@ -9,19 +10,23 @@ import { SplitRow } from '../../../../components/SplitRow';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { formatQuantity, formatUsd } from '../../../../lib/money';
+import { useTheme } from '../../../../theme/theme';
 import { useExplainTerm } from '../../../import-guide/components/TermSheetProvider';
 import { FOB_LIMITS_USD } from '../../customsRates';
 import type { CalculatorRootState } from '../../draft/createDraftSelectors';
 import { useDraftEditor } from '../../draft/DraftProvider';
 
-const TRACK_HEIGHT = 6;
 const LABEL_HIT_SLOP = 13;
+
+function useFobUsd(): string | undefined {
+  const { selectTotals } = useDraftEditor();
+  return useSelector((state: CalculatorRootState) => selectTotals(state)?.fobUsd);
+}
 
 function FobAmount() {
   const { t } = useTranslation('calculator');
-  const { route, selectTotals } = useDraftEditor();
-  const fobUsd = useSelector((state: CalculatorRootState) => selectTotals(state)?.fobUsd);
-  const limit = formatQuantity(Number(FOB_LIMITS_USD[route]));
+  const fobUsd = useFobUsd();
+  const limit = formatQuantity(Number(FOB_LIMITS_USD[useDraftEditor().route]));
   return (
     <NumericText variant="label" color={fobUsd ? 'text' : 'textMuted'}>
       {fobUsd
@@ -32,33 +37,22 @@ function FobAmount() {
 }
 
 function FobTrack() {
-  const { route, selectTotals } = useDraftEditor();
-  const fobUsd = useSelector((state: CalculatorRootState) => selectTotals(state)?.fobUsd);
-  const limitFraction = Number(fobUsd ?? 0) / Number(FOB_LIMITS_USD[route]);
+  const { colors } = useTheme();
+  const { route } = useDraftEditor();
+  const limitFraction = Number(useFobUsd() ?? 0) / Number(FOB_LIMITS_USD[route]);
   const isOverLimit = limitFraction > 1;
   const filledFraction = isOverLimit ? 1 / limitFraction : limitFraction;
+  const excessColor = route === 'exempt' ? colors.chartTaxes : colors.negative;
   return (
-    <Box
+    <View
       aria-hidden
-      flexDirection="row"
-      gap="xxs"
-      height={TRACK_HEIGHT}
-      borderRadius="pill"
-      backgroundColor={isOverLimit ? 'transparent' : 'surfaceMuted'}
+      style={[styles.bar, styles.track, !isOverLimit && { backgroundColor: colors.surfaceMuted }]}
     >
-      <Box
-        borderRadius="pill"
-        backgroundColor="primary"
-        style={{ width: `${filledFraction * 100}%` }}
+      <View
+        style={[styles.bar, { width: `${filledFraction * 100}%`, backgroundColor: colors.primary }]}
       />
-      {isOverLimit && (
-        <Box
-          flex={1}
-          borderRadius="pill"
-          backgroundColor={route === 'exempt' ? 'chartTaxes' : 'negative'}
-        />
-      )}
-    </Box>
+      {isOverLimit && <View style={[styles.bar, { flex: 1, backgroundColor: excessColor }]} />}
+    </View>
   );
 }
 
@@ -85,3 +79,8 @@ export function FobGauge() {
     </Box>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { height: 6, borderRadius: 3 },
+  track: { flexDirection: 'row', gap: 2 },
+});

@@ -1,6 +1,6 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '../../../../components/Box';
@@ -18,11 +18,12 @@ import { ProductNameField } from './NameFields';
 interface ItemEditorProps {
   itemId: number;
   index: number;
-  onCollapse: () => void;
+  /** Called with null to collapse the item. */
+  onExpand: (itemId: null) => void;
 }
 
 /** The expanded item of a quote that has several. */
-export function ItemEditor({ itemId, index, onCollapse }: ItemEditorProps) {
+export const ItemEditor = memo(function ItemEditor({ itemId, index, onExpand }: ItemEditorProps) {
   const { t } = useTranslation(['calculator', 'common']);
   const showToast = useToast();
   const { getDraft, changeDraft } = useDraftEditor();
@@ -56,7 +57,7 @@ export function ItemEditor({ itemId, index, onCollapse }: ItemEditorProps) {
           icon={ChevronUp}
           color="textMuted"
           label={t('items.collapse')}
-          onPress={onCollapse}
+          onPress={() => onExpand(null)}
         />
       </Box>
       <Box gap="m">
@@ -70,4 +71,4 @@ export function ItemEditor({ itemId, index, onCollapse }: ItemEditorProps) {
       <CategoryField itemId={itemId} />
     </Box>
   );
-}
+});

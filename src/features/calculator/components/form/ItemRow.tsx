@@ -7,30 +7,28 @@ import { Icon } from '../../../../components/Icon';
 import { NumericText } from '../../../../components/NumericText';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
-import { useDraftValue } from '../../draft/DraftProvider';
-import { getItem } from '../../draft/editDraft';
+import type { Currency } from '../../../../lib/money';
+import type { DraftItem } from '../../draft/draft';
 import { isFilledItem, parseItem } from '../../draft/parseDraft';
 import { formatOrderLine, getItemName } from '../../itemText';
 
 interface ItemRowProps {
-  itemId: number;
+  item: DraftItem;
+  currency: Currency;
   index: number;
   onExpand: (itemId: number) => void;
 }
 
-/** A collapsed item. Memoized so that expanding one item does not render the other 99. */
-export const ItemRow = memo(function ItemRow({ itemId, index, onExpand }: ItemRowProps) {
+/** A collapsed item. */
+export const ItemRow = memo(function ItemRow({ item, currency, index, onExpand }: ItemRowProps) {
   const { t } = useTranslation('calculator');
-  const [item, currency] = useDraftValue(
-    (draft) => [getItem(draft, itemId), draft.inputCurrency] as const,
-  );
   const { input, invalidFields } = parseItem(item, currency);
   const name = getItemName(t, item, index);
   const validInput = invalidFields.length === 0 ? input : null;
   const detail = validInput ? formatOrderLine(validInput, currency) : t('items.incomplete');
 
   return (
-    <Touchable label={null} aria-expanded={false} onPress={() => onExpand(itemId)}>
+    <Touchable label={null} aria-expanded={false} onPress={() => onExpand(item.id)}>
       <Box
         flexDirection="row"
         alignItems="center"

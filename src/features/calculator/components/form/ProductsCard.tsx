@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Box } from '../../../../components/Box';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { CardHeading } from '../../../../components/Heading';
@@ -14,15 +13,14 @@ import { getNextItemId, getOnlyItemId, insertItem } from '../../draft/editDraft'
 import { useOnRejection } from '../../draft/SubmissionProvider';
 import { MAX_ITEM_COUNT } from '../../quoteInput';
 import { FobGauge } from './FobGauge';
-import { ItemEditor } from './ItemEditor';
 import { QuantityAndPriceFields } from './ItemFields';
-import { ItemRow } from './ItemRow';
+import { ItemList } from './ItemList';
 import { ProductNameField, SupplierField } from './NameFields';
 
 export function ProductsCard() {
   const { t } = useTranslation('calculator');
   const { getDraft, changeDraft } = useDraftEditor();
-  const itemIds = useDraftValue((draft) => draft.items.map((item) => item.id));
+  const itemCount = useDraftValue((draft) => draft.items.length);
   const onlyItemId = useDraftValue(getOnlyItemId);
   const [expandedItemId, setExpandedItemId] = useState<number | null>(null);
   useOnRejection((field) => setExpandedItemId(field.itemId ?? expandedItemId));
@@ -50,23 +48,10 @@ export function ProductsCard() {
 
   return (
     <Card>
-      <CardHeading title={t('items.headingMany', { itemCount: itemIds.length })} />
+      <CardHeading title={t('items.headingMany', { itemCount })} />
       <SupplierField />
-      <Box gap="s">
-        {itemIds.map((itemId, index) =>
-          itemId === expandedItemId ? (
-            <ItemEditor
-              key={itemId}
-              itemId={itemId}
-              index={index}
-              onCollapse={() => setExpandedItemId(null)}
-            />
-          ) : (
-            <ItemRow key={itemId} itemId={itemId} index={index} onExpand={setExpandedItemId} />
-          ),
-        )}
-      </Box>
-      {itemIds.length < MAX_ITEM_COUNT ? (
+      <ItemList expandedItemId={expandedItemId} onExpand={setExpandedItemId} />
+      {itemCount < MAX_ITEM_COUNT ? (
         <Button variant="tonal" size="small" icon={Plus} label={t('items.add')} onPress={addItem} />
       ) : (
         <Text variant="caption">{t('items.limit', { limit: MAX_ITEM_COUNT })}</Text>

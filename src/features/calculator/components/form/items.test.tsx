@@ -59,6 +59,30 @@ describe('several products', () => {
   });
 });
 
+describe('an order of eight products', () => {
+  beforeEach(async () => {
+    await openCalculator('Exempt');
+    for (let number = 1; number <= 8; number += 1) {
+      if (number > 1) await pressButton('Add product');
+      await fillFields({ Quantity: '1', 'Unit price': '5' });
+    }
+  });
+
+  it('hides the first rows of the form until they are requested', async () => {
+    expect(screen.queryByRole('button', { name: /^Product 1/ })).not.toBeOnTheScreen();
+
+    await pressButton('Show the 2 earlier products');
+
+    expect(screen.getByRole('button', { name: /^Product 1/ })).toBeOnTheScreen();
+  });
+
+  it('shows the cost of every product on request', async () => {
+    await pressButton('Show all 8');
+
+    expect(screen.getAllByText('1 × S/ 17.50')).toHaveLength(8);
+  });
+});
+
 describe('categories', () => {
   async function acceptPhoneSuggestion(calculator: 'Exempt' | 'Simplified') {
     await openCalculator(calculator);

@@ -12,6 +12,7 @@ import { CostCompositionCard } from './CostCompositionCard';
 import { ItemResultsCard } from './ItemResultsCard';
 import { ResultHero } from './ResultHero';
 import { TaxTable } from './TaxTable';
+import { useSettledValue } from './useSettledValue';
 
 const BreakdownCards = memo(function BreakdownCards({ input }: { input: QuoteInput }) {
   const { t } = useTranslation('calculator');
@@ -28,8 +29,12 @@ const BreakdownCards = memo(function BreakdownCards({ input }: { input: QuoteInp
   );
 });
 
-/** The full results. They render after the keystroke's frame, since the keyboard covers them. */
-export function Breakdown() {
-  const input = useDeferredValue(useSelector(useDraftEditor().selectShownInput));
+/**
+ * The full results. While a field has the focus they are below the keyboard and the result bar
+ * stands in for them, so they render when typing pauses instead of on each keystroke.
+ */
+export function Breakdown({ isFormFocused }: { isFormFocused: boolean }) {
+  const latestInput = useSelector(useDraftEditor().selectShownInput);
+  const input = useDeferredValue(useSettledValue(latestInput, { isDebounced: isFormFocused }));
   return input && <BreakdownCards input={input} />;
 }
