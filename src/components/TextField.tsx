@@ -1,6 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  memo,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
@@ -38,6 +46,31 @@ function focusNextField(): void {
   KeyboardController.setFocusTo('next');
 }
 
+/** Memoized to keep the label and its icon out of each keystroke's render. */
+const FieldLabel = memo(function FieldLabel({
+  label,
+  onExplain,
+}: Pick<TextFieldProps, 'label' | 'onExplain'>) {
+  const { t } = useTranslation();
+  return (
+    <Box flexDirection="row" alignItems="center" gap="xs">
+      <Text variant="caption" flexShrink={1} aria-hidden>
+        {label}
+      </Text>
+      {onExplain && (
+        <Touchable
+          label={t('explainTerm', { term: label })}
+          onPress={onExplain}
+          hitSlop={EXPLAIN_HIT_SLOP}
+          style={styles.explainButton}
+        >
+          <Icon icon={Info} color="textMuted" size={14} />
+        </Touchable>
+      )}
+    </Box>
+  );
+});
+
 /** A labeled input whose return key moves to the next field. */
 export function TextField({
   label,
@@ -61,6 +94,8 @@ export function TextField({
 
   const { multiline, value, returnKeyType } = inputProps;
   const validBorderColor = isFocused ? 'primary' : 'border';
+  const ringColor = error ? colors.negativeMuted : colors.primaryMuted;
+  const focusRing = useMemo(() => ({ boxShadow: `0 0 0 3px ${ringColor}` }), [ringColor]);
 
   return (
     <Box gap="xs">
@@ -73,28 +108,10 @@ export function TextField({
         borderRadius="field"
         borderColor={error ? 'negative' : validBorderColor}
         backgroundColor={inputProps.readOnly ? 'surfaceMuted' : 'surface'}
-        style={
-          isFocused && {
-            boxShadow: `0 0 0 3px ${error ? colors.negativeMuted : colors.primaryMuted}`,
-          }
-        }
+        style={isFocused && focusRing}
       >
         <Pressable accessible={false} tabIndex={-1} onPress={focus} style={styles.body}>
-          <Box flexDirection="row" alignItems="center" gap="xs">
-            <Text variant="caption" flexShrink={1} aria-hidden>
-              {label}
-            </Text>
-            {onExplain && (
-              <Touchable
-                label={t('explainTerm', { term: label })}
-                onPress={onExplain}
-                hitSlop={EXPLAIN_HIT_SLOP}
-                style={styles.explainButton}
-              >
-                <Icon icon={Info} color="textMuted" size={14} />
-              </Touchable>
-            )}
-          </Box>
+          <FieldLabel label={label} onExplain={onExplain} />
           <Box flexDirection="row" alignItems="center" gap="xs">
             {prefix !== undefined && <Text style={styles.value}>{prefix}</Text>}
             <ThemedTextInput
