@@ -51,6 +51,7 @@ test('restoring', async ({
 
   await pickBackup(backup);
   await expect(page.getByText(catalog.preview.upToDate)).toBeVisible();
+  await expect(page.getByText(catalog.tasks.restore.succeeded)).toBeHidden();
   await takeScreenshot('up-to-date');
 });
 

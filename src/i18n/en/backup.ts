@@ -43,7 +43,7 @@ export const backup: Catalog<typeof source> = {
       added: '{{quantity}} to add',
       updated: '{{quantity}} to update',
       kept: '{{quantity}} unchanged',
-      skipped: '{{quantity}} won’t fit',
+      skipped: '{{quantity}} over the limit',
     },
     localSettings: 'Yours stay',
     incomingSettings: 'From the backup',

@@ -40,7 +40,7 @@ export const backup = {
       added: '{{quantity}} por agregar',
       updated: '{{quantity}} por actualizar',
       kept: '{{quantity}} sin cambios',
-      skipped: '{{quantity}} sin espacio',
+      skipped: '{{quantity}} sobre el límite',
     },
     localSettings: 'Quedan los tuyos',
     incomingSettings: 'Los de la copia',

@@ -1,10 +1,10 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
-import { Box } from '../../../components/Box';
 import { Button } from '../../../components/Button';
 import { HeroCard } from '../../../components/HeroCard';
-import { Screen } from '../../../components/Screen';
+import { Screen, type ScreenScrollHandle } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { useDateFormat } from '../../../i18n/useDateFormat';
@@ -48,6 +48,11 @@ export function RestoreConfirmation({ preview, onClose }: RestoreConfirmationPro
   const { fileName, backup, summary } = preview;
   const hasChanges = countChanges(summary) > 0;
   const hasSkippedAlerts = summary.rateAlerts.skipped > 0;
+  const scrollRef = useRef<ScreenScrollHandle>(null);
+
+  useEffect(() => {
+    if (task.status === 'failed') scrollRef.current?.scrollTo({ y: 0 });
+  }, [task.status]);
 
   const confirmRestore = () =>
     runTask(
@@ -71,16 +76,16 @@ export function RestoreConfirmation({ preview, onClose }: RestoreConfirmationPro
       );
     }
     return (
-      <Box gap="s">
-        <TaskFailureBanner task={task} />
+      <>
         <Button label={t('preview.confirm')} onPress={confirmRestore} />
         <Button variant="neutral" label={t('common:cancel')} onPress={onClose} />
-      </Box>
+      </>
     );
   }
 
   return (
-    <Screen footer={renderFooter()} footerColor="surface">
+    <Screen footer={renderFooter()} scrollRef={scrollRef}>
+      <TaskFailureBanner task={task} />
       <BackupFileCard fileName={fileName} createdAt={backup.createdAt} />
       {hasChanges && <Banner tone="info" message={t('preview.mergeRule')} />}
       {hasSkippedAlerts && (

@@ -54,6 +54,7 @@ function KindRow({ kind, counts }: { kind: RecordKind; counts: OutcomeCounts }) 
     <Box
       accessible
       role="group"
+      tabIndex={0}
       aria-label={`${title}: ${badges.map(({ label }) => label).join(', ')}`}
       flexDirection="row"
       alignItems="center"
