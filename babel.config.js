@@ -19,10 +19,18 @@ module.exports = (api) => {
       'react-native-worklets/plugin',
     ],
     env: {
-      // Without the version, Babel copies its newer helpers into every module that uses them.
       production: {
         presets: [
-          ['module:@react-native/babel-preset', { enableBabelRuntime: babelRuntimeVersion }],
+          [
+            'module:@react-native/babel-preset',
+            {
+              // Without the version, Babel copies its newer helpers into every module that uses them.
+              enableBabelRuntime: babelRuntimeVersion,
+              // The preset's default, which keeps the classes that Hermes runs natively. The bundle
+              // command would select the profile for other engines.
+              unstable_transformProfile: 'hermes-stable',
+            },
+          ],
         ],
       },
     },
