@@ -56,6 +56,24 @@ test('scrolls to the breakdown from the result bar', async ({ page, calculator }
   await expect(page.getByRole('heading', { name: 'Customs taxes' })).toBeInViewport();
 });
 
+test('updates the breakdown while a field keeps the focus', async ({ page, calculator }) => {
+  await calculator.open('exempt');
+  await calculator.fill({ quantity: '10', unitPrice: '15' });
+
+  await calculator.getField('freightUsd').pressSequentially('20');
+
+  await expect(page.getByLabel('Unit cost: S/ 59.50')).toBeVisible();
+});
+
+test('focuses the first invalid field on Save', async ({ calculator }) => {
+  await calculator.open('exempt');
+  await calculator.fill({ quantity: '10', freightUsd: '1.2.3' });
+
+  await calculator.press('Save');
+
+  await expect(calculator.getField('unitPrice')).toBeFocused();
+});
+
 test('taxes a three-product order as one shipment', async ({ page, calculator }) => {
   await calculator.open('exempt');
 

@@ -46,7 +46,7 @@ test('simplified calculator', async ({ app, page, calculator, takeScreenshot }) 
   });
   await calculator.press(/^IGV 16/);
   await takeScreenshot('simplified-results');
-  await calculator.press(new RegExp(`^${text.figures.unitCost}`));
+  await calculator.press(new RegExp(`${text.figures.margin}:`));
   await takeScreenshot('simplified-breakdown', VIEWPORT_ONLY);
   await calculator.press(text.summary.title);
   await takeScreenshot('share-summary', VIEWPORT_ONLY);

@@ -14,7 +14,11 @@ export interface Margin {
   percent: Decimal;
 }
 
-export function getSaleTerms({ taxRegime, taxRates, sellingFeePct }: QuoteInput): SaleTerms {
+export function getSaleTerms({
+  taxRegime,
+  taxRates,
+  sellingFeePct,
+}: Pick<QuoteInput, 'taxRegime' | 'taxRates' | 'sellingFeePct'>): SaleTerms {
   const salesTaxPct =
     taxRegime === 'igvFiler' ? new Decimal(taxRates.igvPct).plus(taxRates.ipmPct) : ZERO;
   return {

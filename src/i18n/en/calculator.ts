@@ -179,7 +179,7 @@ export const calculator: Catalog<typeof source> = {
     unitCost: 'Unit cost',
     unitProfit: 'Unit profit',
     unitLoss: 'Unit loss',
-    customsPayment: 'Paid at customs',
+    customsPayment: 'Taxes to pay',
     outlay: 'Outlay',
     income: 'Income',
     partialMargin: 'The profit covers only the products with a selling price.',
@@ -188,7 +188,7 @@ export const calculator: Catalog<typeof source> = {
   },
   components: {
     product: 'Product',
-    freight: 'Freight and insurance',
+    freight: 'Freight, insurance',
     taxes: 'Taxes',
     other: 'Other',
   },

@@ -176,7 +176,7 @@ export const calculator = {
     unitCost: 'Costo unit.',
     unitProfit: 'Ganancia unit.',
     unitLoss: 'Pérdida unit.',
-    customsPayment: 'Pagas en aduana',
+    customsPayment: 'Impuestos a pagar',
     outlay: 'Inversión',
     income: 'Ingresos',
     partialMargin: 'La ganancia solo cubre los productos con precio de venta.',

@@ -28,7 +28,10 @@ function StatusHero({ categoryId }: { categoryId: CategoryId }) {
   return (
     <HeroCard>
       <Box flexDirection="row" alignItems="center" gap="m">
-        <IconTile icon={CATEGORY_ICONS[categoryId]} tone="accent" />
+        <IconTile
+          icon={CATEGORY_ICONS[categoryId]}
+          tone={getCategoryRules(categoryId).isProhibited ? 'negative' : 'accent'}
+        />
         <Text variant="heading" color="onHero" role="heading" flex={1}>
           {name}
         </Text>

@@ -5,7 +5,6 @@ import { Box } from '../../../../components/Box';
 import { Card } from '../../../../components/Card';
 import { CardHeading } from '../../../../components/Heading';
 import { NumericText } from '../../../../components/NumericText';
-import { SplitRow } from '../../../../components/SplitRow';
 import { Text } from '../../../../components/Text';
 import { formatPen, formatPercent, formatUsd } from '../../../../lib/money';
 import type { ColorName } from '../../../../theme/theme';
@@ -51,21 +50,21 @@ export function CostCompositionCard({ result }: { result: QuoteTotals }) {
       </Box>
       <Box gap="s">
         {shares.map(({ component, amountPen, percent }) => (
-          <SplitRow key={component} accessible>
-            <Box flexDirection="row" alignItems="center" gap="s" flexShrink={1}>
-              <Box
-                width={10}
-                height={10}
-                borderRadius="pill"
-                backgroundColor={COMPONENT_COLORS[component]}
-              />
+          <Box key={component} accessible flexDirection="row" alignItems="center" gap="s">
+            <Box
+              width={10}
+              height={10}
+              borderRadius="pill"
+              backgroundColor={COMPONENT_COLORS[component]}
+            />
+            <Box flex={1} flexDirection="row" flexWrap="wrap" columnGap="s">
               <Text variant="caption" flexShrink={1}>
                 {t(`components.${component}`)}
               </Text>
               <NumericText variant="label">{formatPercent(percent, 0)}</NumericText>
             </Box>
             <NumericText variant="label">{formatPen(amountPen)}</NumericText>
-          </SplitRow>
+          </Box>
         ))}
       </Box>
     </Card>

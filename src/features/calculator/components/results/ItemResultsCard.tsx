@@ -37,24 +37,26 @@ function ItemResultRow({ name, item, itemResult, shownSharePen, rateUsed }: Item
         </Text>
         <NumericText variant="bodyStrong">{formatPen(shownSharePen)}</NumericText>
       </Box>
-      <NumericText variant="caption">
-        {t('itemResults.cost', {
-          quantity: formatQuantity(item.quantity),
-          cost: formatPen(unitCostPen),
-        })}
-      </NumericText>
-      {marginUnitPen && marginPct ? (
-        <SplitRow>
-          <NumericText variant="caption" flexShrink={1}>
-            {t(isLoss(marginPct) ? 'itemResults.loss' : 'itemResults.profit', {
-              pen: formatPen(marginUnitPen),
-              usd: formatUsd(convertToUsd(marginUnitPen, rateUsed)),
-            })}
-          </NumericText>
+      <SplitRow>
+        <NumericText variant="caption">
+          {t('itemResults.cost', {
+            quantity: formatQuantity(item.quantity),
+            cost: formatPen(unitCostPen),
+          })}
+        </NumericText>
+        {marginPct !== null && (
           <NumericText variant="label" color={isLoss(marginPct) ? 'negative' : 'positive'}>
             {formatPercent(marginPct)}
           </NumericText>
-        </SplitRow>
+        )}
+      </SplitRow>
+      {marginUnitPen ? (
+        <NumericText variant="caption">
+          {t(isLoss(marginUnitPen) ? 'itemResults.loss' : 'itemResults.profit', {
+            pen: formatPen(marginUnitPen),
+            usd: formatUsd(convertToUsd(marginUnitPen, rateUsed)),
+          })}
+        </NumericText>
       ) : (
         <Text variant="caption">{t('itemResults.noSalePrice')}</Text>
       )}
