@@ -7,6 +7,7 @@ import { chromium, type Page } from '@playwright/test';
 import { hasErrorCode } from '../src/api/ApiError';
 import type { StorefrontApi } from '../src/services/StorefrontApi';
 import { CHROMIUM_ARGUMENTS, findChromium } from '../test/browser/chromium';
+import { renderIllustration, toPickedImage } from '../test/browser/renderIllustration';
 import { signIn } from '../test/browser/signIn';
 import { demoProducts } from './demoStore/demoProducts';
 import { drawLogo } from './demoStore/illustrations';
@@ -22,15 +23,8 @@ async function uploadIllustration(
   page: Page,
   illustration: string,
 ): Promise<string> {
-  await page.setContent(
-    `<body style="margin:0"><svg viewBox="0 0 400 400" style="display:block">${illustration}</svg>`,
-  );
-  const jpeg = await page.screenshot({ type: 'jpeg', quality: 95 });
-  const uri = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
-  const photo = await api.uploadPhoto(
-    { uri, name: 'photo.jpg', type: 'image/jpeg' },
-    () => undefined,
-  );
+  const jpeg = await renderIllustration(page, illustration);
+  const photo = await api.uploadPhoto(toPickedImage(jpeg), () => undefined);
   return photo.id;
 }
 

@@ -1,10 +1,12 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
+import { loadSession, sessionSlice } from '../features/auth/sessionSlice';
 import { draftsSlice, loadDrafts } from '../features/calculator/draft/draftsSlice';
 import { exchangeRateSlice } from '../features/exchange-rate/exchangeRateSlice';
 import { loadStoredRates } from '../features/exchange-rate/rateThunks';
 import type { Settings } from '../features/settings/settingsSchema';
 import { settingsSlice } from '../features/settings/settingsSlice';
+import { pendingChangesSlice } from '../features/storefront/pendingChangesSlice';
 import { deviceStatusSlice } from '../state/deviceStatusSlice';
 import { queryApi } from '../state/queryApi';
 import type { AppContext, AppDispatch } from '../state/thunk';
@@ -15,10 +17,12 @@ const rootReducer = combineSlices(
   settingsSlice,
   exchangeRateSlice,
   draftsSlice,
+  sessionSlice,
+  pendingChangesSlice,
 );
 
 /** The thunks that read what the first screen needs from the device. None uses the network. */
-const startupThunks = [loadStoredRates, loadDrafts];
+const startupThunks = [loadStoredRates, loadDrafts, loadSession];
 
 export async function createStore(context: AppContext, settings: Settings) {
   const store = configureStore({

@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 
+import type { AccountRow } from './tables/account';
 import type { DraftRow } from './tables/drafts';
 import type { ProductCostRow } from './tables/productCosts';
 import type { QuoteProductRow, QuoteRow } from './tables/quotes';
@@ -17,6 +18,7 @@ export interface DatabaseSchema {
   shipments: ShipmentRow;
   shipmentEvents: ShipmentEventRow;
   productCosts: ProductCostRow;
+  account: AccountRow;
 }
 
 export type Db = Kysely<DatabaseSchema>;

@@ -6,6 +6,7 @@ import { SavedScenarioCard } from '../features/quotes/components/editor/SavedSce
 import { QuoteFamilyLoader } from '../features/quotes/components/QuoteFamilyLoader';
 import { getQuoteKind, type QuoteFamily } from '../features/quotes/quote';
 import { summarizeQuote } from '../features/quotes/quoteSummary';
+import { SellInStoreCard } from '../features/storefront/components/SellInStoreCard';
 import { LinkedShipmentCard } from '../features/tracking/components/LinkedShipmentCard';
 import { openGuide } from './quoteNavigation';
 import type { PageProps } from './routes';
@@ -60,6 +61,18 @@ function SavedQuote({ family, navigation }: SavedQuoteProps) {
       aboveForm={aboveForm}
       belowResults={
         <>
+          {!isScenario && (
+            <SellInStoreCard
+              quote={quote}
+              onOpenEditor={(target) => navigation.navigate('ProductEditor', target)}
+              onOpenStore={() =>
+                navigation.popTo('Tabs', {
+                  screen: 'StoreTab',
+                  params: { screen: 'Store', pop: true },
+                })
+              }
+            />
+          )}
           <LinkedShipmentCard
             quoteId={quoteId}
             onOpenShipment={(shipmentId) => navigation.navigate('ShipmentDetail', { shipmentId })}

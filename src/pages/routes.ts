@@ -1,10 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SentCode } from '../features/auth/components/EmailForm';
 import type { QuoteRoute } from '../features/calculator/quoteResult';
 import type { ArticleId } from '../features/import-guide/articles';
 import type { CategoryId } from '../features/import-guide/categories';
 import type { CopyKind } from '../features/quotes/copyQuote';
+import type { ProductTarget } from '../features/storefront/components/product-editor/ProductEditor';
 
 export type PageParamList = {
   CalculateHome: undefined;
@@ -19,6 +21,13 @@ export type PageParamList = {
   Track: undefined;
   ShipmentDetail: { shipmentId: string };
   Rate: undefined;
+  SignIn: undefined;
+  SignInCode: SentCode;
+  Store: undefined;
+  StoreSetup: undefined;
+  StoreSettings: undefined;
+  StoreDetails: undefined;
+  ProductEditor: ProductTarget;
   More: undefined;
   Backup: undefined;
   ImportGuide: undefined;

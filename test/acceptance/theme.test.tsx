@@ -11,7 +11,7 @@ it('acceptance check 12: renders every tab dark after a restart', async () => {
 
   await restartApp();
 
-  for (const name of ['Calculate', 'Rate', 'More']) {
+  for (const name of ['Calculate', 'Track', 'Rate', 'Store', 'More']) {
     await openTab(name);
     expect(await screen.findByRole('heading', { name })).toHaveStyle({ color: darkColors.text });
     expect(screen.getByRole('tab', { name }).parent).toHaveStyle({

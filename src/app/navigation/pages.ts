@@ -2,6 +2,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Package from 'lucide-react-native/icons/package';
+import Store from 'lucide-react-native/icons/store';
 import type { ComponentType } from 'react';
 
 import type { IconComponent } from '../../components/Icon';
@@ -17,6 +18,7 @@ import { GuideArticlePage } from '../../pages/GuideArticlePage';
 import { GuideCategoryPage } from '../../pages/GuideCategoryPage';
 import { ImportGuidePage } from '../../pages/ImportGuidePage';
 import { MorePage } from '../../pages/MorePage';
+import { ProductEditorPage } from '../../pages/ProductEditorPage';
 import { QuoteCopyPage } from '../../pages/QuoteCopyPage';
 import { QuoteHistoryPage } from '../../pages/QuoteHistoryPage';
 import { QuotePage } from '../../pages/QuotePage';
@@ -24,6 +26,12 @@ import { RatePage } from '../../pages/RatePage';
 import type { PageParamList, PageProps, TabName } from '../../pages/routes';
 import { ShipmentDetailPage } from '../../pages/ShipmentDetailPage';
 import { ScenariosPage } from '../../pages/ScenariosPage';
+import { SignInCodePage } from '../../pages/SignInCodePage';
+import { SignInPage } from '../../pages/SignInPage';
+import { StoreDetailsPage } from '../../pages/StoreDetailsPage';
+import { StorePage } from '../../pages/StorePage';
+import { StoreSettingsPage } from '../../pages/StoreSettingsPage';
+import { StoreSetupPage } from '../../pages/StoreSetupPage';
 import { TrackPage } from '../../pages/TrackPage';
 
 export type Pages = { [Name in keyof PageParamList]?: ComponentType<PageProps<Name>> };
@@ -45,6 +53,7 @@ export const tabs: readonly Tab[] = [
   },
   { name: 'TrackTab', labelKey: 'track', icon: Package, firstPage: { Track: TrackPage } },
   { name: 'RateTab', labelKey: 'rate', icon: ChartLine, firstPage: { Rate: RatePage } },
+  { name: 'StoreTab', labelKey: 'store', icon: Store, firstPage: { Store: StorePage } },
   { name: 'MoreTab', labelKey: 'more', icon: Ellipsis, firstPage: { More: MorePage } },
 ];
 
@@ -59,6 +68,7 @@ export const detailPages: Pages = {
   GuideCategory: GuideCategoryPage,
   GuideArticle: GuideArticlePage,
   ShipmentDetail: ShipmentDetailPage,
+  StoreSettings: StoreSettingsPage,
   About: AboutPage,
 };
 
@@ -67,5 +77,10 @@ export const fullScreenPages: Pages = {
   Calculator: CalculatorPage,
   Quote: QuotePage,
   QuoteCopy: QuoteCopyPage,
+  SignIn: SignInPage,
+  SignInCode: SignInCodePage,
+  StoreSetup: StoreSetupPage,
+  StoreDetails: StoreDetailsPage,
+  ProductEditor: ProductEditorPage,
   Backup: BackupPage,
 };

@@ -5,6 +5,7 @@ import { quotesMigration } from './003_quotes';
 import { rateAlertsMigration } from './004_rateAlerts';
 import { shipmentsMigration } from './005_shipments';
 import { productCostsMigration } from './006_productCosts';
+import { accountMigration } from './007_account';
 
 /** A released migration never changes, and a new one goes last. */
 export const migrations: readonly Migration[] = [
@@ -14,4 +15,5 @@ export const migrations: readonly Migration[] = [
   rateAlertsMigration,
   shipmentsMigration,
   productCostsMigration,
+  accountMigration,
 ];

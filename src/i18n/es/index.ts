@@ -1,3 +1,4 @@
+import { auth } from './auth';
 import { backup } from './backup';
 import { calculator } from './calculator';
 import { common } from './common';
@@ -7,9 +8,11 @@ import { importGuide } from './importGuide';
 import { quotes } from './quotes';
 import { rateAlerts } from './rateAlerts';
 import { settings } from './settings';
+import { storefront } from './storefront';
 import { tracking } from './tracking';
 
 export const es = {
+  auth,
   backup,
   calculator,
   common,
@@ -19,5 +22,6 @@ export const es = {
   quotes,
   rateAlerts,
   settings,
+  storefront,
   tracking,
 };

@@ -1,0 +1,74 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Box } from '../../../components/Box';
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { StackHeader } from '../../../components/StackHeader';
+import { Text } from '../../../components/Text';
+import type { Action } from '../../../components/useExclusiveAction';
+import { isUploading, type PhotoList } from '../usePhotoList';
+import { FormExitGuard, type FormExitGuardProps } from './FormExitGuard';
+import { RequestFailureBanner } from './RequestFailureBanner';
+
+interface FormScreenProps extends FormExitGuardProps {
+  title: string;
+  submitLabel: string;
+  onSubmit: Action;
+  isSaving: boolean;
+  saveError: unknown;
+  /** The form cannot be submitted until all of these are stored. */
+  photoList: PhotoList;
+  children: ReactNode;
+}
+
+export function FormScreen({
+  title,
+  submitLabel,
+  onSubmit,
+  isSaving,
+  saveError,
+  photoList,
+  hasChanges,
+  isFinished,
+  children,
+}: FormScreenProps) {
+  const { t } = useTranslation('storefront');
+  const hasRunningUpload = photoList.photos.some(isUploading);
+  const hasFailedUpload = Boolean(photoList.uploadError);
+
+  useEffect(() => {
+    if (isSaving) Keyboard.dismiss();
+  }, [isSaving]);
+
+  const footer = (
+    <>
+      <RequestFailureBanner error={saveError} />
+      {hasFailedUpload && (
+        <Text variant="caption" textAlign="center">
+          {t('photos.blocksSaving')}
+        </Text>
+      )}
+      <Button
+        label={hasRunningUpload ? t('photos.uploading') : submitLabel}
+        onPress={onSubmit}
+        isLoading={isSaving || isFinished}
+        isDisabled={hasRunningUpload || hasFailedUpload}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <StackHeader title={title} />
+      <Screen footer={footer}>
+        {/* An edit made during the request would be lost when the form closes. */}
+        <Box gap="m" style={{ pointerEvents: isSaving ? 'none' : 'auto' }}>
+          {children}
+        </Box>
+      </Screen>
+      <FormExitGuard hasChanges={hasChanges || photoList.hasChanges} isFinished={isFinished} />
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Tag from 'lucide-react-native/icons/tag';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Box } from '../../../../components/Box';
+import { EmptyState } from '../../../../components/EmptyState';
+import { SectionHeading } from '../../../../components/Heading';
+import { SearchField } from '../../../../components/SearchField';
+import { TextButton } from '../../../../components/TextButton';
+import { useRefreshControl } from '../../../../components/useRefreshControl';
+import type { Product } from '../../../../services/StorefrontApi';
+import { useListContentStyle } from '../../../quotes/components/useListContentStyle';
+import { searchProducts } from '../../product';
+import type { Storefront } from '../../store';
+import { useListProductCostsQuery } from '../../storefrontQueries';
+import { ConnectionBanner } from './ConnectionBanner';
+import { ProductRow } from './ProductRow';
+import { PublishingCard } from './PublishingCard';
+import { StoreHero } from './StoreHero';
+
+const MIN_SEARCHABLE_COUNT = 6;
+
+interface StoreDashboardProps {
+  storefront: Storefront;
+  refreshError: unknown;
+  onRefresh: () => Promise<unknown>;
+  onAddProduct: () => void;
+  /** Memoize it, or every row renders again at each change. */
+  onOpenProduct: (productId: string) => void;
+}
+
+export function StoreDashboard({
+  storefront: { store, products },
+  refreshError,
+  onRefresh,
+  onAddProduct,
+  onOpenProduct,
+}: StoreDashboardProps) {
+  const { t } = useTranslation('storefront');
+  const contentStyle = useListContentStyle();
+  const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Product>>(null);
+  const { data: costs } = useListProductCostsQuery();
+  const [search, setSearch] = useState('');
+  const matches = useMemo(() => searchProducts(products, search), [products, search]);
+  const isSearching = search !== '';
+
+  function changeSearch(text: string): void {
+    setSearch(text);
+    listRef.current?.scrollToTop();
+  }
+
+  function addProduct(): void {
+    // The search would hide the new product.
+    setSearch('');
+    onAddProduct();
+  }
+
+  const header = (
+    <Box gap="m" paddingTop="xs" paddingBottom="m">
+      <ConnectionBanner error={refreshError} onRetry={onRefresh} />
+      {/* Without these cards, the matches fit above the keyboard. */}
+      {!isSearching && (
+        <>
+          <StoreHero store={store} />
+          <PublishingCard store={store} />
+        </>
+      )}
+      {products.length > 0 && (
+        <SectionHeading
+          title={t('products.title')}
+          accessory={<TextButton icon={Plus} label={t('products.add')} onPress={addProduct} />}
+        />
+      )}
+      {(isSearching || products.length >= MIN_SEARCHABLE_COUNT) && (
+        <SearchField label={t('products.search')} value={search} onChangeText={changeSearch} />
+      )}
+    </Box>
+  );
+
+  const emptyState = isSearching ? (
+    <EmptyState
+      icons={[Tag, Search]}
+      title={t('products.noMatchTitle')}
+      message={t('products.noMatchMessage')}
+    />
+  ) : (
+    <EmptyState
+      icons={[Headphones, Tag]}
+      title={t('products.emptyTitle')}
+      message={t('products.emptyMessage')}
+      action={{ label: t('products.addFirst'), onPress: addProduct }}
+    />
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={matches}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <ProductRow
+          product={item}
+          unitCostPen={costs?.[item.id] ?? null}
+          isFirst={index === 0}
+          isLast={index === matches.length - 1}
+          onOpen={onOpenProduct}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      refreshControl={refreshControl}
+      // Otherwise a product added at the top would appear above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={contentStyle}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+
+import { Card } from '../../../../components/Card';
+import { FieldRow } from '../../../../components/FieldRow';
+import { FormTextField } from '../../../../components/FormTextField';
+import { ListCard } from '../../../../components/ListCard';
+import { useToast } from '../../../../components/Toast';
+import { CURRENCY_SYMBOLS } from '../../../../lib/money';
+import type { Product } from '../../../../services/StorefrontApi';
+import {
+  createProductFormSchema,
+  NEW_PRODUCT_VALUES,
+  parsePenAmount,
+  type ProductFormOutput,
+  type ProductFormValues,
+} from '../../productForm';
+import type { QuoteItemValues } from '../../quoteItems';
+import { useDeleteProductMutation, useSaveProductMutation } from '../../storefrontMutations';
+import { usePhotoList } from '../../usePhotoList';
+import { DeletionRow } from '../DeletionRow';
+import { FormScreen } from '../FormScreen';
+import { ProductPhotosCard } from '../photos/ProductPhotosCard';
+import { CostCard } from './CostCard';
+import { VisibilityCard } from './VisibilityCard';
+
+interface ProductFormProps {
+  /** Absent for a new product. */
+  product?: Product;
+  initialValues: ProductFormValues;
+}
+
+export function ProductForm({ product, initialValues }: ProductFormProps) {
+  const { t } = useTranslation('storefront');
+  const showToast = useToast();
+  const photoList = usePhotoList(product?.photos ?? []);
+  const [idempotencyKey] = useState(() => createUuid());
+  const [saveProduct, saving] = useSaveProductMutation();
+  const [deleteProduct, deletion] = useDeleteProductMutation();
+  const { control, formState, getValues, handleSubmit, setValue } = useForm({
+    mode: 'onTouched',
+    defaultValues: initialValues,
+    resolver: useMemo(() => zodResolver(createProductFormSchema(t)), [t]),
+  });
+
+  async function submitProduct({ unitCostPen, ...values }: ProductFormOutput): Promise<void> {
+    const fields = { ...values, photos: photoList.storedIds };
+    const { error } = await saveProduct({
+      productId: product?.id,
+      idempotencyKey,
+      fields,
+      unitCostPen,
+    });
+    if (!error) showToast({ message: t(product ? 'editor.saved' : 'editor.added') });
+  }
+
+  /** Takes the cost of item and, in a new product, whatever else has not been typed. */
+  function applyQuoteItem(item: QuoteItemValues): void {
+    const options = { shouldDirty: true, shouldValidate: true };
+    setValue('unitCostPen', item.unitCostPen, options);
+    if (product) return;
+    for (const name of ['name', 'pricePen', 'stock'] as const) {
+      if (getValues(name) === NEW_PRODUCT_VALUES[name]) setValue(name, item[name], options);
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t(product ? 'editor.editTitle' : 'editor.newTitle')}
+      submitLabel={t(product ? 'saveChanges' : 'editor.add')}
+      onSubmit={handleSubmit(submitProduct)}
+      isSaving={saving.isLoading}
+      saveError={saving.error}
+      photoList={photoList}
+      hasChanges={formState.isDirty}
+      isFinished={saving.isSuccess || deletion.isSuccess}
+    >
+      <ProductPhotosCard photoList={photoList} />
+      <Card>
+        <FormTextField control={control} name="name" label={t('editor.name')} />
+        <FieldRow>
+          <FormTextField
+            control={control}
+            name="pricePen"
+            label={t('editor.price')}
+            prefix={CURRENCY_SYMBOLS.PEN}
+            formatText={parsePenAmount}
+            inputMode="decimal"
+          />
+          <FormTextField
+            control={control}
+            name="stock"
+            label={t('editor.stock')}
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+        </FieldRow>
+        <FormTextField
+          control={control}
+          name="description"
+          label={t('editor.description')}
+          placeholder={t('editor.descriptionPlaceholder')}
+          multiline
+        />
+      </Card>
+      <VisibilityCard control={control} />
+      <CostCard control={control} onSelectQuoteItem={applyQuoteItem} />
+      {product && (
+        <ListCard>
+          <DeletionRow subject="product" onDelete={() => deleteProduct(product.id).unwrap()} />
+        </ListCard>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+
+import type { ImagePickerResult, ImagePickerSource, PickedImage } from '../../services/ImagePicker';
+import { useServices } from '../../services/ServicesContext';
+import { useUploadPhotoMutation } from './storefrontMutations';
+
+/** A photo is stored once it has an id, has failed if it has an error, and is uploading otherwise. */
+export interface FormPhoto {
+  key: string;
+  id?: string;
+  /** Present for a photo that was picked in this form. */
+  image?: PickedImage;
+  /** From 0 to 1. */
+  progress?: number;
+  error?: unknown;
+}
+
+type PickerProblem = Exclude<ImagePickerResult['status'], 'picked' | 'cancelled'>;
+
+export type PhotoList = ReturnType<typeof usePhotoList>;
+
+export function isUploading({ id, error }: FormPhoto): boolean {
+  return id === undefined && !error;
+}
+
+/** The photos of a form, cover first. Each one uploads as soon as it is picked. */
+export function usePhotoList(initialIds: string[]) {
+  const { imagePicker } = useServices();
+  const [uploadPhoto] = useUploadPhotoMutation();
+  const [photos, setPhotos] = useState<FormPhoto[]>(() =>
+    initialIds.map((id) => ({ key: id, id })),
+  );
+  const [pickerProblem, setPickerProblem] = useState<PickerProblem | null>(null);
+
+  function updatePhoto(key: string, changes: Partial<FormPhoto>): void {
+    setPhotos((current) =>
+      current.map((photo) => (photo.key === key ? { ...photo, ...changes } : photo)),
+    );
+  }
+
+  function startUpload({ key, image }: FormPhoto): void {
+    if (!image) return;
+    updatePhoto(key, { progress: 0, error: undefined });
+    void uploadPhoto({ image, onProgress: (progress) => updatePhoto(key, { progress }) }).then(
+      ({ data, error }) => updatePhoto(key, { id: data?.id, error }),
+    );
+  }
+
+  async function pickPhotos(source: ImagePickerSource, maxCount: number): Promise<FormPhoto[]> {
+    const result = await imagePicker.pickImages(source, maxCount);
+    const { status } = result;
+    setPickerProblem(status === 'picked' || status === 'cancelled' ? null : status);
+    return status === 'picked' ? result.images.map((image) => ({ key: createUuid(), image })) : [];
+  }
+
+  async function addPhotos(source: ImagePickerSource, maxCount: number): Promise<void> {
+    const pickedPhotos = await pickPhotos(source, maxCount);
+    setPhotos((current) => [...current, ...pickedPhotos]);
+    pickedPhotos.forEach(startUpload);
+  }
+
+  /** Replaces the list with one photo from the gallery. */
+  async function replacePhotos(): Promise<void> {
+    const [photo] = await pickPhotos('gallery', 1);
+    if (!photo) return;
+    setPhotos([photo]);
+    startUpload(photo);
+  }
+
+  function removePhoto(key: string): void {
+    setPhotos((current) => current.filter((photo) => photo.key !== key));
+  }
+
+  function setCover(key: string): void {
+    setPhotos((current) => [
+      ...current.filter((photo) => photo.key === key),
+      ...current.filter((photo) => photo.key !== key),
+    ]);
+  }
+
+  const failedPhotos = photos.filter(({ error }) => error);
+  return {
+    photos,
+    storedIds: photos.flatMap(({ id }) => id ?? []),
+    hasChanges: photos.map(({ key }) => key).join() !== initialIds.join(),
+    uploadError: failedPhotos[0]?.error,
+    pickerProblem,
+    addPhotos,
+    replacePhotos,
+    removePhoto,
+    setCover,
+    retryUploads: () => failedPhotos.forEach(startUpload),
+  };
+}

@@ -1,0 +1,13 @@
+import { ProductEditor } from '../features/storefront/components/product-editor/ProductEditor';
+import type { PageProps } from './routes';
+import { StoreGate } from './StoreGate';
+
+export function ProductEditorPage({ navigation, route: { params } }: PageProps<'ProductEditor'>) {
+  return (
+    <StoreGate navigation={navigation}>
+      {({ products }) => (
+        <ProductEditor {...params} products={products} onBack={() => navigation.goBack()} />
+      )}
+    </StoreGate>
+  );
+}

@@ -1,0 +1,133 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createApiError } from '../../fakes/createApiError';
+import { openTab, pressButton, typeInField } from '../../steps/controls';
+import { findDashboard, holdNextResponse, pressSwitch, renderStore } from '../../steps/store';
+
+async function renderNewProduct() {
+  const app = await renderStore({ products: [] });
+  await pressButton('Add product');
+  await typeInField('Name', 'Mochila');
+  await typeInField('Price', '80');
+  return app;
+}
+
+it('lists a new product', async () => {
+  await renderNewProduct();
+
+  await pressButton('Add to my store');
+
+  expect(await screen.findByRole('button', { name: /^Mochila/ })).toHaveTextContent(/S\/ 80\.00/);
+});
+
+it('saves nothing while a field is invalid', async () => {
+  const { api } = await renderNewProduct();
+
+  await typeInField('Price', '1.2.3');
+  await pressButton('Add to my store');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Enter an amount like 89.90.');
+  expect(await api.listProducts()).toEqual([]);
+});
+
+it('makes one product with the latest edits when a create is retried after a timeout', async () => {
+  const { api } = await renderNewProduct();
+  const { failResponse } = holdNextResponse(api, 'createProduct');
+  await pressButton('Add to my store');
+  await failResponse(createApiError('timeout'));
+  await screen.findByText(/^The server took too long/);
+
+  await typeInField('Price', '95');
+  await pressButton('Add to my store');
+
+  await findDashboard();
+  expect(await api.listProducts()).toMatchObject([{ name: 'Mochila', pricePen: '95.00' }]);
+  expect(screen.getAllByText('Mochila')).toHaveLength(1);
+});
+
+it('sends one request for repeated taps on the save button', async () => {
+  const { api } = await renderNewProduct();
+  const { spy, releaseResponse } = holdNextResponse(api, 'createProduct');
+  const updateProduct = jest.spyOn(api, 'updateProduct');
+  const saveButton = screen.getByRole('button', { name: 'Add to my store' });
+
+  await userEvent.press(saveButton);
+  await userEvent.press(saveButton);
+  await releaseResponse();
+
+  await findDashboard();
+  expect(spy).toHaveBeenCalledTimes(1);
+  expect(updateProduct).not.toHaveBeenCalled();
+});
+
+it('never sends the cost', async () => {
+  const { api } = await renderNewProduct();
+  const spies = [jest.spyOn(api, 'createProduct'), jest.spyOn(api, 'updateProduct')];
+
+  await typeInField('Cost per unit', '43.21');
+  await pressButton('Add to my store');
+  await pressButton(/^Mochila/);
+  await pressButton('Save changes');
+
+  await findDashboard();
+  const requests = spies.flatMap((spy) => spy.mock.calls);
+  expect(requests).toHaveLength(2);
+  expect(JSON.stringify(requests)).not.toMatch(/43\.21|cost/i);
+});
+
+it('shows the margin in the list after a restart', async () => {
+  const { restartApp } = await renderNewProduct();
+  await typeInField('Cost per unit', '60');
+  await pressButton('Add to my store');
+  await findDashboard();
+
+  await restartApp();
+  await openTab('Store');
+
+  expect(await screen.findByText('Margin 25 %')).toBeOnTheScreen();
+});
+
+it('shows a loss when the cost exceeds the price', async () => {
+  await renderNewProduct();
+
+  await typeInField('Cost per unit', '100');
+
+  expect(await screen.findByLabelText('Loss per unit: −S/ 20.00')).toBeOnTheScreen();
+});
+
+it('keeps the form when the cost cannot be stored', async () => {
+  const { services } = await renderNewProduct();
+  services.database.failingStatement = /into "productCosts"/;
+
+  await typeInField('Cost per unit', '60');
+  await pressButton('Add to my store');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/on your phone/);
+  expect(screen.getByLabelText('Cost per unit')).toHaveDisplayValue('60');
+});
+
+it('saves a stock of 0 and a hidden state', async () => {
+  const { api } = await renderStore();
+  await pressButton(/^Reloj/);
+
+  await typeInField('Stock', '0');
+  await pressSwitch('Visible in your store');
+  await pressButton('Save changes');
+
+  await findDashboard();
+  expect(await api.listProducts()).toMatchObject([{ stock: 0, visible: false }]);
+});
+
+it('completes a deletion that is retried after a timeout', async () => {
+  const { api } = await renderStore();
+  const { failResponse } = holdNextResponse(api, 'deleteProduct');
+  await pressButton(/^Reloj/);
+  await pressButton('Delete product');
+  await pressButton('Yes, delete');
+  await failResponse(createApiError('timeout'));
+  await screen.findByText(/^The server took too long/);
+
+  await pressButton('Yes, delete');
+
+  expect(await screen.findByText('Add your first product')).toBeOnTheScreen();
+});

@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+
+import { saveQuotes } from '../../../src/features/quotes/quoteRepository';
+import { buildQuote } from '../../builders/quote';
+import { buildItem, buildQuoteInput } from '../../builders/quoteInput';
+import { createFakeServices } from '../../createFakeServices';
+import { createTestDatabase } from '../../createTestDatabase';
+import { renderApp } from '../../renderApp';
+import { openTab, pressButton } from '../../steps/controls';
+import {
+  createSellerServices,
+  findDashboard,
+  renderStore,
+  signIn,
+  submitSetup,
+  WATCH,
+} from '../../steps/store';
+
+async function renderWithQuote(services, quote = buildQuote()) {
+  await saveQuotes(await createTestDatabase(services.database), [quote]);
+  await renderApp(services);
+  return { api: services.storefrontApi, quote };
+}
+
+async function sellQuoteItem() {
+  await pressButton(/^Reloj deportivo/);
+  await pressButton('Reloj deportivo, Sell in my store');
+}
+
+it('continues through sign-in and setup to the prefilled editor', async () => {
+  await renderWithQuote(createFakeServices());
+
+  await sellQuoteItem();
+  await signIn();
+  await submitSetup();
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Reloj deportivo');
+  expect(screen.getByLabelText('Price')).toHaveDisplayValue('120.00');
+  expect(screen.getByLabelText('Stock')).toHaveDisplayValue('10');
+  expect(screen.getByLabelText('Cost per unit')).toHaveDisplayValue('61.25');
+  expect(screen.getByLabelText('Margin: 48.96 %')).toBeOnTheScreen();
+});
+
+it('returns to the quote and marks the item as listed', async () => {
+  const { api, quote } = await renderWithQuote(await createSellerServices({ products: [] }));
+  await sellQuoteItem();
+
+  await pressButton('Add to my store');
+
+  expect(await screen.findByText('Already in your store')).toBeOnTheScreen();
+  expect(await api.listProducts()).toMatchObject([{ sourceQuoteId: quote.id }]);
+});
+
+it('takes only the cost from the source quote of an existing product', async () => {
+  await renderWithQuote(await createSellerServices({ products: [{ ...WATCH, stock: 1 }] }));
+  await openTab('Store');
+  await pressButton(/^Reloj/);
+
+  await pressButton('Take it from a quote');
+  await pressButton(/^Reloj deportivo/);
+
+  expect(await screen.findByDisplayValue('61.25')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Stock')).toHaveDisplayValue('1');
+});
+
+it('fills a new product from the chosen item of a source quote', async () => {
+  const items = [buildItem(), buildItem({ productName: 'Mochila', quantity: 4, unitPrice: '10' })];
+  const quote = buildQuote({ input: buildQuoteInput({ items }) });
+  await renderWithQuote(await createSellerServices({ products: [] }), quote);
+  await openTab('Store');
+  await pressButton('Add product');
+
+  await pressButton('Take it from a quote');
+  await pressButton(/^Reloj deportivo/);
+  await pressButton('S/ 35.00 · Mochila');
+
+  expect(await screen.findByDisplayValue('35.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mochila');
+  expect(screen.getByLabelText('Stock')).toHaveDisplayValue('4');
+});
+
+it('removes a source quote that is no longer on the device', async () => {
+  const { api } = await renderStore({
+    products: [{ ...WATCH, sourceQuoteId: crypto.randomUUID() }],
+  });
+  await pressButton(/^Reloj/);
+  await screen.findByText('It’s no longer on this phone');
+
+  await pressButton('Remove the source quote');
+  await pressButton('Save changes');
+
+  await findDashboard();
+  const [product] = await api.listProducts();
+  expect(product.sourceQuoteId).toBeUndefined();
+});

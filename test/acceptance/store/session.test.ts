@@ -1,0 +1,137 @@
+import { screen } from '@testing-library/react-native';
+
+import { createApiError } from '../../fakes/createApiError';
+import { openTab, pressButton, typeInField } from '../../steps/controls';
+import {
+  createOtherSeller,
+  createSellerServices,
+  findDashboard,
+  holdNextResponse,
+  renderStore,
+  renderStoreTab,
+  SELLER_EMAIL,
+  signIn,
+  STORE_INPUT,
+} from '../../steps/store';
+
+const OTHER_EMAIL = 'otra@example.com';
+
+function createOtherStore(services) {
+  return createOtherSeller(services, OTHER_EMAIL).saveStore({
+    ...STORE_INPUT,
+    username: 'andes',
+    name: 'Andes',
+  });
+}
+
+async function signOut() {
+  await pressButton('Store settings');
+  await pressButton('Sign out');
+  await screen.findByText('Sell what you import');
+}
+
+it('keeps the session across a restart', async () => {
+  const { restartApp } = await renderStore();
+
+  await restartApp();
+  await openTab('Store');
+
+  expect(await findDashboard()).toBeChecked();
+});
+
+it('revokes the session at sign-out', async () => {
+  const { api, services } = await renderStore();
+  const token = services.tokenStorage.value;
+
+  await signOut();
+
+  expect(api.accounts.findByToken(token)).toBeUndefined();
+});
+
+it('deletes the token and the email at a sign-out while offline', async () => {
+  const { api, services } = await renderStore();
+  jest.spyOn(api, 'deleteSession').mockRejectedValue(createApiError('network'));
+
+  await signOut();
+
+  expect(services.tokenStorage.value).toBeNull();
+  expect(await services.database.countRows('account')).toBe(0);
+});
+
+it('shows nothing of the former account while the next one loads', async () => {
+  const { api, services } = await renderStore();
+  await createOtherStore(services);
+  await signOut();
+  const { releaseResponse } = holdNextResponse(api, 'getStore');
+
+  await pressButton('I already have a store');
+  await signIn(OTHER_EMAIL);
+
+  await screen.findByRole('progressbar');
+  expect(screen.queryByText(/Tecno Sur|Reloj/, { includeHiddenElements: true })).toBeNull();
+  await releaseResponse();
+  expect(await screen.findByText('arribo.test/@andes')).toBeOnTheScreen();
+});
+
+it('offers the stored email when the session expired between two launches', async () => {
+  const services = await createSellerServices();
+  await services.storefrontApi.deleteSession();
+  await renderStoreTab(services);
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue(SELLER_EMAIL);
+});
+
+it('returns to the form with its text after signing in again', async () => {
+  const { api } = await renderStore({ products: [] });
+  await pressButton('Add product');
+  await typeInField('Name', 'Mochila');
+  await api.deleteSession();
+
+  await pressButton('Add to my store');
+  await signIn();
+  await screen.findByText(/^You’re signed in again/);
+  await pressButton('Add to my store');
+
+  await findDashboard();
+  expect(await api.listProducts()).toMatchObject([{ name: 'Mochila' }]);
+});
+
+it('replaces an open form with the details of another account that signs in', async () => {
+  const { api, services } = await renderStore();
+  await createOtherStore(services);
+  await pressButton('Store settings');
+  await pressButton(/^Store details/);
+  await typeInField('Store name', 'Tecno Norte');
+  await api.deleteSession();
+
+  await pressButton('Save changes');
+  await signIn(OTHER_EMAIL);
+
+  expect(await screen.findByLabelText('Store name')).toHaveDisplayValue('Andes');
+});
+
+it('deletes the account after a confirmation', async () => {
+  const { api, services } = await renderStore();
+  await pressButton('Store settings');
+
+  await pressButton('Delete account');
+  await pressButton('Yes, delete');
+
+  await screen.findByText('Sell what you import');
+  expect(api.accounts.findByUsername(STORE_INPUT.username)).toBeUndefined();
+  expect(services.tokenStorage.value).toBeNull();
+});
+
+it('stays signed in when the account could not be deleted', async () => {
+  const { api, services } = await renderStore();
+  jest.spyOn(api, 'deleteAccount').mockRejectedValue(createApiError('network'));
+  await pressButton('Store settings');
+
+  await pressButton('Delete account');
+  await pressButton('Yes, delete');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^We couldn’t connect/);
+  expect(services.tokenStorage.value).not.toBeNull();
+});

@@ -1,0 +1,163 @@
+import { demoProducts } from '../../dev/demoStore/demoProducts';
+import { CalculatorScreen, THREE_PRODUCTS } from '../browser/CalculatorScreen';
+import { createSeller } from '../browser/createSeller';
+import { renderIllustration } from '../browser/renderIllustration';
+import { createUniqueEmail, createUniqueName } from '../browser/signIn';
+import { StoreScreen } from '../browser/StoreScreen';
+import { test as base } from './fixtures';
+
+const test = base.extend({
+  seller: ({ page, language }, use) => use(new StoreScreen(page, language)),
+  text: ({ seller }, use) => use(seller.catalog.storefront),
+  products: [
+    async ({ browser }, use) => {
+      const page = await browser.newPage({
+        viewport: { width: 400, height: 400 },
+        isMobile: false,
+      });
+      const products = [];
+      for (const { illustrations, ...fields } of demoProducts) {
+        const jpegs = [];
+        for (const illustration of illustrations)
+          jpegs.push(await renderIllustration(page, illustration));
+        products.push({ ...fields, jpegs, unitCostPen: '61.25' });
+      }
+      await page.close();
+      await use(products);
+    },
+    { scope: 'worker' },
+  ],
+});
+
+test('first use', async ({ app, page, seller, text, serverUrl, takeScreenshot }) => {
+  const { store: otherStore } = await createSeller(serverUrl);
+  const email = createUniqueEmail();
+  const codeField = seller.getField(seller.catalog.auth.code.label);
+  await app.open();
+  await seller.getTab().click();
+  await takeScreenshot('signed-out', { fullPage: false });
+
+  await seller.pressButton(text.intro.create);
+  await takeScreenshot('email');
+  await seller.requestCode(email);
+  await codeField.fill('482');
+  await takeScreenshot('code');
+  await codeField.fill('482000');
+  await page.getByRole('alert').waitFor();
+  await takeScreenshot('code-wrong');
+
+  await seller.enterEmailedCode(serverUrl, email);
+  await seller.fillSetup(otherStore.username);
+  await seller.getField(text.form.contactNumber).blur();
+  await page.getByRole('alert').waitFor();
+  await takeScreenshot('setup-taken');
+  await seller.getField(text.username.label).fill(createUniqueName('tecno'));
+  await page.getByText(text.username.available).waitFor();
+  await page.getByRole('switch').click();
+  await takeScreenshot('setup-free');
+
+  await seller.pressButton(text.form.create);
+  await seller.getPublishToggle().waitFor();
+  await page.getByText(text.form.created).waitFor({ state: 'hidden' });
+  await takeScreenshot('empty', { fullPage: false });
+});
+
+test('products and settings', async ({
+  app,
+  seller,
+  text,
+  products,
+  serverUrl,
+  takeScreenshot,
+}) => {
+  await app.open((await createSeller(serverUrl, products)).session);
+  await seller.getTab().click();
+  await seller.pressButton(text.qr.show);
+  await takeScreenshot('qr-code', { fullPage: false });
+  await seller.pressButton(seller.catalog.common.close);
+  await takeScreenshot('products');
+
+  await seller.getField(text.products.search).fill('tomatodo');
+  await takeScreenshot('search');
+  await seller.getField(text.products.search).fill('bicicleta');
+  await takeScreenshot('search-no-match');
+
+  await seller.pressButton(text.settings.title);
+  await takeScreenshot('settings');
+  await seller.pressButton(text.deletion.account.action);
+  await takeScreenshot('delete-account', { fullPage: false });
+  await seller.pressButton(seller.catalog.common.cancel);
+  await seller.pressButton(new RegExp(`^${text.form.editTitle}`));
+  await takeScreenshot('details');
+});
+
+test('editor', async ({ app, page, seller, text, products, serverUrl, takeScreenshot }) => {
+  await app.open((await createSeller(serverUrl, products.slice(0, 1))).session);
+  await seller.getTab().click();
+  await seller.pressButton(/^Audífonos/);
+  await seller.pressButton(/ 2$/);
+  await takeScreenshot('photo-actions', { fullPage: false });
+  await seller.pressButton(text.photos.makeCover);
+  await takeScreenshot('editor');
+  await seller.goBack();
+  await takeScreenshot('unsaved-changes', { fullPage: false });
+  await seller.pressButton(text.unsavedChanges.discard);
+
+  await seller.pressButton(text.products.add);
+  await app.denyCamera();
+  await seller.pressButton(text.photos.camera);
+  await seller.getField(text.editor.price).fill('US$ 30');
+  await seller.pressButton(text.editor.add);
+  await takeScreenshot('editor-errors');
+
+  await seller.addPhotos([Buffer.from('not a photo')]);
+  await seller.getButton(seller.catalog.common.retry).waitFor();
+  await page.route(`${serverUrl}/photos`, () => {});
+  await seller.addPhotos(products[1].jpegs);
+  await takeScreenshot('editor-uploads');
+});
+
+test('from a quote', async ({ app, page, language, seller, text, serverUrl, takeScreenshot }) => {
+  const calculator = new CalculatorScreen(page, language);
+  await app.open((await createSeller(serverUrl)).session);
+  await calculator.open('simplified');
+  await calculator.fillProducts(THREE_PRODUCTS);
+  await calculator.press(new RegExp(`^${seller.catalog.common.save}`));
+  await seller.pressButton(`Reloj deportivo, ${text.sell.action}`);
+  await seller.getField(text.editor.name).waitFor();
+  await app.setOnline(false);
+  await seller.pressButton(text.editor.add);
+  await takeScreenshot('editor-prefilled-offline');
+
+  await app.setOnline(true);
+  await seller.pressButton(text.editor.add);
+  await seller.getButton(text.sell.openStore).scrollIntoViewIfNeeded();
+  await takeScreenshot('quote-items', { fullPage: false });
+});
+
+test('unavailable', async ({ app, page, seller, serverUrl, takeScreenshot }) => {
+  const { api, session, store } = await createSeller(serverUrl, [
+    { name: 'Reloj deportivo', pricePen: '120', stock: 10 },
+  ]);
+  const storeRoute = new Promise((resolve) =>
+    page.route(`${serverUrl}/store`, resolve, { times: 1 }),
+  );
+  await app.open(session);
+  await seller.getTab().click();
+  await takeScreenshot('loading');
+  await (await storeRoute).abort();
+  await seller.getButton(seller.catalog.common.retry).waitFor();
+  await takeScreenshot('load-failed');
+
+  const response = { json: { ...store, suspended: true } };
+  await page.route(`${serverUrl}/store`, (route) => route.fulfill(response), { times: 1 });
+  await seller.pressButton(seller.catalog.common.retry);
+  await seller.getPublishToggle().waitFor();
+  await app.setOnline(false);
+  await takeScreenshot('suspended-offline');
+
+  await api.deleteSession();
+  await app.setOnline(true);
+  await seller.getButton(seller.catalog.auth.signIn).waitFor();
+  await takeScreenshot('expired');
+});
