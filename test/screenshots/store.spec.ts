@@ -127,6 +127,7 @@ test('from a quote', async ({ app, page, language, seller, text, serverUrl, take
   await seller.getField(text.editor.name).waitFor();
   await app.setOnline(false);
   await seller.pressButton(text.editor.add);
+  await page.getByRole('status').waitFor({ state: 'hidden' });
   await takeScreenshot('editor-prefilled-offline');
 
   await app.setOnline(true);

@@ -5,7 +5,7 @@ export const auth: Catalog<typeof source> = {
   signIn: 'Sign in',
   email: {
     title: 'Sign in with your email',
-    message: 'We’ll send you a 6-digit code. You don’t need a password.',
+    message: 'It’s all you need to have your store. We’ll send you a code, with no password.',
     label: 'Email',
     invalid: 'Enter an email like name@example.com.',
     submit: 'Send code',

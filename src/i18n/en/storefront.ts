@@ -59,6 +59,7 @@ export const storefront: Catalog<typeof source> = {
     invalid: 'Use 3 to 30 letters, digits or hyphens, with no spaces or accents.',
     checking: 'Checking if it’s free…',
     available: 'That username is free.',
+    suggestions: 'Try:',
     lockNote: 'Your username makes your store’s link. You can’t change it after publishing.',
   },
   logo: {

@@ -2,7 +2,8 @@ export const auth = {
   signIn: 'Ingresar',
   email: {
     title: 'Ingresa con tu correo',
-    message: 'Te enviaremos un código de 6 dígitos. No necesitas contraseña.',
+    message:
+      'Es todo lo que necesitas para tener tu tienda. Te enviaremos un código, sin contraseñas.',
     label: 'Correo electrónico',
     invalid: 'Escribe un correo como nombre@example.com.',
     submit: 'Enviar código',

@@ -56,6 +56,7 @@ export const storefront = {
     invalid: 'Usa de 3 a 30 letras, números o guiones, sin espacios, tildes ni ñ.',
     checking: 'Viendo si está libre…',
     available: 'Ese usuario está libre.',
+    suggestions: 'Prueba con:',
     lockNote: 'Tu usuario forma el enlace de tu tienda. No podrás cambiarlo después de publicarla.',
   },
   logo: {

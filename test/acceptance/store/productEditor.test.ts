@@ -2,7 +2,14 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createApiError } from '../../fakes/createApiError';
 import { openTab, pressButton, typeInField } from '../../steps/controls';
-import { findDashboard, holdNextResponse, pressSwitch, renderStore } from '../../steps/store';
+import {
+  createSellerServices,
+  findDashboard,
+  holdNextResponse,
+  pressSwitch,
+  renderStore,
+  renderStoreTab,
+} from '../../steps/store';
 
 async function renderNewProduct() {
   const app = await renderStore({ products: [] });
@@ -85,6 +92,17 @@ it('shows the margin in the list after a restart', async () => {
   await openTab('Store');
 
   expect(await screen.findByText('Margin 25 %')).toBeOnTheScreen();
+});
+
+it('leaves IGV out of the margin of an IGV filer', async () => {
+  const services = await createSellerServices({ products: [{ name: 'Reloj', pricePen: '118' }] });
+  services.settingsStorage.value = JSON.stringify({ taxRegime: 'igvFiler' });
+  await renderStoreTab(services);
+  await pressButton(/^Reloj/);
+
+  await typeInField('Cost per unit', '60');
+
+  expect(await screen.findByLabelText('Profit per unit: S/ 40.00')).toBeOnTheScreen();
 });
 
 it('shows a loss when the cost exceeds the price', async () => {

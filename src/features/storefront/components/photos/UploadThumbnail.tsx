@@ -19,13 +19,13 @@ export function UploadThumbnail({ photo, size }: { photo: FormPhoto; size: numbe
           style={StyleSheet.absoluteFill}
         >
           {isUploading(photo) ? (
-            <Box width="70%" borderRadius="pill" backgroundColor="scrim">
+            <Box width="70%" padding="xxs" borderRadius="pill" backgroundColor="surface">
               <Box
                 width={`${progress * 100}%`}
                 minWidth={6}
                 height={6}
                 borderRadius="pill"
-                backgroundColor="accent"
+                backgroundColor="primary"
               />
             </Box>
           ) : (

@@ -6,6 +6,7 @@ import { Box } from '../../../../components/Box';
 import { Chip, ChipRow } from '../../../../components/Chip';
 import { FormTextField } from '../../../../components/FormTextField';
 import { Icon } from '../../../../components/Icon';
+import { Text } from '../../../../components/Text';
 import type { Store } from '../../../../services/StorefrontApi';
 import type { StoreFormControl } from '../../storeForm';
 import { deriveUsername, parseUsername } from '../../username';
@@ -53,6 +54,9 @@ export function UsernameField({ control, store, onSelectSuggestion }: UsernameFi
       />
       {suggestions.length > 0 && (
         <ChipRow>
+          <Box justifyContent="center">
+            <Text variant="caption">{t('username.suggestions')}</Text>
+          </Box>
           {suggestions.map((suggestion) => (
             <Chip
               key={suggestion}
