@@ -64,7 +64,7 @@ export function createDecimalArbitrary(
     .map((stepCount) => String(stepCount / scale));
 }
 
-export const itemArbitrary: fc.Arbitrary<QuoteItemInput> = fc.record(
+const itemArbitrary: fc.Arbitrary<QuoteItemInput> = fc.record(
   {
     productName: fc.constantFrom('', 'Lámpara LED', 'Mochila urbana'),
     quantity: fc.integer({ min: 1, max: 30 }),

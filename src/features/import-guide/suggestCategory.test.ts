@@ -46,6 +46,9 @@ it.each([
   'Massage gun',
   'Pistola de silicona',
   'Molde de chocolate',
+  'Chocolate mold',
+  'Perfume bottles',
+  'Router bits',
 ])('suggests no category for %j', (productName) => {
   expect(suggestCategory(productName)).toBeNull();
 });

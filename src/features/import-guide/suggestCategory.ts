@@ -31,7 +31,8 @@ const FILLER_WORDS = createStemSet(
 /** A name with one of these is an accessory or an imitation of the category that it mentions. */
 const EXCLUSION_WORDS = createStemSet(
   'funda case carcasa cover estuche mica vidrio screen pantalla soporte holder stand porta cable ' +
-    'correa strap pad mando controller tripod lanyard accesorio sticker llavero artificial',
+    'correa strap pad mando controller tripod lanyard accesorio sticker llavero artificial ' +
+    'mold bottle dispenser organizer bit',
 );
 
 const TOY_WORDS = createStemSet('juguete');

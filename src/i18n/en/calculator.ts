@@ -38,7 +38,7 @@ export const calculator: Catalog<typeof source> = {
     amount: 'Enter an amount such as 12.50, up to 10,000,000.',
     expectedUSD: 'This amount is in dollars, not soles.',
     expectedPEN: 'This amount is in soles, not dollars.',
-    integer: 'Enter a whole number, 1 to 1,000,000.',
+    integer: 'Enter a whole number with no point, from 1 to 1,000,000.',
     percent: 'Enter a percentage from 0 to 100.',
     adValorem: 'Enter a percentage from 0 to 30.',
     exchangeRate: 'Enter a rate from 1 to 10, such as 3.500.',

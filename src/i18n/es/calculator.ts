@@ -35,7 +35,7 @@ export const calculator = {
     amount: 'Escribe un monto como 12.50, de hasta 10,000,000.',
     expectedUSD: 'Este monto va en dólares, no en soles.',
     expectedPEN: 'Este monto va en soles, no en dólares.',
-    integer: 'Escribe un entero de 1 a 1,000,000.',
+    integer: 'Escribe un entero sin punto, de 1 a 1,000,000.',
     percent: 'Escribe un porcentaje de 0 a 100.',
     adValorem: 'Escribe un porcentaje de 0 a 30.',
     exchangeRate: 'Escribe un valor de 1 a 10, como 3.500.',

@@ -10,7 +10,7 @@ const SYMBOL_PATTERNS: Record<Currency, RegExp> = {
   PEN: /^(?:s\/\.?|pen)|(?:s\/\.?|pen|sol(?:es)?)$/gi,
 };
 
-export function detectCurrency(text: string): Currency | null {
+function detectCurrency(text: string): Currency | null {
   return CURRENCIES.find((currency) => text.trim().match(SYMBOL_PATTERNS[currency])) ?? null;
 }
 
