@@ -8,8 +8,16 @@ import {
   VERSION_1_PATH,
 } from '../../../test/builders/backup';
 import { backupArbitrary } from '../../../test/builders/backupArbitrary';
+import { buildQuote } from '../../../test/builders/quote';
 import { PROPERTY_OPTIONS } from '../../../test/builders/quoteInput';
+import { saveShipment } from '../../../test/builders/shipment';
 import { createTestDevice } from '../../../test/createTestDevice';
+import { createRateRecord } from '../../../test/fakes/FakeRateSource';
+import { saveSnapshots } from '../exchange-rate/rateRepository';
+import { createManualSnapshot, createOfficialSnapshot } from '../exchange-rate/rateSnapshot';
+import { createQuote } from '../quotes/quote';
+import { saveQuotes } from '../quotes/quoteRepository';
+import { createAlert } from '../rate-alerts/rateAlertRepository';
 import { countChanges } from './merge/summarizePlan';
 
 const OPTIONS = { ...PROPERTY_OPTIONS, numRuns: 100 };
@@ -75,6 +83,23 @@ it('carries rows of every table of the database', async () => {
     ([, rows]) => rows.length === 0,
   );
   expect(emptyTables).toEqual([]);
+});
+
+it('restores records as the other features write them', async () => {
+  const source = await createTestDevice();
+  const target = await createTestDevice();
+  const now = source.services.clock.now();
+  await saveQuotes(source.db, [createQuote(buildQuote(), now)]);
+  await saveShipment(source.db);
+  await createAlert(source.db, { direction: 'above', threshold: '3.6' }, now);
+  await saveSnapshots(source.db, [
+    createManualSnapshot('3.55', now),
+    createOfficialSnapshot(createRateRecord(3.5)),
+  ]);
+
+  await target.restoreText(await source.exportText());
+
+  expect(await target.readData()).toEqual(await source.readData());
 });
 
 it('carries more quotes than one page or batch holds', async () => {
