@@ -22,6 +22,9 @@ import { countChanges } from './merge/summarizePlan';
 
 const OPTIONS = { ...PROPERTY_OPTIONS, numRuns: 100 };
 
+/** These belong to the session, which never leaves its device. */
+const SESSION_TABLES = ['account'];
+
 /** Returns the sections of a backup in a form that ignores the order of their records. */
 function indexSections({ format, version, createdAt, settings, ...sections }) {
   const entries = Object.entries(sections).flatMap(([section, records]) =>
@@ -80,7 +83,7 @@ it('carries rows of every table of the database', async () => {
   await target.restoreText(await source.exportText());
 
   const emptyTables = Object.entries(await target.dumpTables()).filter(
-    ([, rows]) => rows.length === 0,
+    ([table, rows]) => rows.length === 0 && !SESSION_TABLES.includes(table),
   );
   expect(emptyTables).toEqual([]);
 });
