@@ -13,11 +13,11 @@ var (
 	minDate          = time.Date(1991, time.July, 1, 0, 0, 0, 0, time.UTC)
 	spreadsheetEpoch = time.Date(1899, time.December, 30, 0, 0, 0, 0, time.UTC)
 
-	timeOfDayPattern = regexp.MustCompile(`[ T]\d{1,2}:\d{2}(:\d{2})?$`)
+	timeOfDayPattern = regexp.MustCompile(`(?i)[ T]\d{1,2}:\d{2}(:\d{2})?(\p{Zs}?[ap]\.?\p{Zs}?m\.?)?$`)
 	dateLayouts      = []string{"2006-1-2", "2-1-2006", "2-1-06", "2-Jan-2006", "2-Jan-06", "20060102"}
 	// It unifies the separators and translates the Spanish month abbreviations that differ from English.
 	dateReplacer = strings.NewReplacer(
-		"/", "-", ".", "-", " ", "-",
+		".-", "-", ". ", "-", ".", "-", "/", "-", " ", "-",
 		"ene", "jan", "abr", "apr", "ago", "aug", "sept", "sep", "set", "sep", "dic", "dec",
 	)
 )

@@ -20,6 +20,8 @@ var equivalentFiles = map[string]string{
 	"tabs and carriage returns": "DATE \tBUY\tSELL\r02.01.2026\t3.705\t3.713\r2026/09/13\t3.7\t3.72\r",
 	"reordered and extra":       "T.C. Venta,Nota,T.C. Compra,Fecha\n3.72,feriado,3.7,2026-09-13\n3.713,,3.705,2026-01-02\n",
 	"month names":               "date,buy,sell\n2 Jan 2026,3.705,3.713\n13-Set-26,3.7,3.72\n",
+	"abbreviation periods":      "date,buy,sell\n02-ene.-26,3.705,3.713\n13 sept. 2026,3.7,3.72\n",
+	"12-hour times":             "date,buy,sell\n02/01/2026 12:00:00 a.\u00a0m.,3.705,3.713\n13/09/2026 1:30 PM,3.7,3.72\n",
 	"serial number and time":    "date,buy,sell\n46024,3.705,3.713\n13/09/2026 00:00,3.7,3.72\n",
 	"currency format":           "date,buy,sell\n2026-01-02,S/ 3.705,S/. 3.713\n2026-09-13,3.7000000000000002,3.72\n",
 	"units and summary rows":    "date,buy,sell\n,S/,S/\n2026-01-02,3.705,3.713\n  \n2026-09-13,3.7,3.72\nPromedio,3.703,3.717\n",
