@@ -200,6 +200,15 @@ func TestParseShipmentDescribesAnEvent(t *testing.T) {
 	}
 }
 
+func TestParseShipmentShortensTheLocalityThatEndsADescription(t *testing.T) {
+	const locality = "HONG KONG - HONG KONG SAR, CHINA"
+
+	actual := mustParseShipments(t,
+		fmt.Sprintf(`{"events":[{"description":"Processed at %s","location":{"address":{"addressLocality":%[1]q}}}]}`, locality))
+
+	assert.Equal(t, "Processed at Hong Kong", actual.Events[0].Description)
+}
+
 func TestParseShipmentRemovesTheSignerFromEveryText(t *testing.T) {
 	for _, text := range []string{
 		"Delivered - Signed for by: PRIVATE NAME",

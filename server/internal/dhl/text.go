@@ -42,7 +42,7 @@ func stripHTML(markup string) string {
 // describeEvent returns the readable text, which is in description, in status, or divided
 // between them ("DELIVERED" and "FRONT DOOR").
 func describeEvent(source event) string {
-	description := sanitizeText(source.Description)
+	description := shortenLocalitySuffix(sanitizeText(source.Description), source.Location)
 	status := sanitizeText(strings.ReplaceAll(source.Status, "_", " "))
 	switch {
 	case eventCode.MatchString(status):
@@ -54,6 +54,16 @@ func describeEvent(source event) string {
 	default:
 		return formatSentence(description)
 	}
+}
+
+// shortenLocalitySuffix converts Express's "Processed at LIMA - PERU" to "Processed at Lima".
+func shortenLocalitySuffix(description string, eventLocation location) string {
+	prefix, hasSuffix := strings.CutSuffix(description, " "+sanitizeText(eventLocation.Address.AddressLocality))
+	city := parseLocality(eventLocation).city
+	if !hasSuffix || city == "" || isUpperCase(prefix) {
+		return description
+	}
+	return prefix + " " + city
 }
 
 func isUpperCase(text string) bool {
