@@ -22,11 +22,11 @@ test("prices an exempt order at the server's rate", async ({ page, calculator })
 
   await calculator.fill(EXEMPT_ORDER);
 
+  await expect(page.getByLabel('Unit profit: S/ 58.75')).toBeVisible();
   await expect(page.getByText('US$ 150.00 of 200')).toBeVisible();
   await expect(page.getByText('US$ 175.00')).toBeVisible();
   await expect(page.getByText('S/ 612.50', { exact: true })).toBeVisible();
   await expect(page.getByLabel('Unit cost: S/ 61.25')).toBeVisible();
-  await expect(page.getByLabel('Unit profit: S/ 58.75')).toBeVisible();
   await expect(page.getByLabel('Margin: 48.96 %')).toBeVisible();
 });
 
