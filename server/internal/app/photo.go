@@ -9,9 +9,6 @@ import (
 	"arribo/server/internal/photo"
 )
 
-// defaultMemoryLimitBytes keeps a replica under 1 GB while photos take their whole budget.
-const defaultMemoryLimitBytes = photo.MemoryBudgetBytes + 40_000_000
-
 func newPhotoService(cfg config.S3, shared infrastructure) *photo.Service {
 	setDefaultMemoryLimit()
 	return photo.NewService(shared.db, shared.clock, shared.limiter, objectstorage.NewBucket(objectstorage.Options(cfg)))
@@ -21,6 +18,6 @@ func newPhotoService(cfg config.S3, shared infrastructure) *photo.Service {
 // of the live heap, which a large decode makes several hundred megabytes.
 func setDefaultMemoryLimit() {
 	if os.Getenv("GOMEMLIMIT") == "" {
-		debug.SetMemoryLimit(defaultMemoryLimitBytes)
+		debug.SetMemoryLimit(photo.MemoryBudgetBytes)
 	}
 }

@@ -20,42 +20,15 @@ type format struct {
 	decode         func(io.Reader) (image.Image, error)
 	decodeConfig   func(io.Reader) (image.Config, error)
 	metadataFormat imagemeta.ImageFormat
-	// getPeakBytesPerPixel returns the most that decode allocates per pixel for a color model.
-	getPeakBytesPerPixel func(color.Model) int64
+	// getPeakBytesPerPixel returns the most that decode holds at once for each pixel of file.
+	getPeakBytesPerPixel func(file io.ReaderAt, model color.Model) int64
 }
 
 var formatsByMediaType = map[string]format{
 	"image/jpeg": {jpeg.Decode, jpeg.DecodeConfig, imagemeta.JPEG, getJPEGPeakBytesPerPixel},
 	"image/png":  {png.Decode, png.DecodeConfig, imagemeta.PNG, getPNGPeakBytesPerPixel},
-	// A lossy WebP decodes its alpha plane through two RGBA buffers.
-	"image/webp": {decodeWebP, webp.DecodeConfig, imagemeta.WebP, func(color.Model) int64 { return 11 }},
-	// An interlaced GIF holds its palette indexes twice.
-	"image/gif": {gif.Decode, gif.DecodeConfig, imagemeta.GIF, func(color.Model) int64 { return 2 }},
-}
-
-// getJPEGPeakBytesPerPixel assumes a progressive file without chroma subsampling, which takes
-// 5 bytes per component. RGB and CMYK files are then copied to a 4-byte buffer.
-func getJPEGPeakBytesPerPixel(model color.Model) int64 {
-	switch model {
-	case color.GrayModel:
-		return 5
-	case color.YCbCrModel:
-		return 3 * 5
-	case color.RGBAModel:
-		return 3*5 + 4
-	default:
-		return 4*5 + 4
-	}
-}
-
-// getPNGPeakBytesPerPixel assumes an interlaced file, whose passes take as much as the image.
-func getPNGPeakBytesPerPixel(model color.Model) int64 {
-	switch model {
-	case color.RGBA64Model, color.NRGBA64Model:
-		return 2 * 8
-	default:
-		return 2 * 4
-	}
+	"image/webp": {decodeWebP, webp.DecodeConfig, imagemeta.WebP, getWebPPeakBytesPerPixel},
+	"image/gif":  {gif.Decode, gif.DecodeConfig, imagemeta.GIF, getGIFPeakBytesPerPixel},
 }
 
 // detectFormat identifies a file by its content, since phones name HEIC files .jpg.

@@ -3,12 +3,8 @@ package photo
 import (
 	"context"
 	"fmt"
-	"image"
 	"io"
-	"runtime/debug"
 	"time"
-
-	"golang.org/x/sync/semaphore"
 )
 
 // The limits of an uploaded file.
@@ -20,27 +16,26 @@ const (
 )
 
 const (
-	// maxDecodeBytes fits MaxPixelCount in every accepted format but CMYK and RGB-coded JPEG.
-	maxDecodeBytes = 800_000_000
-	// renditionBytes is the memory that downscaling and encoding one photo takes.
-	renditionBytes = 60_000_000
+	smallPoolBytes = 100_000_000
+	// maxSmallPhotoBytes fits a photo that the app has downscaled, even as a progressive JPEG.
+	maxSmallPhotoBytes = 60_000_000
+	// The largest decodes need no more for their renditions: their working buffers are garbage by then.
+	largePoolBytes = maxDecodeBytes
 	// MemoryBudgetBytes is the memory that a Processor shares among its concurrent calls.
-	MemoryBudgetBytes    = maxDecodeBytes + renditionBytes
-	maxConcurrentDecodes = 4
-	// largeDecodeBytes is above what a photo that the app has downscaled takes.
-	largeDecodeBytes = 100_000_000
+	MemoryBudgetBytes = smallPoolBytes + largePoolBytes
 )
 
-// Processor turns uploaded files into renditions within a fixed memory budget.
+// Processor turns uploaded files into renditions within a fixed memory budget. Small and large
+// photos have a pool each, so that a photo from the app never waits behind full-size ones.
 type Processor struct {
-	memory  *semaphore.Weighted
-	timeout time.Duration
+	smallPool, largePool *memoryPool
+	timeout              time.Duration
 }
 
 // NewProcessor returns a Processor that fails with ErrBusy when waiting for memory and decoding
 // take longer than timeout.
 func NewProcessor(timeout time.Duration) *Processor {
-	return &Processor{memory: semaphore.NewWeighted(MemoryBudgetBytes), timeout: timeout}
+	return &Processor{smallPool: newMemoryPool(smallPoolBytes), largePool: newMemoryPool(largePoolBytes), timeout: timeout}
 }
 
 // Process validates and decodes a file, and returns it upright in every size.
@@ -52,15 +47,11 @@ func (p *Processor) Process(ctx context.Context, file io.ReaderAt) (Renditions, 
 	if err != nil {
 		return Renditions{}, err
 	}
-	config, err := fileFormat.decodeConfig(newFileReader(file))
-	if err != nil {
-		return Renditions{}, fmt.Errorf("%w: %w", ErrInvalid, err)
-	}
-	decodeBytes, err := estimateDecodeBytes(fileFormat, config)
+	requiredBytes, err := estimateMemory(file, fileFormat)
 	if err != nil {
 		return Renditions{}, err
 	}
-	release, err := p.reserveMemory(ctx, decodeBytes)
+	release, err := p.selectPool(requiredBytes).reserve(ctx, requiredBytes)
 	if err != nil {
 		return Renditions{}, err
 	}
@@ -68,33 +59,11 @@ func (p *Processor) Process(ctx context.Context, file io.ReaderAt) (Renditions, 
 	return convertFile(ctx, file, fileFormat)
 }
 
-// estimateDecodeBytes returns the peak memory of decoding, or an error for dimensions past a limit.
-func estimateDecodeBytes(fileFormat format, config image.Config) (int64, error) {
-	if config.Width < 1 || config.Height < 1 {
-		return 0, fmt.Errorf("%w: dimensions are %dx%d", ErrInvalid, config.Width, config.Height)
+func (p *Processor) selectPool(requiredBytes int64) *memoryPool {
+	if requiredBytes <= maxSmallPhotoBytes {
+		return p.smallPool
 	}
-	bytesPerPixel := fileFormat.getPeakBytesPerPixel(config.ColorModel)
-	pixelLimit := min(MaxPixelCount, maxDecodeBytes/bytesPerPixel)
-	pixelCount := int64(config.Width) * int64(config.Height)
-	if max(config.Width, config.Height) > MaxSide || pixelCount > pixelLimit {
-		return 0, fmt.Errorf("%w: expected at most %d pixels and %d per side, got %dx%d",
-			ErrTooLarge, pixelLimit, MaxSide, config.Width, config.Height)
-	}
-	return pixelCount * bytesPerPixel, nil
-}
-
-func (p *Processor) reserveMemory(ctx context.Context, decodeBytes int64) (release func(), err error) {
-	reservedBytes := max(decodeBytes+renditionBytes, MemoryBudgetBytes/maxConcurrentDecodes)
-	if p.memory.Acquire(ctx, reservedBytes) != nil {
-		return nil, context.Cause(ctx)
-	}
-	return func() {
-		if decodeBytes > largeDecodeBytes {
-			// Otherwise the next decode allocates before the collector has freed this one.
-			debug.FreeOSMemory()
-		}
-		p.memory.Release(reservedBytes)
-	}, nil
+	return p.largePool
 }
 
 func convertFile(ctx context.Context, file io.ReaderAt, fileFormat format) (Renditions, error) {

@@ -22,6 +22,8 @@ var fixtureNames = []string{
 	"progressive.jpg", "cmyk.jpg", "interlaced_16_bit.png", "palette.png", "lossy.webp", "lossless.webp", "animated.gif",
 }
 
+var baselineFrameMarker, progressiveFrameMarker = []byte{0xFF, 0xC0}, []byte{0xFF, 0xC2}
+
 func readFixture(t testing.TB, name string) []byte {
 	t.Helper()
 	file, err := os.ReadFile(filepath.Join("testdata", name))
@@ -35,7 +37,7 @@ func processFile(t *testing.T, file []byte) (photo.Renditions, error) {
 
 // declareJPEGDimensions changes the dimensions in a file's frame header, and none of its pixels.
 func declareJPEGDimensions(file []byte, width, height uint16) []byte {
-	_, frameHeader, _ := bytes.Cut(file, []byte{0xFF, 0xC0})
+	_, frameHeader, _ := bytes.Cut(file, baselineFrameMarker)
 	binary.BigEndian.PutUint16(frameHeader[3:], height)
 	binary.BigEndian.PutUint16(frameHeader[5:], width)
 	return file
@@ -88,10 +90,11 @@ func TestProcessRejectsUnreadableFile(t *testing.T) {
 
 func TestProcessRejectsOversizedDimensionsBeforeDecoding(t *testing.T) {
 	marked := testimage.DrawMarked(80, 60)
+	cmyk := declareJPEGDimensions(readFixture(t, "cmyk.jpg"), 7000, 5000)
 	for name, file := range map[string][]byte{
-		"over 50 megapixels":          declareJPEGDimensions(testimage.EncodeJPEG(t, marked), 10_000, 5001),
-		"side over 20,000 pixels":     declareJPEGDimensions(testimage.EncodeJPEG(t, marked), 10, 20_001),
-		"CMYK over the memory budget": declareJPEGDimensions(readFixture(t, "cmyk.jpg"), 7000, 5000),
+		"over 50 megapixels":                      declareJPEGDimensions(testimage.EncodeJPEG(t, marked), 10_000, 5001),
+		"side over 20,000 pixels":                 declareJPEGDimensions(testimage.EncodeJPEG(t, marked), 10, 20_001),
+		"progressive CMYK over the memory budget": bytes.Replace(cmyk, baselineFrameMarker, progressiveFrameMarker, 1),
 	} {
 		t.Run(name, func(t *testing.T) {
 			_, err := processFile(t, file)

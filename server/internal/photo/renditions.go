@@ -11,9 +11,12 @@ import (
 )
 
 const (
-	jpegQuality = 82
+	// A phone shows a photo at two or three times its layout size, which hides the artifacts.
+	jpegQuality = 75
 	// At this quality even random noise stays under the 300 KB that WhatsApp allows a preview.
 	previewJPEGQuality = 70
+	// From this side on, averaging is enough against aliasing, and reads a quarter as many samples.
+	minAveragedSide = 3 * LargeMaxSide
 )
 
 // Renditions is a photo encoded as JPEG in every size, without metadata.
@@ -25,7 +28,7 @@ type Renditions struct {
 
 func createRenditions(source image.Image, orientation uint16) (Renditions, error) {
 	// Downscaling comes first so that no other step copies the full-size image.
-	large := imaging.Fit(source, LargeMaxSide, LargeMaxSide, imaging.CatmullRom)
+	large := imaging.Fit(source, LargeMaxSide, LargeMaxSide, selectFilter(source.Bounds()))
 	large = applyOrientation(large, orientation)
 	shortSide := min(large.Rect.Dx(), large.Rect.Dy())
 	square := imaging.CropCenter(large, shortSide, shortSide)
@@ -49,6 +52,13 @@ func createRenditions(source image.Image, orientation uint16) (Renditions, error
 		renditions.ContentBySize[rendition.size] = content.Bytes()
 	}
 	return renditions, nil
+}
+
+func selectFilter(sourceBounds image.Rectangle) imaging.ResampleFilter {
+	if max(sourceBounds.Dx(), sourceBounds.Dy()) >= minAveragedSide {
+		return imaging.Box
+	}
+	return imaging.CatmullRom
 }
 
 // centerOnWhite draws source in the center of a white canvas, which flattens its transparency.
