@@ -1,4 +1,5 @@
 // Package jobs runs periodic work through asynq, once per interval across all replicas.
+// While Redis is down, each replica runs the jobs itself.
 package jobs
 
 import (
@@ -18,7 +19,8 @@ const (
 	shutdownTimeout = 8 * time.Second
 )
 
-// Job is idempotent work that finds its input in PostgreSQL, so a missed run loses nothing.
+// Job is idempotent work that finds its input in PostgreSQL, so a missed run loses nothing and a
+// repeated or concurrent one does no harm.
 type Job struct {
 	Name     string
 	Interval time.Duration
@@ -33,14 +35,19 @@ type Runner struct {
 	jobs   []Job
 	// enqueuedIntervals holds, by job name, the start of the last interval that is known to be enqueued.
 	enqueuedIntervals map[string]time.Time
+	// localIntervals holds the same for the last interval in which this replica ran the job without Redis.
+	localIntervals map[string]time.Time
 }
 
 // NewRunner returns a Runner for jobs.
 func NewRunner(redisClient *redis.Client, clock clock.Clock, logger *slog.Logger, jobs []Job) *Runner {
-	return &Runner{redis: redisClient, clock: clock, logger: logger, jobs: jobs, enqueuedIntervals: map[string]time.Time{}}
+	return &Runner{
+		redis: redisClient, clock: clock, logger: logger, jobs: jobs,
+		enqueuedIntervals: map[string]time.Time{}, localIntervals: map[string]time.Time{},
+	}
 }
 
-// Run works until ctx ends, and then waits for the running jobs. It keeps retrying while Redis is down.
+// Run works until ctx ends, and then waits for the running jobs.
 func (r *Runner) Run(ctx context.Context) error {
 	mux := asynq.NewServeMux()
 	for _, job := range r.jobs {

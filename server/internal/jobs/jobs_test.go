@@ -17,6 +17,8 @@ import (
 	"arribo/server/internal/clock/clocktest"
 )
 
+const redisOutageError = "LOADING Redis is loading the dataset in memory"
+
 type fixture struct {
 	redisServer *miniredis.Miniredis
 	redisClient *redis.Client
@@ -60,10 +62,10 @@ func TestRunExecutesEachJobAtStart(t *testing.T) {
 
 func TestReplicasEnqueueAJobOncePerInterval(t *testing.T) {
 	f := newFixture(t)
-	f.newReplicaRunner().enqueueDueJobs(t.Context())
+	f.newReplicaRunner().scheduleDueJobs(t.Context())
 	f.clock.Advance(19 * time.Minute)
 
-	f.newReplicaRunner().enqueueDueJobs(t.Context())
+	f.newReplicaRunner().scheduleDueJobs(t.Context())
 
 	assert.Len(t, f.listPendingTasks(t), 1)
 }
@@ -71,10 +73,10 @@ func TestReplicasEnqueueAJobOncePerInterval(t *testing.T) {
 func TestJobIsEnqueuedAgainInTheNextInterval(t *testing.T) {
 	f := newFixture(t)
 	runner := f.newReplicaRunner()
-	runner.enqueueDueJobs(t.Context())
+	runner.scheduleDueJobs(t.Context())
 	f.clock.Advance(20 * time.Minute)
 
-	runner.enqueueDueJobs(t.Context())
+	runner.scheduleDueJobs(t.Context())
 
 	assert.Len(t, f.listPendingTasks(t), 2)
 }
@@ -82,11 +84,35 @@ func TestJobIsEnqueuedAgainInTheNextInterval(t *testing.T) {
 func TestJobIsEnqueuedAfterRedisRecovers(t *testing.T) {
 	f := newFixture(t)
 	runner := f.newReplicaRunner()
-	f.redisServer.SetError("LOADING Redis is loading the dataset in memory")
-	runner.enqueueDueJobs(t.Context())
+	f.redisServer.SetError(redisOutageError)
+	runner.scheduleDueJobs(t.Context())
 	f.redisServer.SetError("")
 
-	runner.enqueueDueJobs(t.Context())
+	runner.scheduleDueJobs(t.Context())
 
 	assert.Len(t, f.listPendingTasks(t), 1)
+}
+
+func TestJobRunsLocallyOncePerIntervalWhileRedisIsDown(t *testing.T) {
+	f := newFixture(t)
+	runner := f.newReplicaRunner()
+	f.redisServer.SetError(redisOutageError)
+
+	for range 3 {
+		runner.scheduleDueJobs(t.Context())
+		f.clock.Advance(15 * time.Minute)
+	}
+
+	assert.EqualValues(t, 2, f.runCount.Load())
+}
+
+func TestEnqueuedJobDoesNotRunLocallyWhenRedisGoesDown(t *testing.T) {
+	f := newFixture(t)
+	runner := f.newReplicaRunner()
+	runner.scheduleDueJobs(t.Context())
+	f.redisServer.SetError(redisOutageError)
+
+	runner.scheduleDueJobs(t.Context())
+
+	assert.Zero(t, f.runCount.Load())
 }

@@ -20,7 +20,7 @@ func (r *Runner) runScheduler(ctx context.Context) {
 	ticker := time.NewTicker(scheduleInterval)
 	defer ticker.Stop()
 	for {
-		r.enqueueDueJobs(ctx)
+		r.scheduleDueJobs(ctx)
 		select {
 		case <-ctx.Done():
 			return
@@ -29,18 +29,37 @@ func (r *Runner) runScheduler(ctx context.Context) {
 	}
 }
 
-func (r *Runner) enqueueDueJobs(ctx context.Context) {
+func (r *Runner) scheduleDueJobs(ctx context.Context) {
+	var enqueueErr error
 	for _, job := range r.jobs {
 		intervalStart := r.clock.Now().Truncate(job.Interval)
 		if r.enqueuedIntervals[job.Name].Equal(intervalStart) {
 			continue
 		}
-		if err := r.enqueueJob(ctx, job, intervalStart); err != nil {
-			r.logger.WarnContext(ctx, "job not enqueued", "job", job.Name, "error", err)
-			return
+		// After one failure, every other job would wait for the same timeout.
+		if enqueueErr == nil {
+			enqueueErr = r.enqueueJob(ctx, job, intervalStart)
 		}
-		r.enqueuedIntervals[job.Name] = intervalStart
+		if enqueueErr == nil {
+			r.enqueuedIntervals[job.Name] = intervalStart
+		} else {
+			r.runJobLocally(ctx, job, intervalStart, enqueueErr)
+		}
 	}
+}
+
+// runJobLocally runs job at most once in an interval, so that an outage of Redis neither ages the
+// exchange rate nor keeps data past its retention period.
+func (r *Runner) runJobLocally(ctx context.Context, job Job, intervalStart time.Time, enqueueErr error) {
+	if ctx.Err() != nil || r.localIntervals[job.Name].Equal(intervalStart) {
+		return
+	}
+	r.localIntervals[job.Name] = intervalStart
+	r.logger.WarnContext(ctx, "job not enqueued", "job", job.Name, "error", enqueueErr)
+	ctx, cancel := context.WithTimeout(ctx, jobTimeout)
+	defer cancel()
+	// execute logs a failure, and the next interval retries it.
+	_ = r.execute(ctx, job)
 }
 
 // enqueueJob deduplicates across replicas: all derive the same task id, and asynq refuses an id that it retains.

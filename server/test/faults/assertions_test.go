@@ -67,11 +67,12 @@ func (w *workload) waitForFailuresByReplica(t *testing.T, failuresByReplica [rep
 }
 
 // assertNoOtherFailure checks every request of the run, including those in flight when the fault began.
-func (w *workload) assertNoOtherFailure(t *testing.T, failures outcomes) {
+func (w *workload) assertNoOtherFailure(t *testing.T, failuresByReplica [replicaCount]outcomes) {
 	t.Helper()
 	for name, healthyOutcome := range healthyOutcomes {
 		for _, completed := range w.listResults(name) {
-			assert.Contains(t, []api.ErrorCode{healthyOutcome, failures[name]}, completed.outcome, name)
+			allowedOutcomes := []api.ErrorCode{healthyOutcome, failuresByReplica[completed.replicaIndex][name]}
+			assert.Contains(t, allowedOutcomes, completed.outcome, "%s on replica %d", name, completed.replicaIndex)
 		}
 	}
 }
@@ -104,11 +105,16 @@ func (w *workload) assertRetriesCreateNoDuplicate(t *testing.T) {
 	assert.Len(t, w.seller.ListProducts(t), len(attempts))
 }
 
-// stopAndVerify ends the workload and checks its whole history.
 func (w *workload) stopAndVerify(t *testing.T, failures outcomes) {
 	t.Helper()
+	w.stopAndVerifyByReplica(t, [replicaCount]outcomes{failures, failures})
+}
+
+// stopAndVerifyByReplica ends the workload and checks its whole history.
+func (w *workload) stopAndVerifyByReplica(t *testing.T, failuresByReplica [replicaCount]outcomes) {
+	t.Helper()
 	w.stop()
-	w.assertNoOtherFailure(t, failures)
+	w.assertNoOtherFailure(t, failuresByReplica)
 	w.assertAcknowledgedWritesExist(t)
 	w.assertRetriesCreateNoDuplicate(t)
 }

@@ -29,7 +29,21 @@ func TestScheduledJobRunsOnceAcrossReplicas(t *testing.T) {
 	assert.LessOrEqual(t, c.standIns.SUNAT.CountRequests(), intervalCount)
 }
 
-func TestScheduledJobRunsWhenRedisBecomesReachable(t *testing.T) {
+func TestRateIsRefreshedWhileRedisIsDown(t *testing.T) {
+	for _, mode := range faultModes {
+		t.Run(string(mode), func(t *testing.T) {
+			c := startServices(t)
+			c.proxies[redisService].setMode(mode)
+
+			c.startReplicas(t)
+
+			c.waitForRateRefresh(t, "job completed")
+			assert.Positive(t, c.standIns.SUNAT.CountRequests())
+		})
+	}
+}
+
+func TestJobsReturnToTheQueueWhenRedisBecomesReachable(t *testing.T) {
 	c := startServices(t)
 	c.proxies[redisService].setMode(disconnected)
 	c.startReplicas(t)
@@ -37,8 +51,10 @@ func TestScheduledJobRunsWhenRedisBecomesReachable(t *testing.T) {
 
 	c.proxies[redisService].setMode(forwarding)
 
-	c.waitForRateRefresh(t, "job completed")
-	assert.Positive(t, c.standIns.SUNAT.CountRequests())
+	waitUntil(t, "a worker completes a queued job", func() bool {
+		queue, err := asynq.NewInspectorFromRedisClient(c.redis.client).GetQueueInfo("default")
+		return err == nil && queue.Completed > 0
+	})
 }
 
 func TestLiveUpdateReachesTheClientsOfEveryReplica(t *testing.T) {

@@ -71,8 +71,9 @@ func TestStoppedReplicaLosesNoAcknowledgedWrite(t *testing.T) {
 
 			assert.Equal(t, expectedExitCode, c.replicas[1].Stop(t, signal))
 
-			load.waitForFailuresByReplica(t, [replicaCount]outcomes{1: failEveryOperation(noResponse)})
-			load.stopAndVerify(t, failEveryOperation(noResponse))
+			failuresByReplica := [replicaCount]outcomes{1: failEveryOperation(noResponse)}
+			load.waitForFailuresByReplica(t, failuresByReplica)
+			load.stopAndVerifyByReplica(t, failuresByReplica)
 		})
 	}
 }
