@@ -33,10 +33,13 @@ export function formatMessage(key, values) {
   return config.messages[key].replace(/\{(\w+)\}/g, (_, name) => String(values[name]));
 }
 
-/** @type {(cents: number) => string} */
+/**
+ * Groups thousands without Intl, whose first use blocks the page while it loads its locale data.
+ * @type {(cents: number) => string}
+ */
 function formatPen(cents) {
   const remainder = cents % 100;
-  const soles = ((cents - remainder) / 100).toLocaleString('en-US');
+  const soles = String((cents - remainder) / 100).replace(/\B(?=(\d{3})+$)/g, ',');
   return `S/\u00a0${soles}.${String(remainder).padStart(2, '0')}`;
 }
 

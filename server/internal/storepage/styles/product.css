@@ -48,6 +48,13 @@
   border-radius: var(--radius-hero);
 }
 
+/* A hidden lazy image is not fetched, so the cover gets the bandwidth until gallery.js shows the rest. */
+@media (scripting: enabled) {
+  .gallery-photos:not(.is-complete) img + img:not(:target) {
+    display: none;
+  }
+}
+
 .gallery-thumbnails {
   display: grid;
   grid-template-columns: repeat(5, minmax(0, 76px));
