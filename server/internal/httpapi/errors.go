@@ -52,6 +52,10 @@ func writeError(err error, c echo.Context) {
 }
 
 func classifyError(err error) (int, api.Error) {
+	// This comes first because a domain reports its canceled call to a service as that service's failure.
+	if errors.Is(err, context.Canceled) {
+		return statusClientClosedRequest, api.Error{Code: api.ErrorCodeInvalidRequest, Message: "the client canceled the request"}
+	}
 	for _, row := range errorTable {
 		if errors.Is(err, row.sentinel) {
 			return row.status, api.Error{Code: row.code, Message: row.sentinel.Error()}
@@ -68,9 +72,6 @@ func classifyError(err error) (int, api.Error) {
 		if code, ok := codesByEchoStatus[echoError.Code]; ok {
 			return echoError.Code, api.Error{Code: code, Message: http.StatusText(echoError.Code)}
 		}
-	}
-	if errors.Is(err, context.Canceled) {
-		return statusClientClosedRequest, api.Error{Code: api.ErrorCodeInvalidRequest, Message: "the client canceled the request"}
 	}
 	if errors.Is(err, context.DeadlineExceeded) || postgres.IsUnavailable(err) {
 		return http.StatusServiceUnavailable, api.Error{Code: api.ErrorCodeServiceUnavailable, Message: "the service is temporarily unavailable"}

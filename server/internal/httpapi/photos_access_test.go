@@ -112,3 +112,13 @@ func TestGetPhotoReportsUnavailableStorageWithoutCaching(t *testing.T) {
 	testserver.RequireError(t, response, http.StatusServiceUnavailable, api.ErrorCodeStorageUnavailable)
 	assert.Equal(t, "no-store", response.Header.Get("Cache-Control"))
 }
+
+func TestHeadOfPublicPhotoReturnsItsHeaders(t *testing.T) {
+	server, owner := startWithPublishedStore(t)
+	_, path := createProductWithPhoto(t, owner)
+
+	response := server.Send(t, testserver.Request{Method: http.MethodHead, Path: path})
+
+	assert.Equal(t, http.StatusOK, response.Status)
+	assert.Equal(t, photo.ContentType, response.Header.Get("Content-Type"))
+}

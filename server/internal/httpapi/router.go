@@ -4,6 +4,7 @@ package httpapi
 import (
 	"log/slog"
 	"net"
+	"net/http"
 
 	"github.com/labstack/echo/v4"
 
@@ -44,7 +45,7 @@ type handlers struct {
 }
 
 // NewRouter returns the handler for every route of the server.
-func NewRouter(dependencies Dependencies) (*echo.Echo, error) {
+func NewRouter(dependencies Dependencies) (http.Handler, error) {
 	operationMiddlewares, err := newOperationMiddlewares(dependencies)
 	if err != nil {
 		return nil, err
@@ -67,5 +68,17 @@ func NewRouter(dependencies Dependencies) (*echo.Echo, error) {
 	api.RegisterHandlersWithOptions(router, server, api.RegisterHandlersOptions{OperationMiddlewares: operationMiddlewares})
 	router.GET("/ws", newWebSocketHandler(dependencies.Hub))
 	dependencies.StorePages.Register(router)
-	return router, nil
+	return routeHeadAsGet(router), nil
+}
+
+// routeHeadAsGet serves the HEAD requests of link-preview crawlers and uptime monitors, which Echo
+// would refuse. net/http omits the body because the original request keeps its method.
+func routeHeadAsGet(router http.Handler) http.Handler {
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		if request.Method == http.MethodHead {
+			request = request.Clone(request.Context())
+			request.Method = http.MethodGet
+		}
+		router.ServeHTTP(writer, request)
+	})
 }

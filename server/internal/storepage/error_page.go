@@ -3,6 +3,7 @@ package storepage
 import (
 	"errors"
 	"net/url"
+	"strings"
 
 	"arribo/server/internal/storefront"
 )
@@ -18,9 +19,11 @@ type errorView struct {
 // renderError renders the page that explains cause. The page is the same for a store that is
 // unknown, unpublished or suspended.
 func (r *renderer) renderError(locale locale, requestURL *url.URL, username string, cause error) (*document, error) {
+	// A link that starts with two slashes would name another host.
+	path := "/" + strings.TrimLeft(requestURL.EscapedPath(), "/")
 	view := errorView{
-		pageView:  newPageView(locale, requestURL.EscapedPath(), requestURL.Query()),
-		ActionURL: requestURL.RequestURI(),
+		pageView:  newPageView(locale, path, requestURL.Query()),
+		ActionURL: appendQuery(path, requestURL.Query()),
 	}
 	switch {
 	case errors.Is(cause, storefront.ErrStoreNotFound):

@@ -38,7 +38,6 @@ func NewHandler(catalog *storefront.PublicCatalog, publicBaseURL string) (*Handl
 
 // Register adds the handler's routes to router.
 func (h *Handler) Register(router *echo.Echo) {
-	methods := []string{http.MethodGet, http.MethodHead}
 	storeRoutes := map[string]storeHandlerFunc{
 		"/@:username":                     h.serveListing,
 		"/@:username/products/:productId": h.serveProduct,
@@ -48,9 +47,10 @@ func (h *Handler) Register(router *echo.Echo) {
 		"/%40:username": redirectToListing,
 	}
 	for path, serve := range storeRoutes {
-		router.Match(methods, path, h.requireStore(serve), setContentSecurityPolicy, redirectToCanonicalPath, h.renderErrors)
+		router.GET(path, h.requireStore(serve), setContentSecurityPolicy, redirectToCanonicalPath, h.renderErrors)
 	}
-	router.Match(methods, assetPathPrefix+":fingerprint/:name", h.assets.serveAsset)
+	router.GET(assetPathPrefix+":fingerprint/:name", h.assets.serveAsset)
+	router.Use(h.handleUnknownPaths)
 }
 
 type storeHandlerFunc func(c echo.Context, version storefront.StoreVersion) error
@@ -123,14 +123,19 @@ func (h *Handler) serveCachedPage(c echo.Context, key pageKey, render renderFunc
 }
 
 func redirectToListing(c echo.Context, _ storefront.StoreVersion) error {
-	return c.Redirect(http.StatusFound, negotiateLocale(c).buildURL(buildStorePath(c.Param("username")), nil))
+	return redirectToStore(c, c.Param("username"))
+}
+
+func redirectToStore(c echo.Context, username string) error {
+	return c.Redirect(http.StatusFound, negotiateLocale(c).buildURL(buildStorePath(username), nil))
 }
 
 // renderErrors answers a failed request with a page instead of the API's JSON error.
 func (h *Handler) renderErrors(next echo.HandlerFunc) echo.HandlerFunc {
 	return func(c echo.Context) error {
 		cause := next(c)
-		if cause == nil || c.Response().Committed {
+		// A visitor who has left needs no page, and a 503 would be logged as the server's failure.
+		if cause == nil || c.Response().Committed || errors.Is(cause, context.Canceled) {
 			return cause
 		}
 		status := http.StatusServiceUnavailable
