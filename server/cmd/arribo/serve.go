@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"runtime/debug"
 
 	"github.com/redis/go-redis/v9"
 
@@ -36,6 +37,8 @@ func runServe(ctx context.Context, call invocation) error {
 		return err
 	}
 	defer replica.Close()
+	// The runtime would keep the memory that parsing the OpenAPI file and the templates took.
+	debug.FreeOSMemory()
 
 	listener, err := net.Listen("tcp", cfg.HTTP.Address)
 	if err != nil {
