@@ -29,6 +29,15 @@ function connectClient() {
   return { client, sockets };
 }
 
+/** Closes the newest socket and returns the time until the next one is created. */
+function measureReconnectSeconds(sockets) {
+  jest.spyOn(Math, 'random').mockReturnValue(1);
+  const closedAt = Date.now();
+  sockets.at(-1).close();
+  jest.runOnlyPendingTimers();
+  return (Date.now() - closedAt) / 1000;
+}
+
 it('passes each message to the listeners', () => {
   const { client, sockets } = connectClient();
   const listener = jest.fn();
@@ -54,17 +63,35 @@ it('sends the watched shipments again after reconnecting', () => {
 });
 
 it('doubles the reconnection delay up to a minute', () => {
-  jest.spyOn(Math, 'random').mockReturnValue(1);
   const { sockets } = connectClient();
 
-  const delaysInSeconds = Array.from({ length: 8 }, () => {
-    const closedAt = Date.now();
-    sockets.at(-1).close();
-    jest.runOnlyPendingTimers();
-    return (Date.now() - closedAt) / 1000;
-  });
+  const delaysInSeconds = Array.from({ length: 8 }, () => measureReconnectSeconds(sockets));
 
   expect(delaysInSeconds).toEqual([1, 2, 4, 8, 16, 32, 60, 60]);
+});
+
+it.each([
+  { durationMs: 1000, expectedSeconds: 2 },
+  { durationMs: 30_000, expectedSeconds: 1 },
+])(
+  'waits $expectedSeconds s when a reconnection lasted $durationMs ms',
+  ({ durationMs, expectedSeconds }) => {
+    const { sockets } = connectClient();
+    measureReconnectSeconds(sockets);
+    sockets[1].open();
+    jest.advanceTimersByTime(durationMs);
+
+    expect(measureReconnectSeconds(sockets)).toBe(expectedSeconds);
+  },
+);
+
+it('closes a socket that opens after disconnect', () => {
+  const { client, sockets } = connectClient();
+  client.disconnect();
+
+  sockets[0].open();
+
+  expect(sockets[0].readyState).toBe(WebSocket.CLOSED);
 });
 
 it('does not reconnect after disconnect', () => {

@@ -3,12 +3,21 @@ import type { ApiSchemas } from './types';
 
 const INITIAL_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 60_000;
+/** A connection that ends sooner counts as a failure, as when a proxy accepts it and drops it. */
+const MIN_STABLE_CONNECTION_MS = 30_000;
 const MAX_WATCHED_SHIPMENT_COUNT = 50;
 
 /** Doubles with each failure. The jitter spreads the clients of a restarted server over time. */
 function getReconnectDelayMs(failureCount: number): number {
   const delayMs = Math.min(INITIAL_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
   return delayMs * (0.5 + Math.random() / 2);
+}
+
+function closeSocket(socket: WebSocket): void {
+  socket.onclose = null;
+  // React Native on Android ignores close during the handshake, and then opens the socket.
+  socket.onopen = () => socket.close();
+  socket.close();
 }
 
 export function createRealtimeClient(createSocket: () => WebSocket): RealtimeClient {
@@ -27,9 +36,10 @@ export function createRealtimeClient(createSocket: () => WebSocket): RealtimeCli
   function connect(): void {
     if (socket) return;
     clearTimeout(reconnectTimer);
+    let openedAt: number | null = null;
     socket = createSocket();
     socket.onopen = () => {
-      failureCount = 0;
+      openedAt = Date.now();
       sendSubscription();
     };
     socket.onmessage = (event) => {
@@ -38,6 +48,7 @@ export function createRealtimeClient(createSocket: () => WebSocket): RealtimeCli
     };
     socket.onclose = () => {
       socket = null;
+      if (openedAt !== null && Date.now() - openedAt >= MIN_STABLE_CONNECTION_MS) failureCount = 0;
       reconnectTimer = setTimeout(connect, getReconnectDelayMs(failureCount));
       failureCount += 1;
     };
@@ -48,9 +59,7 @@ export function createRealtimeClient(createSocket: () => WebSocket): RealtimeCli
     disconnect() {
       clearTimeout(reconnectTimer);
       failureCount = 0;
-      if (!socket) return;
-      socket.onclose = null;
-      socket.close();
+      if (socket) closeSocket(socket);
       socket = null;
     },
     watchShipments(trackingNumbers, language) {
