@@ -35,7 +35,17 @@ it("shows a day's rate under the finger", async () => {
 
   await fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 20 } });
 
-  expect(screen.getByText('8 January · S/ 3.535')).toBeOnTheScreen();
+  expect(screen.getByText('8 Jan · S/ 3.535', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('steps through the days with a screen reader', async () => {
+  await renderRatePage();
+  const chart = screen.getByRole('adjustable');
+
+  await fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+  await fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+  expect(chart).toHaveAccessibilityValue({ text: '8 Jan · S/ 3.535' });
 });
 
 it.each([

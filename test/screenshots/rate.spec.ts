@@ -2,7 +2,7 @@ import { en } from '../../src/i18n/en';
 import { es } from '../../src/i18n/es';
 import { expect, test } from './fixtures';
 
-test('rate and alerts', async ({ app, page, language, takeScreenshot }) => {
+test('rate and alerts', async ({ app, page, language, setRate, takeScreenshot }) => {
   const { common, rateAlerts } = { es, en }[language];
   await app.open();
   await page.getByRole('tab', { name: common.tabs.rate }).click();
@@ -11,11 +11,16 @@ test('rate and alerts', async ({ app, page, language, takeScreenshot }) => {
 
   await page.getByLabel(rateAlerts.threshold).fill('3.48');
   await page.getByRole('button', { name: rateAlerts.create }).click();
-  await page.getByRole('img', { name: /3\.\d{3}.*3\.\d{3}/ }).click();
+  await page.getByRole('slider').click();
   await takeScreenshot('alert-and-touched-day');
 
   await page.getByRole('button', { name: rateAlerts.edit }).click();
   await takeScreenshot('edit-alert', { fullPage: false });
+
+  await page.getByRole('button', { name: common.close }).click();
+  await setRate(3.475);
+  await app.getNotifications().waitFor();
+  await takeScreenshot('alert-fired');
 });
 
 test('offline with notifications denied', async ({ app, page, language, takeScreenshot }) => {
@@ -24,6 +29,19 @@ test('offline with notifications denied', async ({ app, page, language, takeScre
   await page.getByRole('tab', { name: { es, en }[language].common.tabs.rate }).click();
   await app.setOnline(false);
   await takeScreenshot('offline-and-denied');
+});
+
+test('failed refresh', async ({ app, page, language, takeScreenshot }) => {
+  const { common } = { es, en }[language];
+  await app.open();
+  await expect(page.getByText('S/ 3.500')).toBeVisible();
+  await page.route('**/rates/latest', (route) =>
+    route.fulfill({ status: 503, json: { code: 'service_unavailable', message: 'unavailable' } }),
+  );
+  await app.restart();
+  await page.getByRole('tab', { name: common.tabs.rate }).click();
+  await page.getByRole('button', { name: common.retry }).waitFor();
+  await takeScreenshot('stale', { fullPage: false });
 });
 
 test('first fetch', async ({ app, page, takeScreenshot }) => {
@@ -39,7 +57,7 @@ test('few days of history', async ({ app, page, language, takeScreenshot }) => {
   await app.open();
   await expect(page.getByText('S/ 3.500')).toBeVisible();
   await page.getByRole('tab', { name: { es, en }[language].common.tabs.rate }).click();
-  await takeScreenshot('few-days', { fullPage: false });
+  await takeScreenshot('few-days');
 });
 
 test('manual rate', async ({ app, page, language, takeScreenshot }) => {

@@ -1,4 +1,4 @@
-import { createChartLayout } from './chartLayout';
+import { createChartLayout, getLabeledPoints } from './chartLayout';
 
 const history = [
   { date: '2027-01-01', rate: '3.5' },
@@ -36,3 +36,15 @@ it('does not flatten the line for a distant threshold', () => {
 
   expect(createChartLayout(history, ['9'], 300, 150).points).toEqual(expectedPoints);
 });
+
+it.each([
+  { middleDate: '2027-01-03', expectedCount: 3 },
+  { middleDate: '2027-01-02', expectedCount: 2 },
+])(
+  'labels $expectedCount days when the middle one is $middleDate',
+  ({ middleDate, expectedCount }) => {
+    const days = ['2027-01-01', middleDate, '2027-01-05'].map((date) => ({ date, rate: '3.5' }));
+
+    expect(getLabeledPoints(createChartLayout(days, [], 300, 150))).toHaveLength(expectedCount);
+  },
+);

@@ -9,6 +9,8 @@ const MIN_SPAN = 0.02;
 const MAX_THRESHOLD_DISTANCE = 0.15;
 /** Leaves room for the marker of a point at the edge. */
 const PADDING = 9;
+/** How far from the center, as a fraction of the width, the point of the middle label can be. */
+const MAX_MIDDLE_LABEL_OFFSET = 0.05;
 
 export interface ChartPoint {
   x: number;
@@ -86,5 +88,15 @@ export function createChartLayout(
 export function findNearestPoint(points: readonly ChartPoint[], x: number): ChartPoint {
   return points.reduce((nearest, point) =>
     Math.abs(point.x - x) < Math.abs(nearest.x - x) ? point : nearest,
+  );
+}
+
+/** Returns the points whose dates label the horizontal axis: both ends, and one at the center. */
+export function getLabeledPoints({ points, width }: ChartLayout): ChartPoint[] {
+  const middlePoint = findNearestPoint(points, width / 2);
+  const isCentered = Math.abs(middlePoint.x - width / 2) <= width * MAX_MIDDLE_LABEL_OFFSET;
+  return points.filter(
+    (point, index) =>
+      index === 0 || index === points.length - 1 || (point === middlePoint && isCentered),
   );
 }

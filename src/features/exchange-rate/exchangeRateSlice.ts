@@ -41,9 +41,10 @@ export const exchangeRateSlice = createSlice({
     selectCurrentRate: (state) => state.history.at(-1) ?? state.manual,
     selectRateHistory: (state) => state.history,
     selectRefreshStatus: (state) => state.refreshStatus,
+    selectReceivedAt: (state) => state.receivedAt,
   },
 });
 
 export const { setStoredRates, markRateReceived, markRefreshFailed } = exchangeRateSlice.actions;
-export const { selectCurrentRate, selectRateHistory, selectRefreshStatus } =
+export const { selectCurrentRate, selectRateHistory, selectRefreshStatus, selectReceivedAt } =
   exchangeRateSlice.selectors;

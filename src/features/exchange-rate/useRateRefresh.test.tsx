@@ -107,14 +107,34 @@ it('keeps the last rate and shows its age when the server fails', async () => {
   expect(screen.getByText(/^Couldn’t update · rate from \d\d min ago$/)).toBeOnTheScreen();
 });
 
+it('shows the age of a rate that the server has not updated for 2 hours', async () => {
+  const services = createFakeServices();
+  const record = createRateRecord(3.5, new Date(Date.now() - 120 * 60_000));
+  jest.spyOn(services.rateSource, 'fetch').mockResolvedValue(record);
+  jest.spyOn(services.rateSource, 'fetchHistory').mockResolvedValue([record]);
+
+  await renderApp(services);
+
+  expect(await screen.findByText('Couldn’t update · rate from 2 h ago')).toBeOnTheScreen();
+});
+
+it('reports no failure while it refreshes after hours in the background', async () => {
+  const services = await renderWithOutdatedRate();
+  await act(async () => services.appLifecycle.setForeground(false));
+  services.clock.advanceTime(180 * 60_000);
+  jest.spyOn(services.rateSource, 'fetch').mockReturnValue(new Promise(() => {}));
+
+  await act(async () => services.appLifecycle.setForeground(true));
+
+  expect(screen.queryByText(/^Couldn’t update/)).toBeNull();
+});
+
 it('labels a typed rate as manual, after a restart too', async () => {
   const { restartApp } = await renderWithManualRate('3,456');
 
   await restartApp();
 
-  expect(
-    screen.getByRole('button', { name: /^Manual exchange rate S\/ 3.456/ }),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Manual exchange rate S\/ 3.456/ })).toBeOnTheScreen();
 });
 
 it("replaces the manual rate with SUNAT's when it arrives", async () => {

@@ -11,12 +11,12 @@ import { useDateFormat } from '../../../i18n/useDateFormat';
 import { useNow } from '../../../services/useNow';
 import { selectIsOnline } from '../../../state/deviceStatusSlice';
 import { useAppDispatch } from '../../../state/thunk';
-import { selectCurrentRate, selectRefreshStatus } from '../exchangeRateSlice';
+import { selectCurrentRate, selectReceivedAt, selectRefreshStatus } from '../exchangeRateSlice';
 import { isManualRate } from '../rateSnapshot';
 import { refreshRate } from '../rateThunks';
 import { ManualRateSheet } from './ManualRateSheet';
 
-/** The server and the app each refresh every 30 minutes, so an older rate means SUNAT is down. */
+/** The server reads SUNAT every 30 minutes, so a rate that arrives this old means SUNAT is down. */
 const STALE_AGE_HOURS = 2;
 
 function StatusBanner({ onEnterRate }: { onEnterRate: () => void }) {
@@ -26,6 +26,7 @@ function StatusBanner({ onEnterRate }: { onEnterRate: () => void }) {
   const now = useNow();
   const snapshot = useSelector(selectCurrentRate);
   const refreshStatus = useSelector(selectRefreshStatus);
+  const receivedAt = useSelector(selectReceivedAt);
   const isOnline = useSelector(selectIsOnline);
 
   if (isOnline && refreshStatus === 'pending') return null;
@@ -52,9 +53,12 @@ function StatusBanner({ onEnterRate }: { onEnterRate: () => void }) {
   }
 
   const age = formatAge(snapshot.fetchedAt, now);
-  if (!isOnline)
+  if (!isOnline) {
     return <Banner tone="warning" icon={WifiOff} message={t('banner.offline', { age })} />;
-  if (refreshStatus === 'failed' || differenceInHours(now, snapshot.fetchedAt) >= STALE_AGE_HOURS) {
+  }
+  const isStaleOnServer =
+    receivedAt !== null && differenceInHours(receivedAt, snapshot.fetchedAt) >= STALE_AGE_HOURS;
+  if (refreshStatus === 'failed' || isStaleOnServer) {
     return (
       <Banner
         tone="warning"
