@@ -51,7 +51,7 @@ export function ValueForm({
         {...fieldProps}
         value={text}
         onChangeText={setText}
-        onBlur={() => setIsTouched(true)}
+        onBlur={() => setIsTouched((wasTouched) => wasTouched || text !== '')}
         onSubmitEditing={submit}
         error={isTouched ? fieldError : undefined}
         hint={getHint?.(value)}

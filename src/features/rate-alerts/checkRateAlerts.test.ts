@@ -87,6 +87,18 @@ it('is silent while permission is denied', async () => {
   expect(context.services.notifications.shown).toEqual([]);
 });
 
+it('re-arms while permission is denied', async () => {
+  const context = await createContextWithAlert('below', '3.6');
+  await checkAtRates(context, [3.58]);
+  context.services.notifications.permission = 'denied';
+  await checkAtRates(context, [3.62]);
+  context.services.notifications.permission = 'granted';
+
+  await checkAtRates(context, [3.58]);
+
+  expect(context.services.notifications.shown).toHaveLength(2);
+});
+
 it('notifies at the next check when showing the notification fails', async () => {
   const context = await createContextWithAlert('below', '3.6');
   jest.spyOn(context.services.notifications, 'show').mockRejectedValueOnce(new Error('no channel'));

@@ -23,9 +23,9 @@ export async function notifyFiredAlerts(
   language: Language,
 ): Promise<void> {
   const { notifications, clock } = services;
-  if ((await notifications.getPermission()) !== 'granted') return;
+  const canNotify = (await notifications.getPermission()) === 'granted';
 
-  for (const firedAlert of await claimFiredAlerts(db, clock.now())) {
+  for (const firedAlert of await claimFiredAlerts(db, { now: clock.now(), canNotify })) {
     try {
       await notifications.show(createNotification(firedAlert, language));
     } catch {

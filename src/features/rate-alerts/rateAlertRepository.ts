@@ -51,9 +51,13 @@ export async function deleteAlert(db: Db, id: string): Promise<void> {
 /**
  * Compares each enabled alert with SUNAT's newest stored rate. It disarms and returns the armed
  * alerts whose condition is met, and re-arms those whose condition is not. Reading the rate and
- * writing the state in one transaction gives each crossing to exactly one caller.
+ * writing the state in one transaction gives each crossing to exactly one caller. Without canNotify
+ * it only re-arms.
  */
-export function claimFiredAlerts(db: Db, now: Date): Promise<FiredAlert[]> {
+export function claimFiredAlerts(
+  db: Db,
+  { now, canNotify }: { now: Date; canNotify: boolean },
+): Promise<FiredAlert[]> {
   return db.transaction().execute(async (transaction) => {
     const snapshot = await findLatestOfficialSnapshot(transaction);
     if (!snapshot) return [];
@@ -62,7 +66,7 @@ export function claimFiredAlerts(db: Db, now: Date): Promise<FiredAlert[]> {
     for (const alert of await listAlerts(transaction)) {
       if (!alert.enabled) continue;
       const isMet = isConditionMet(alert, snapshot.rate);
-      if (isMet && alert.armed) {
+      if (isMet && alert.armed && canNotify) {
         await updateAlert(transaction, alert.id, { armed: 0, lastFiredAt: now.toISOString() }, now);
         firedAlerts.push({ alert, rate: snapshot.rate });
       } else if (!isMet && !alert.armed) {

@@ -5,7 +5,7 @@ export const rateAlerts: Catalog<typeof source> = {
   title: 'Alert me',
   schedule: 'We check about once an hour.',
   direction: { label: 'When to alert', below: 'USD at or below', above: 'at or above' },
-  condition: { below: 'USD at or below {{threshold}}', above: 'USD at or above {{threshold}}' },
+  condition: { below: 'USD at or below', above: 'USD at or above' },
   threshold: 'Alert rate',
   alreadyMet: 'The dollar is already in that range: we’ll alert you at the next check.',
   duplicate: 'You already have this alert.',
@@ -16,7 +16,7 @@ export const rateAlerts: Catalog<typeof source> = {
   editNamed: 'Edit alert: {{condition}}',
   delete: 'Delete alert',
   deleted: 'Alert deleted',
-  status: { off: 'Off', waiting: 'On', fired: 'Alerted you: {{time}}' },
+  fired: 'Alerted you: {{time}}',
   denied: {
     title: 'Notifications are blocked',
     message:

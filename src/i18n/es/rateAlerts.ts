@@ -2,7 +2,7 @@ export const rateAlerts = {
   title: 'Avísame',
   schedule: 'Revisamos cada hora, aprox.',
   direction: { label: 'Cuándo avisar', below: 'Menor o igual a', above: 'Mayor o igual a' },
-  condition: { below: 'Menor o igual a {{threshold}}', above: 'Mayor o igual a {{threshold}}' },
+  condition: { below: 'Dólar menor o igual a', above: 'Dólar mayor o igual a' },
   threshold: 'Tipo de cambio del aviso',
   alreadyMet: 'El dólar ya está en ese rango: te avisaremos en la próxima revisión.',
   duplicate: 'Ya tienes un aviso igual.',
@@ -13,7 +13,7 @@ export const rateAlerts = {
   editNamed: 'Editar aviso: {{condition}}',
   delete: 'Eliminar aviso',
   deleted: 'Aviso eliminado',
-  status: { off: 'Apagado', waiting: 'Activo', fired: 'Te avisamos: {{time}}' },
+  fired: 'Te avisamos: {{time}}',
   denied: {
     title: 'Las notificaciones están bloqueadas',
     message: 'Tus avisos siguen guardados, pero no sonarán hasta que las permitas en los ajustes.',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Box } from '../../../components/Box';
 import { IconButton } from '../../../components/IconButton';
+import { NumericText } from '../../../components/NumericText';
 import { Text } from '../../../components/Text';
 import { Toggle } from '../../../components/Toggle';
 import { useDateFormat } from '../../../i18n/useDateFormat';
@@ -20,19 +21,22 @@ export function AlertRow({ alert, onEdit, onToggle }: AlertRowProps) {
   const { t } = useTranslation('rateAlerts');
   const { formatDayAndTime } = useDateFormat();
   const now = useNow();
-  const condition = t(`condition.${alert.direction}`, {
-    threshold: formatRateInSoles(alert.threshold),
-  });
-  const enabledStatus =
-    alert.lastFiredAt !== null && !alert.armed
-      ? t('status.fired', { time: formatDayAndTime(alert.lastFiredAt, now) })
-      : t('status.waiting');
+  const direction = t(`condition.${alert.direction}`);
+  const threshold = formatRateInSoles(alert.threshold);
+  const condition = `${direction} ${threshold}`;
 
   return (
     <Box flexDirection="row" alignItems="center" gap="xs">
       <Box flex={1}>
-        <Text variant="bodyStrong">{condition}</Text>
-        <Text variant="caption">{alert.enabled ? enabledStatus : t('status.off')}</Text>
+        <Text variant="caption">{direction}</Text>
+        <NumericText variant="amount" color={alert.enabled ? 'text' : 'textMuted'}>
+          {threshold}
+        </NumericText>
+        {alert.lastFiredAt !== null && !alert.armed && (
+          <Text variant="caption" color="primary">
+            {t('fired', { time: formatDayAndTime(alert.lastFiredAt, now) })}
+          </Text>
+        )}
       </Box>
       <IconButton
         icon={Pencil}

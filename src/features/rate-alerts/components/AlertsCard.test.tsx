@@ -40,6 +40,15 @@ it('rejects a threshold outside 1 to 10', async () => {
   expect(screen.queryByRole('switch')).toBeNull();
 });
 
+it('shows no error after the empty threshold loses focus', async () => {
+  await renderApp();
+  await openTab('Rate');
+
+  await fireEvent(await screen.findByLabelText('Alert rate'), 'blur');
+
+  expect(screen.queryByText(/^Enter a rate/)).toBeNull();
+});
+
 it('rejects a second alert with the same condition', async () => {
   await renderApp();
   await createFirstAlert('3.40');
