@@ -71,7 +71,7 @@ test.describe('saved shipments', () => {
     await takeScreenshot('list');
     for (const [state, label] of Object.entries({ ...labelsByState, stale: LONG_LABEL })) {
       await page.getByRole('button', { name: label }).click();
-      await page.getByRole('button', { name: tracking.refresh.action }).waitFor();
+      await page.getByRole('button', { name: tracking.detail.copy }).waitFor();
       await takeScreenshot(`detail-${state}`);
       await page.getByRole('tab', { name: common.tabs.track }).click();
     }

@@ -100,8 +100,16 @@ describe('refreshActiveShipments', () => {
     expect(await listRefreshedNumbers()).toEqual(['A']);
   });
 
-  it('skips a shipment that DHL has not returned for 30 days', async () => {
-    const { listRefreshedNumbers } = await createFixture({ A: 29, B: 31 });
+  it('looks up a shipment after months without a refresh', async () => {
+    const { listRefreshedNumbers } = await createFixture({ A: 60 });
+
+    expect(await listRefreshedNumbers()).toEqual(['A']);
+  });
+
+  it('skips a number that is not found 30 days after DHL last returned it', async () => {
+    const { lookup, listRefreshedNumbers } = await createFixture({ A: 29, B: 31 });
+    await listRefreshedNumbers();
+    lookup.mockClear();
 
     expect(await listRefreshedNumbers()).toEqual(['A']);
   });

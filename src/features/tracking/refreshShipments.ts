@@ -13,20 +13,29 @@ import { applyTrackedShipment, updateShipment } from './shipmentRepository';
 const MIN_REFRESH_INTERVAL_SECONDS = 120;
 /** The server answers from its cache for this long, so an earlier lookup brings nothing new. */
 const CACHE_TTL_MINUTES = 30;
-/** DHL forgets old numbers, and each lookup of one would spend its quota. */
-const MAX_UNANSWERED_DAYS = 30;
+const MAX_NOT_FOUND_DAYS = 30;
 /** The system ends a background task after 30 s. No lookup starts after this time. */
 const BATCH_TIMEOUT_SECONDS = 15;
 
 export type RefreshOutcome =
   | { type: 'refreshed' }
   | { type: 'throttled'; waitSeconds: number }
-  | { type: 'failed'; code: ApiErrorCode };
+  | { type: 'failed'; code: ApiErrorCode }
+  /** The batch reached BATCH_TIMEOUT_SECONDS before this shipment. */
+  | { type: 'skipped' };
 
 /** Tells whether opening the shipment should look it up. */
 export function isRefreshDue({ status, staleReason, lastCheckedAt }: Shipment, now: Date): boolean {
-  if (staleReason !== null) return true;
-  return status !== 'delivered' && differenceInMinutes(now, lastCheckedAt) >= CACHE_TTL_MINUTES;
+  if (status === 'delivered') return false;
+  return staleReason !== null || differenceInMinutes(now, lastCheckedAt) >= CACHE_TTL_MINUTES;
+}
+
+/** DHL deletes old numbers, and each lookup of one would spend its quota. */
+function isNumberExpired({ staleReason, lastCheckedAt }: Shipment, now: Date): boolean {
+  return (
+    staleReason === 'shipment_not_found' &&
+    differenceInDays(now, lastCheckedAt) >= MAX_NOT_FOUND_DAYS
+  );
 }
 
 function getWaitSeconds({ lastRefreshedAt }: Shipment, now: Date): number {
@@ -56,7 +65,7 @@ export async function refreshShipment(
   { shipment, ...options }: { shipment: Shipment } & LookupOptions,
 ): Promise<RefreshOutcome> {
   const { db, services } = context;
-  // The user did not ask for a background refresh, so it neither delays theirs nor shows its failure.
+  // A background refresh neither delays the user's next one nor shows them a temporary failure.
   const isInteractive = options.mode !== 'background';
   const waitSeconds = getWaitSeconds(shipment, services.clock.now());
   if (isInteractive && waitSeconds > 0) return { type: 'throttled', waitSeconds };
@@ -65,6 +74,8 @@ export async function refreshShipment(
   if (isInteractive) {
     const lastRefreshedAt = hasResult ? services.clock.now().toISOString() : null;
     await updateShipment(db, shipment.id, { staleReason, lastRefreshedAt });
+  } else if (staleReason === 'shipment_not_found') {
+    await updateShipment(db, shipment.id, { staleReason });
   }
   return staleReason ? { type: 'failed', code: staleReason } : { type: 'refreshed' };
 }
@@ -77,13 +88,15 @@ export async function refreshActiveShipments(
   const { clock } = context.services;
   const startedAt = clock.now();
   const shipments = (await listActiveShipments(context.db))
-    .filter(({ lastCheckedAt }) => differenceInDays(startedAt, lastCheckedAt) < MAX_UNANSWERED_DAYS)
+    .filter((shipment) => !isNumberExpired(shipment, startedAt))
     .sort((first, second) => Date.parse(first.lastCheckedAt) - Date.parse(second.lastCheckedAt));
 
   const outcomes: RefreshOutcome[] = [];
   for (const shipment of shipments) {
-    if (differenceInSeconds(clock.now(), startedAt) >= BATCH_TIMEOUT_SECONDS) break;
-    const outcome = await refreshShipment(context, { shipment, ...options });
+    const hasTimedOut = differenceInSeconds(clock.now(), startedAt) >= BATCH_TIMEOUT_SECONDS;
+    const outcome: RefreshOutcome = hasTimedOut
+      ? { type: 'skipped' }
+      : await refreshShipment(context, { shipment, ...options });
     outcomes.push(outcome);
     if (outcome.type === 'failed' && outcome.code === 'network') break;
   }

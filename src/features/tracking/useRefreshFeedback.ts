@@ -11,15 +11,18 @@ function formatWait(totalSeconds: number): string {
   return [minutes > 0 && `${minutes} min`, seconds > 0 && `${seconds} s`].filter(Boolean).join(' ');
 }
 
-/** Returns a function that reports a failed refresh, or the wait when every shipment was throttled. */
+/** Returns a function that reports a refresh that failed, was partial or was entirely throttled. */
 export function useRefreshFeedback(): (outcomes: readonly RefreshOutcome[]) => void {
   const { t } = useTranslation('tracking');
   const showToast = useToast();
   const getFailureMessage = useLookupFailureMessage();
   return (outcomes) => {
     const failure = outcomes.find((outcome) => outcome.type === 'failed');
+    const skippedCount = outcomes.filter((outcome) => outcome.type === 'skipped').length;
     if (failure) {
       showToast({ message: getFailureMessage(failure.code) });
+    } else if (skippedCount > 0) {
+      showToast({ message: t('refresh.skipped', { count: skippedCount }) });
     } else if (outcomes.length > 0 && outcomes.every((outcome) => outcome.type === 'throttled')) {
       const wait = formatWait(Math.min(...outcomes.map(({ waitSeconds }) => waitSeconds)));
       showToast({ message: t('refresh.throttled', { wait }) });

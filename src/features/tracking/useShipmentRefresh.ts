@@ -13,7 +13,8 @@ import { useRefreshFeedback } from './useRefreshFeedback';
 
 /** Looks up an outdated shipment when its page is shown online, and returns the user's refresh action. */
 export function useShipmentRefresh(shipment: Shipment): {
-  refresh: () => Promise<void>;
+  /** Absent after the delivery, since DHL then deletes the number and can reuse it. */
+  refresh: (() => Promise<void>) | undefined;
   isRefreshing: boolean;
 } {
   const { clock } = useServices();
@@ -40,5 +41,8 @@ export function useShipmentRefresh(shipment: Shipment): {
     else if (outcome.type === 'throttled') showFeedback([outcome]);
   }
 
-  return { refresh, isRefreshing: isLoading };
+  return {
+    refresh: shipment.status === 'delivered' ? undefined : refresh,
+    isRefreshing: isLoading,
+  };
 }

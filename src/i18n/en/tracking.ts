@@ -22,7 +22,7 @@ export const tracking: Catalog<typeof source> = {
   },
   stages: {
     'pre-transit': {
-      label: 'Awaiting pickup',
+      label: 'Label created',
       explanation: 'The label exists, but DHL doesn’t have the parcel yet.',
     },
     transit: { label: 'In transit', explanation: 'Your shipment is on its way.' },
@@ -72,6 +72,9 @@ export const tracking: Catalog<typeof source> = {
     lastChecked: 'Checked with DHL {{age}}',
     offline: 'Offline · data from {{age}}',
     stale: 'Showing data from {{age}}.',
+    failed: 'Couldn’t update · data from {{age}}',
+    skipped_one: '{{count}} shipment is left to update. Pull down again.',
+    skipped_other: '{{count}} shipments are left to update. Pull down again.',
     throttled: 'You can refresh again in {{wait}}.',
   },
   label: {

@@ -19,7 +19,7 @@ export const tracking = {
   },
   stages: {
     'pre-transit': {
-      label: 'Por recoger',
+      label: 'Guía creada',
       explanation: 'La guía ya existe, pero DHL aún no tiene el paquete.',
     },
     transit: { label: 'En tránsito', explanation: 'Tu envío está en camino.' },
@@ -68,6 +68,9 @@ export const tracking = {
     lastChecked: 'Consultado a DHL {{age}}',
     offline: 'Sin conexión · datos de {{age}}',
     stale: 'Te mostramos los datos de {{age}}.',
+    failed: 'No pudimos actualizar · datos de {{age}}',
+    skipped_one: 'Falta actualizar {{count}} envío. Desliza hacia abajo otra vez.',
+    skipped_other: 'Falta actualizar {{count}} envíos. Desliza hacia abajo otra vez.',
     throttled: 'Podrás actualizar de nuevo en {{wait}}.',
   },
   label: {

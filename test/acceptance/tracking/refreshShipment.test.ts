@@ -1,6 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { saveShipment } from '../../builders/shipment';
+import { createTestDatabase } from '../../createTestDatabase';
 import { createApiError } from '../../fakes/createApiError';
+import { createTrackedShipment } from '../../fakes/FakeTracker';
 import {
   createServicesWithShipment,
   openShipment,
@@ -89,4 +92,36 @@ it('refreshes the list with a pull', async () => {
   await pullToRefresh();
 
   expect(await screen.findByText('Not delivered')).toBeOnTheScreen();
+});
+
+it('marks the shipment that a pull of the list could not update', async () => {
+  const { services } = await renderTrackTab(await createServicesWithShipment());
+  await screen.findByText('In transit');
+  services.clock.advanceTime(5 * MINUTE_MS);
+  services.tracker.error = createApiError('tracking_unavailable');
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Couldn’t update · data from 5 min ago')).toBeOnTheScreen();
+});
+
+it('says how many shipments a slow pull of the list left out', async () => {
+  const { services } = await renderTrackTab(await createServicesWithShipment());
+  await screen.findByText('In transit');
+  await saveShipment(await createTestDatabase(services.database), { trackingNumber: '5550001112' });
+  services.clock.advanceTime(2 * MINUTE_MS);
+  jest.spyOn(services.tracker, 'lookup').mockImplementation(async () => {
+    services.clock.advanceTime(15_000);
+    return createTrackedShipment();
+  });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText(/^1 shipment is left to update/)).toBeOnTheScreen();
+});
+
+it('offers no refresh of a delivered shipment', async () => {
+  await renderShipment({ status: 'delivered' });
+
+  expect(screen.queryByRole('button', { name: 'Refresh' })).toBeNull();
 });

@@ -50,9 +50,9 @@ it('rejects a short number without a lookup', async () => {
   expect(services.tracker.lookups).toEqual([]);
 });
 
-it('pastes the normalized number', async () => {
+it('pastes the number out of a message', async () => {
   const { services } = await renderTrackTab();
-  services.clipboard.text = '12 3456 7891\n';
+  services.clipboard.text = 'Your DHL number is 12 3456 7891\n';
 
   await pressButton('Paste');
 

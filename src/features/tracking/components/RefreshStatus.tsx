@@ -12,7 +12,7 @@ interface RefreshStatusProps {
   lastCheckedAt: string;
   now: Date;
   isRefreshing: boolean;
-  onRefresh: () => Promise<void>;
+  onRefresh: (() => Promise<void>) | undefined;
 }
 
 /** Says when DHL was last asked. Its button is the accessible equivalent of pull-to-refresh. */
@@ -21,14 +21,14 @@ export function RefreshStatus({ lastCheckedAt, now, isRefreshing, onRefresh }: R
   const { colors } = useTheme();
   const { formatAge } = useDateFormat();
   return (
-    <SplitRow minHeight={24}>
-      <Text variant="caption">
+    <SplitRow flexWrap="nowrap" minHeight={24}>
+      <Text variant="caption" flexShrink={1}>
         {t('refresh.lastChecked', { age: formatAge(lastCheckedAt, now) })}
       </Text>
       {isRefreshing ? (
         <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />
       ) : (
-        <TextButton icon={RefreshCw} label={t('refresh.action')} onPress={onRefresh} />
+        onRefresh && <TextButton icon={RefreshCw} label={t('refresh.action')} onPress={onRefresh} />
       )}
     </SplitRow>
   );

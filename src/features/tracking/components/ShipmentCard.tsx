@@ -66,16 +66,15 @@ export function ShipmentCard({ shipment, now, onOpen, onDelete }: ShipmentCardPr
     : [statusDescription, lastEventTimestamp && formatTimestamp(lastEventTimestamp, now)]
         .filter(Boolean)
         .join(' · ');
-  const offlineNote =
-    !isOnline &&
-    stage !== 'delivered' &&
-    t('refresh.offline', { age: formatAge(shipment.lastCheckedAt, now) });
+  const isStale = stage !== 'delivered' && (!isOnline || shipment.staleReason !== null);
+  const age = formatAge(shipment.lastCheckedAt, now);
+  const staleNote = isStale && t(isOnline ? 'refresh.failed' : 'refresh.offline', { age });
   const labelParts = [
     name,
     route,
     stageLabel,
     summary,
-    offlineNote,
+    staleNote,
     hasUnseenChange && t('list.unseenChange'),
   ];
 
@@ -107,9 +106,9 @@ export function ShipmentCard({ shipment, now, onOpen, onDelete }: ShipmentCardPr
             {summary}
           </Text>
         )}
-        {offlineNote && (
+        {staleNote && (
           <Text variant="caption" color="warning">
-            {offlineNote}
+            {staleNote}
           </Text>
         )}
       </Card>

@@ -41,8 +41,12 @@ export function ShipmentFactsCard({ shipment }: { shipment: Shipment }) {
         />
       </Box>
       {service !== null && <Stat label={t('detail.service')} value={service} />}
-      {weightKg !== null && <Stat label={t('detail.weight')} value={`${weightKg} kg`} />}
-      {pieces !== null && <Stat label={t('detail.pieces')} value={formatQuantity(pieces)} />}
+      {(weightKg !== null || pieces !== null) && (
+        <Box flexDirection="row" gap="xxl">
+          {weightKg !== null && <Stat label={t('detail.weight')} value={`${weightKg} kg`} />}
+          {pieces !== null && <Stat label={t('detail.pieces')} value={formatQuantity(pieces)} />}
+        </Box>
+      )}
     </Card>
   );
 }

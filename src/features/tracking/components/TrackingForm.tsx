@@ -12,7 +12,7 @@ import { Text } from '../../../components/Text';
 import { useExclusiveAction } from '../../../components/useExclusiveAction';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useServices } from '../../../services/ServicesContext';
-import { parseTrackingNumber } from '../parseTrackingNumber';
+import { findTrackingNumber, parseTrackingNumber } from '../parseTrackingNumber';
 import { useTrackShipmentMutation } from '../trackingApi';
 import { LookupFailureBanner } from './LookupFailureBanner';
 
@@ -36,7 +36,7 @@ export function TrackingForm({ onTracked }: { onTracked: (shipmentId: string) =>
 
   async function pasteText(): Promise<void> {
     const pastedText = (await clipboard.readText()).trim();
-    changeText(parseTrackingNumber(pastedText) ?? pastedText);
+    changeText(findTrackingNumber(pastedText) ?? pastedText);
     if (pastedText === '') setFieldError('emptyClipboard');
   }
 
