@@ -3,6 +3,7 @@ beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 });
 
-afterEach(() => {
+// Not after each test: the unmount that follows starts 60 s cache timers, which must be fake too.
+afterAll(() => {
   jest.useRealTimers();
 });
