@@ -2,6 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import type { Quote } from '../../src/features/quotes/quote';
 import { CalculatorScreen } from '../browser/CalculatorScreen';
+import { createDatabaseFile } from '../browser/createDatabaseFile';
 import { createQuoteDatabase, QuoteScreens } from '../browser/QuoteScreens';
 import { buildOffer, buildScenario } from '../builders/quote';
 import { buildItem } from '../builders/quoteInput';
@@ -97,6 +98,21 @@ test('first quote', async ({ page, language, openQuotes, takeScreenshot }) => {
   await screens.goBack();
   await screens.press(screens.text.savedQuote.compare);
   await takeScreenshot('comparison-empty');
+});
+
+test('failing database', async ({ app, page, language, takeScreenshot }) => {
+  const screens = new QuoteScreens(page, language);
+  const calculator = new CalculatorScreen(page, language);
+  const databasePath = await createDatabaseFile((db) => db.schema.dropTable('quotes').execute());
+  await app.open({ databasePath });
+  await screens.press(screens.text.history.open);
+  await takeScreenshot('history-error');
+
+  await screens.goBack();
+  await calculator.open('exempt');
+  await calculator.fill({ quantity: '10', unitPrice: '15' });
+  await calculator.press(/^(Guardar|Save)$/);
+  await takeScreenshot('save-error', { fullPage: false });
 });
 
 test('history', async ({ page, openQuotes, takeScreenshot }) => {

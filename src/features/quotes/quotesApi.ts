@@ -10,7 +10,7 @@ import {
 } from './quoteSummaryRepository';
 import { listSavedNames, type SavedName, type SavedNameFilter } from './savedNameRepository';
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 const RECENT_QUOTE_COUNT = 4;
 const SUGGESTION_COUNT = 6;
 

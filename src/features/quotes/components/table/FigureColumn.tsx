@@ -81,6 +81,7 @@ export function FigureColumn({
   return (
     <Box
       flexGrow={1}
+      marginLeft={isHighlighted ? 'xxs' : 'none'}
       borderRadius="small"
       backgroundColor={isHighlighted ? 'positiveMuted' : 'transparent'}
     >
