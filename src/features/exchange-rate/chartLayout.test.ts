@@ -31,6 +31,12 @@ it('draws a near threshold below the lowest point and inside the chart', () => {
   expect(thresholds[0].y).toBeLessThan(150);
 });
 
+it('marks only a distant threshold as off the scale', () => {
+  const { thresholds } = createChartLayout(history, ['3.45', '2'], 300, 150);
+
+  expect(thresholds).toMatchObject([{ isOffScale: false }, { isOffScale: true }]);
+});
+
 it('does not flatten the line for a distant threshold', () => {
   const expectedPoints = createChartLayout(history, [], 300, 150).points;
 

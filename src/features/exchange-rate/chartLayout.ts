@@ -5,7 +5,7 @@ const TICK_STEPS_IN_CENTS = [1, 2, 5, 10, 20, 50, 100, 200];
 const MAX_TICK_COUNT = 5;
 /** The least span of the vertical axis, in soles, so that a flat month looks flat. */
 const MIN_SPAN = 0.02;
-/** A threshold further than this from the data, in soles, is drawn at the edge of the chart. */
+/** A threshold further than this from the data, in soles, stays outside the vertical axis. */
 const MAX_THRESHOLD_DISTANCE = 0.15;
 /** Leaves room for the marker of a point at the edge. */
 const PADDING = 9;
@@ -21,6 +21,8 @@ export interface ChartPoint {
 export interface ChartLine {
   y: number;
   rate: string;
+  /** A rate outside the vertical axis has the y of the nearer edge. */
+  isOffScale: boolean;
 }
 
 export interface ChartLayout {
@@ -60,8 +62,10 @@ export function createChartLayout(
   const min = (lowest + highest - span) / 2;
 
   function createLine(rate: string): ChartLine {
-    const fraction = Math.min(1, Math.max(0, (Number(rate) - min) / span));
-    return { rate, y: height - PADDING - fraction * (height - 2 * PADDING) };
+    const fraction = (Number(rate) - min) / span;
+    const clampedFraction = Math.min(1, Math.max(0, fraction));
+    const y = height - PADDING - clampedFraction * (height - 2 * PADDING);
+    return { rate, y, isOffScale: fraction !== clampedFraction };
   }
 
   const dayOffsets = history.map(({ date }) => countDaysBetween(history[0]?.date ?? date, date));

@@ -12,8 +12,8 @@ export const exchangeRate = {
     flat: 'Sin cambio desde el {{date}}',
   },
   banner: {
-    offline: 'Sin conexión · tipo de cambio de {{age}}',
-    stale: 'No pudimos actualizar · tipo de cambio de {{age}}',
+    offline: 'Sin conexión · datos de {{age}}',
+    stale: 'No pudimos actualizar · datos de {{age}}',
   },
   manual: {
     label: 'Tipo de cambio manual',

@@ -27,6 +27,14 @@ interface Entry {
   isEditing: boolean;
 }
 
+const MIN_FIELD_WIDTH = 140;
+const FIELD_PADDING = 32;
+const CHARACTER_WIDTH = 10;
+
+function estimateFieldWidth(content: string): number {
+  return Math.max(MIN_FIELD_WIDTH, FIELD_PADDING + content.length * CHARACTER_WIDTH);
+}
+
 export function ConverterCard() {
   const { t } = useTranslation('exchangeRate');
   const snapshot = useSelector(selectCurrentRate);
@@ -39,6 +47,11 @@ export function ConverterCard() {
     amount === null ? '' : formatAmount(convertAmount(amount, entry.currency, snapshot.rate));
   const hasError = amount === null && entry.text.trim() !== '' && !entry.isEditing;
   const error = t(isWrongCurrency ? 'converter.wrongCurrency' : 'converter.invalid');
+  const getText = (currency: Currency) =>
+    currency === entry.currency ? entry.text : convertedText;
+  const minWidths = CURRENCIES.map((currency) =>
+    estimateFieldWidth(CURRENCY_SYMBOLS[currency] + getText(currency)),
+  );
 
   function finishEditing(): void {
     setEntry({
@@ -58,7 +71,7 @@ export function ConverterCard() {
           </NumericText>
         }
       />
-      <FieldRow minWidths={[140, 140]}>
+      <FieldRow minWidths={minWidths}>
         {CURRENCIES.map((currency) => (
           <TextField
             key={currency}
@@ -67,7 +80,7 @@ export function ConverterCard() {
             inputMode="decimal"
             returnKeyType="done"
             selectTextOnFocus
-            value={currency === entry.currency ? entry.text : convertedText}
+            value={getText(currency)}
             error={currency === entry.currency && hasError ? error : undefined}
             onChangeText={(text) => setEntry({ currency, text, isEditing: true })}
             onBlur={finishEditing}

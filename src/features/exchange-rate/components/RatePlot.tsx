@@ -2,7 +2,7 @@ import Svg, { Line, Text as SvgText } from 'react-native-svg';
 
 import { formatExchangeRate } from '../../../lib/money';
 import { fonts, useTheme } from '../../../theme/theme';
-import type { ChartLayout, ChartPoint } from '../chartLayout';
+import type { ChartLayout, ChartLine, ChartPoint } from '../chartLayout';
 import { RateSeries } from './RateSeries';
 
 export const AXIS_WIDTH = 42;
@@ -11,6 +11,11 @@ const LABEL_HEIGHT = 14;
 interface RatePlotProps {
   layout: ChartLayout;
   selectedPoint: ChartPoint | undefined;
+}
+
+function formatLabel({ rate, y, isOffScale }: ChartLine, plotHeight: number): string {
+  const arrow = y < plotHeight / 2 ? '↑' : '↓';
+  return `${isOffScale ? arrow : ''}${formatExchangeRate(rate)}`;
 }
 
 export function RatePlot({ layout, selectedPoint }: RatePlotProps) {
@@ -29,10 +34,12 @@ export function RatePlot({ layout, selectedPoint }: RatePlotProps) {
       {ticks.map(({ rate, y }) => (
         <Line key={rate} x2={width} y1={y} y2={y} stroke={colors.border} />
       ))}
-      {thresholds.map(({ rate, y }) => (
-        <Line key={rate} x2={width} y1={y} y2={y} stroke={colors.warning} strokeDasharray="5 4" />
-      ))}
-      {labels.map(({ rate, y, fill, fontFamily }) => (
+      {thresholds
+        .filter(({ isOffScale }) => !isOffScale)
+        .map(({ rate, y }) => (
+          <Line key={rate} x2={width} y1={y} y2={y} stroke={colors.warning} strokeDasharray="5 4" />
+        ))}
+      {labels.map(({ rate, y, isOffScale, fill, fontFamily }) => (
         <SvgText
           key={rate}
           x={width + AXIS_WIDTH}
@@ -42,7 +49,7 @@ export function RatePlot({ layout, selectedPoint }: RatePlotProps) {
           fill={fill}
           fontFamily={fontFamily}
         >
-          {formatExchangeRate(rate)}
+          {formatLabel({ rate, y, isOffScale }, height)}
         </SvgText>
       ))}
       {selectedPoint && (

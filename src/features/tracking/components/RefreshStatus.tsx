@@ -22,7 +22,7 @@ export function RefreshStatus({ lastCheckedAt, now, isRefreshing, onRefresh }: R
   const { formatAge } = useDateFormat();
   return (
     <SplitRow flexWrap="nowrap" minHeight={24}>
-      <Text variant="caption" flexShrink={1}>
+      <Text variant="caption" flex={1}>
         {t('refresh.lastChecked', { age: formatAge(lastCheckedAt, now) })}
       </Text>
       {isRefreshing ? (
