@@ -101,7 +101,7 @@ it('leaves the username unlocked when publishing is switched off', async () => {
 it('saves the logo', async () => {
   const { api } = await renderSetup();
 
-  await pressButton('Add your logo');
+  await pressButton(/^Add your logo/);
   await submitSetup();
 
   await findDashboard();

@@ -36,11 +36,15 @@ function ProductSummary({ product: { name, pricePen }, unitCostPen }: ProductSum
         {name}
       </Text>
       <Box flexDirection="row" flexWrap="wrap" columnGap="s">
-        <NumericText variant="caption">
+        <NumericText variant="caption" flexShrink={1}>
           {hasPrice(pricePen) ? formatPen(pricePen) : t('products.needsPrice')}
         </NumericText>
         {margin && (
-          <NumericText variant="label" color={isLoss(margin.percent) ? 'negative' : 'positive'}>
+          <NumericText
+            variant="label"
+            flexShrink={1}
+            color={isLoss(margin.percent) ? 'negative' : 'positive'}
+          >
             {t('products.margin', { percent: formatPercent(margin.percent, 0) })}
           </NumericText>
         )}

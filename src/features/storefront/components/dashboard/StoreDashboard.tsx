@@ -61,7 +61,7 @@ export function StoreDashboard({
   }
 
   const header = (
-    <Box gap="m" paddingTop="xs" paddingBottom="m">
+    <Box gap="m" paddingTop="xs" paddingBottom={matches.length > 0 ? 'm' : 'none'}>
       <ConnectionBanner error={refreshError} onRetry={onRefresh} />
       {/* Without these cards, the matches fit above the keyboard. */}
       {!isSearching && (
@@ -70,12 +70,10 @@ export function StoreDashboard({
           <PublishingCard store={store} />
         </>
       )}
-      {products.length > 0 && (
-        <SectionHeading
-          title={t('products.title')}
-          accessory={<TextButton icon={Plus} label={t('products.add')} onPress={addProduct} />}
-        />
-      )}
+      <SectionHeading
+        title={t('products.title')}
+        accessory={<TextButton icon={Plus} label={t('products.add')} onPress={addProduct} />}
+      />
       {(isSearching || products.length >= MIN_SEARCHABLE_COUNT) && (
         <SearchField label={t('products.search')} value={search} onChangeText={changeSearch} />
       )}

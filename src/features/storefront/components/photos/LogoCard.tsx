@@ -19,12 +19,11 @@ export function LogoCard({ photoList }: { photoList: PhotoList }) {
   const { t } = useTranslation('storefront');
   const { runAction: pickLogo } = useExclusiveAction(photoList.replacePhotos);
   const [logo] = photoList.photos;
-  const label = t(logo ? 'logo.change' : 'logo.add');
 
   return (
     <Card>
       <Box flexDirection="row" alignItems="center">
-        <Touchable label={label} onPress={pickLogo} style={{ flex: 1 }}>
+        <Touchable label={null} onPress={pickLogo} style={{ flex: 1 }}>
           <Box flexDirection="row" alignItems="center" gap="m">
             {logo ? (
               <UploadThumbnail photo={logo} size={LOGO_SIZE} />
@@ -32,7 +31,7 @@ export function LogoCard({ photoList }: { photoList: PhotoList }) {
               <IconTile icon={ImagePlus} size={LOGO_SIZE} />
             )}
             <Box flex={1}>
-              <Text variant="bodyStrong">{label}</Text>
+              <Text variant="bodyStrong">{t(logo ? 'logo.change' : 'logo.add')}</Text>
               <Text variant="caption">{t('optional')}</Text>
             </Box>
           </Box>

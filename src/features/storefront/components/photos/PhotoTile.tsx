@@ -44,7 +44,7 @@ export function PhotoTile({ photo, index, size, photoList }: PhotoTileProps) {
     <>
       <Touchable label={labelParts.filter(Boolean).join(', ')} onPress={() => setIsOpen(true)}>
         <UploadThumbnail photo={photo} size={size} />
-        {isCover && (
+        {isCover && photo.id !== undefined && (
           <Box position="absolute" left={4} right={4} bottom={4} alignItems="flex-start">
             <Badge tone="accent" label={t('photos.cover')} />
           </Box>

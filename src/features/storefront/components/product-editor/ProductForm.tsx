@@ -81,7 +81,7 @@ export function ProductForm({ product, initialValues }: ProductFormProps) {
       <ProductPhotosCard photoList={photoList} />
       <Card>
         <FormTextField control={control} name="name" label={t('editor.name')} />
-        <FieldRow>
+        <FieldRow minWidths={[148, 96]}>
           <FormTextField
             control={control}
             name="pricePen"
