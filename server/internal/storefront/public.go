@@ -5,7 +5,6 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -96,13 +95,13 @@ func (c *PublicCatalog) ListOtherProducts(ctx context.Context, product Product, 
 		c.queryVisibleProducts(ctx, product.StoreID).Where("id <> ? AND stock > 0", product.ID).Limit(limit))
 }
 
-// SearchProducts returns a page of the products whose name or description contains every word of
+// SearchProducts returns a page of the products whose name or description contains every term of
 // searchText, ignoring case and accents. A pageNumber out of range selects the nearest page.
 func (c *PublicCatalog) SearchProducts(ctx context.Context, storeID uuid.UUID, searchText string, pageNumber int) (PublicListing, error) {
 	query := c.queryVisibleProducts(ctx, storeID)
-	for word := range strings.FieldsSeq(searchText) {
+	for _, term := range listSearchTerms(searchText) {
 		// Unlike LIKE, strpos has no wildcard characters.
-		query = query.Where("strpos(search_text, normalize_search_text(?)) > 0", word)
+		query = query.Where("strpos(search_text, normalize_search_text(?)) > 0", term)
 	}
 	// A new session lets the count and the page reuse the conditions.
 	query = query.Session(&gorm.Session{})

@@ -143,6 +143,7 @@ func TestSearch(t *testing.T) {
 		{"accepts decomposed accents", "audi\u0301fonos", []string{"Audífonos Bluetooth"}},
 		{"matches words in any order", "  blue\u00a0audí ", []string{"Audífonos Bluetooth"}},
 		{"matches the description", "ninos", []string{"Polo 100% algodon"}},
+		{"matches the singular of a plural", "cables, usb", []string{`Cable USB_C 1\2`}},
 		{"requires every word", "polo bluetooth", nil},
 		{"treats percent as text", "%", []string{"Polo 100% algodon"}},
 		{"treats underscore as text", "_", []string{`Cable USB_C 1\2`}},
