@@ -40,10 +40,15 @@ interface CalculatorProps extends DraftProviderProps, SaveProps {
 interface FormWithBreakdownProps {
   children: ReactNode;
   onFormLayout: BoxProps['onLayout'];
+  onBreakdownRendered?: () => void;
 }
 
 /** Tracks the focus events that bubble from the fields, without rendering `children` again. */
-function FormWithBreakdown({ children, onFormLayout }: FormWithBreakdownProps) {
+function FormWithBreakdown({
+  children,
+  onFormLayout,
+  onBreakdownRendered,
+}: FormWithBreakdownProps) {
   const [isFormFocused, setIsFormFocused] = useState(false);
   return (
     <>
@@ -55,7 +60,7 @@ function FormWithBreakdown({ children, onFormLayout }: FormWithBreakdownProps) {
       >
         {children}
       </Box>
-      <Breakdown isFormFocused={isFormFocused} />
+      <Breakdown isFormFocused={isFormFocused} onRendered={onBreakdownRendered} />
     </>
   );
 }
@@ -78,10 +83,17 @@ export function Calculator({
 }: CalculatorProps) {
   const scrollRef = useRef<ScreenScrollHandle>(null);
   const formHeightRef = useRef(0);
+  const [isScrollPending, setIsScrollPending] = useState(false);
   const nameSuggestions = useMemo(() => ({ Suggestions: NameSuggestions }), [NameSuggestions]);
 
   async function showBreakdown(): Promise<void> {
     await KeyboardController.dismiss();
+    // The scroll view cannot reach a breakdown that has not rendered yet.
+    setIsScrollPending(true);
+  }
+
+  function scrollToBreakdown(): void {
+    setIsScrollPending(false);
     scrollRef.current?.scrollTo({ y: formHeightRef.current });
   }
 
@@ -107,6 +119,7 @@ export function Calculator({
             }
           >
             <FormWithBreakdown
+              onBreakdownRendered={isScrollPending ? scrollToBreakdown : undefined}
               onFormLayout={(event) => {
                 formHeightRef.current = event.nativeEvent.layout.height;
               }}

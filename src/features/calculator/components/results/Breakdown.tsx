@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -29,12 +29,23 @@ const BreakdownCards = memo(function BreakdownCards({ input }: { input: QuoteInp
   );
 });
 
+interface BreakdownProps {
+  isFormFocused: boolean;
+  /** Called, while it is set, as soon as the results of the latest input are rendered. */
+  onRendered?: () => void;
+}
+
 /**
  * The full results. While a field has the focus they are below the keyboard and the result bar
  * stands in for them, so they render when typing pauses instead of on each keystroke.
  */
-export function Breakdown({ isFormFocused }: { isFormFocused: boolean }) {
+export function Breakdown({ isFormFocused, onRendered }: BreakdownProps) {
   const latestInput = useSelector(useDraftEditor().selectShownInput);
   const input = useDeferredValue(useSettledValue(latestInput, { isDebounced: isFormFocused }));
+  useEffect(() => {
+    if (input === latestInput) {
+      onRendered?.();
+    }
+  }, [input, latestInput, onRendered]);
   return input && <BreakdownCards input={input} />;
 }
