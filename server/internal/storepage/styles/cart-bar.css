@@ -120,16 +120,16 @@
   }
 }
 
+/* The bar appears in place, so that its buttons do not move under a quick second tap. */
 @media (prefers-reduced-motion: no-preference) {
   .cart-bar {
-    animation: slide-in 200ms ease-out;
+    animation: fade-in 200ms ease-out;
   }
 }
 
-@keyframes slide-in {
+@keyframes fade-in {
   from {
     opacity: 0;
-    translate: var(--slide-offset, 0 24px);
   }
 }
 

@@ -194,3 +194,10 @@ html:has(.cart-dialog[open]) {
     animation: slide-in 200ms ease-out;
   }
 }
+
+@keyframes slide-in {
+  from {
+    opacity: 0;
+    translate: var(--slide-offset, 0 24px);
+  }
+}
