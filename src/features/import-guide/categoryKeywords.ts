@@ -6,7 +6,7 @@ import type { CategoryId } from './categories';
  */
 const CATEGORY_KEYWORDS: Record<CategoryId, { es: string; en: string }> = {
   phones: {
-    es: 'celular, telefono celular, telefono movil, smartphone, iphone',
+    es: 'celular, telefono celular, telefono movil, smartphone, iphone, redmi note',
     en: 'phone, cellphone, smartphone',
   },
   radioDevices: {
@@ -41,7 +41,7 @@ const CATEGORY_KEYWORDS: Record<CategoryId, { es: string; en: string }> = {
     en: 'shampoo, soap, deodorant, toothpaste',
   },
   toys: {
-    es: 'juguete, muneca, muneco, peluche, rompecabezas, lego, figura de accion, juego de mesa',
+    es: 'juguete, muneca, muneco, peluche, rompecabezas, lego, funko, figura de accion, juego de mesa',
     en: 'toy, doll, puzzle, lego, action figure, board game',
   },
   consoles: {
@@ -93,7 +93,7 @@ const CATEGORY_KEYWORDS: Record<CategoryId, { es: string; en: string }> = {
     en: 'school supplies, crayon, colored pencil',
   },
   packagedFood: {
-    es: 'alimento, bebida, golosina, chocolate, galleta, caramelo, snack',
+    es: 'alimento, comida, bebida, golosina, chocolate, galleta, caramelo, snack',
     en: 'food, drink, candy, cookie, snack',
   },
   plants: { es: 'semilla, planta, esqueje', en: 'seed, plant' },

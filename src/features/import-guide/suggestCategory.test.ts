@@ -3,6 +3,7 @@ import { suggestCategory } from './suggestCategory';
 it.each([
   ['Celular Xiaomi Redmi 13', 'phones'],
   ['CELULARES', 'phones'],
+  ['Xiaomi Redmi Note 13', 'phones'],
   ['Apple iPhone 15 Pro 128 GB', 'phones'],
   ['Celular con funda', 'phones'],
   ['Unlocked Android phone', 'phones'],
@@ -19,6 +20,10 @@ it.each([
   ['Celular de juguete', 'toys'],
   ['Summer dresses', 'clothing'],
   ['Ropa usada', 'usedClothing'],
+  ['Casacas usadas', 'usedClothing'],
+  ['Zapatillas Nike de segunda mano', 'usedClothing'],
+  ['Used denim jackets', 'usedClothing'],
+  ['Laptop usada', 'laptops'],
   ['Semillas de tomate', 'plants'],
   ['Stun gun', 'weapons'],
 ])('suggests for %j the category %s', (productName, expected) => {

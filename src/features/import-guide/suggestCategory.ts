@@ -37,6 +37,9 @@ const EXCLUSION_WORDS = createStemSet(
 
 const TOY_WORDS = createStemSet('juguete');
 
+/** "segunda" and "second" stand for "de segunda mano" and "second hand". */
+const USED_WORDS = createStemSet('usado usada segunda used second secondhand');
+
 function isContentStem(stem: string): boolean {
   return !FILLER_WORDS.has(stem) && !/^\d/.test(stem);
 }
@@ -60,14 +63,10 @@ function matchSpanishHead(stems: string[]): CategoryId | undefined {
 }
 
 /**
- * Suggests a category from the head noun of `productName`, which is first in Spanish ("cargador de
- * celular") and last in English ("phone charger"). A keyword in any other position is ignored.
+ * The head noun is first in Spanish ("cargador de celular") and last in English ("phone charger").
+ * A keyword in any other position is ignored.
  */
-export function suggestCategory(productName: string): CategoryId | null {
-  const stems = extractNounPhrase(productName);
-  if (stems.some((stem) => EXCLUSION_WORDS.has(stem))) {
-    return null;
-  }
+function matchHeadNoun(stems: string[]): CategoryId | null {
   const spanishCategoryId = matchSpanishHead(stems) ?? null;
   const englishKeyword = findKeyword(
     stems.map((_stem, index) => stems.slice(index)),
@@ -79,4 +78,14 @@ export function suggestCategory(productName: string): CategoryId | null {
   return isSpanishName
     ? spanishCategoryId
     : (ENGLISH_KEYWORDS.get(englishKeyword) ?? spanishCategoryId);
+}
+
+export function suggestCategory(productName: string): CategoryId | null {
+  const stems = extractNounPhrase(productName);
+  if (stems.some((stem) => EXCLUSION_WORDS.has(stem))) {
+    return null;
+  }
+  const categoryId = matchHeadNoun(stems);
+  const isApparel = categoryId === 'clothing' || categoryId === 'footwear';
+  return isApparel && stems.some((stem) => USED_WORDS.has(stem)) ? 'usedClothing' : categoryId;
 }
