@@ -1,3 +1,5 @@
+import { trimNumberText } from './trimNumberText';
+
 export const CURRENCIES = ['USD', 'PEN'] as const;
 
 export type Currency = (typeof CURRENCIES)[number];
@@ -11,13 +13,15 @@ const SYMBOL_PATTERNS: Record<Currency, RegExp> = {
 };
 
 function detectCurrency(text: string): Currency | null {
-  return CURRENCIES.find((currency) => text.trim().match(SYMBOL_PATTERNS[currency])) ?? null;
+  const trimmedText = trimNumberText(text);
+  return CURRENCIES.find((currency) => trimmedText.match(SYMBOL_PATTERNS[currency])) ?? null;
 }
 
 /** Removes the symbols of one currency, so text that names both currencies stays invalid. */
 export function stripCurrencySymbol(text: string): string {
   const currency = detectCurrency(text);
-  return currency ? text.trim().replace(SYMBOL_PATTERNS[currency], '').trim() : text.trim();
+  const trimmedText = trimNumberText(text);
+  return currency ? trimmedText.replace(SYMBOL_PATTERNS[currency], '').trim() : trimmedText;
 }
 
 export function hasConflictingCurrency(text: string, fieldCurrency: Currency): boolean {

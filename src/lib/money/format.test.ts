@@ -9,6 +9,7 @@ import {
   formatPen,
   formatPercent,
   formatQuantity,
+  formatUnroundedMoney,
   formatUsd,
   parseAmount,
 } from '.';
@@ -40,6 +41,10 @@ describe('display formats', () => {
 
   it('omits the sign of a negative value that rounds to zero', () => {
     expect(formatAmount('-0.001')).toBe('0.00');
+  });
+
+  it('groups an unrounded price and keeps its decimal places', () => {
+    expect(formatUnroundedMoney('1173.9255', 'USD')).toBe('US$ 1,173.9255');
   });
 
   it('groups the thousands of a quantity', () => {

@@ -1,17 +1,18 @@
 import Big from 'big.js';
 
 import { CURRENCY_SYMBOLS, type Currency } from './currency';
+import { formatAmountInput } from './formatInput';
 
 const MINUS_SIGN = '−';
 
-function groupThousands(digits: string): string {
-  return digits.replace(/\B(?=(?:\d{3})+$)/g, ',');
+function groupThousands(decimal: string): string {
+  return decimal.replace(/^\d+/, (integerPart) => integerPart.replace(/\B(?=(?:\d{3})+$)/g, ','));
 }
 
 function formatDecimal(value: string, decimalPlaces: number, prefix = ''): string {
   // Rounding precedes the sign test so that -0.001 does not print as a negative zero.
   const rounded = new Big(value).round(decimalPlaces, Big.roundHalfUp);
-  const digits = rounded.abs().toFixed(decimalPlaces).replace(/^\d+/, groupThousands);
+  const digits = groupThousands(rounded.abs().toFixed(decimalPlaces));
   return `${rounded.lt(0) ? MINUS_SIGN : ''}${prefix}${digits}`;
 }
 
@@ -23,6 +24,11 @@ export function formatAmount(value: string): string {
 /** "S/ 1,234.50" or "−US$ 6.30" */
 export function formatMoney(value: string, currency: Currency): string {
   return formatDecimal(value, 2, `${CURRENCY_SYMBOLS[currency]} `);
+}
+
+/** "US$ 1,234.50" or "US$ 0.125", for a price that is multiplied by a quantity. */
+export function formatUnroundedMoney(value: string, currency: Currency): string {
+  return `${CURRENCY_SYMBOLS[currency]} ${groupThousands(formatAmountInput(value))}`;
 }
 
 export function formatPen(value: string): string {

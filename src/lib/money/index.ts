@@ -6,6 +6,7 @@ export {
   formatPen,
   formatPercent,
   formatQuantity,
+  formatUnroundedMoney,
   formatUsd,
 } from './format';
 export { formatAmountInput, formatExchangeRateInput } from './formatInput';

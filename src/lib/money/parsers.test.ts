@@ -23,6 +23,7 @@ describe('parseAmount', () => {
     ['S/. 120.50', '120.5'],
     ['s/120', '120'],
     ['US $12.34', '12.34'],
+    ['\u200e$12.99', '12.99'],
     ['$15.00 USD\n', '15'],
     ['89 soles', '89'],
     ['1,250', '1250'],
@@ -127,3 +128,10 @@ describe('parseLength', () => {
     expect(parseLength(text)).toBeNull();
   });
 });
+
+it.each([parseAmount, parseExchangeRate, parseLength, parsePercent, parseQuantity, parseWeight])(
+  '%p ignores the direction marks around a pasted number',
+  (parse) => {
+    expect(String(parse('\u202a5\u202c'))).toBe('5');
+  },
+);

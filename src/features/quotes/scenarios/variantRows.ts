@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import {
-  CURRENCY_SYMBOLS,
   formatAmount,
-  formatAmountInput,
   formatExchangeRate,
+  formatMoney,
   formatPercent,
   formatQuantity,
+  formatUnroundedMoney,
   formatUsd,
 } from '../../../lib/money';
 import { countUnits, sumOverUnits } from '../../calculator/measureItems';
@@ -29,8 +29,8 @@ interface InputRow {
 /** A single item's price is not rounded, since 0.125 and 0.13 differ over a large quantity. */
 function formatUnitPrice({ items, inputCurrency }: QuoteInput): string {
   const price = divideAmongUnits(sumOverUnits(items, 'unitPrice').toFixed(), items);
-  const amount = items.length === 1 ? formatAmountInput(price) : formatAmount(price);
-  return `${CURRENCY_SYMBOLS[inputCurrency]} ${amount}`;
+  const formatPrice = items.length === 1 ? formatUnroundedMoney : formatMoney;
+  return formatPrice(price, inputCurrency);
 }
 
 function formatSalePrice({ input, totals }: Variant): string {
