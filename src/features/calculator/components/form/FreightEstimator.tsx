@@ -37,13 +37,17 @@ export function FreightEstimator() {
   const { changeDraft, selectInput } = useDraftEditor();
   const [isOpen, setIsOpen] = useState(false);
   const [form, setForm] = useState(INITIAL_FORM);
+  const [prefilledWeightKg, setPrefilledWeightKg] = useState('');
   const estimateInput = parseFreightForm(form);
   const estimate = estimateInput && estimateFreight(estimateInput);
 
+  /** The weight follows the order's items unless the user has typed another one. */
   function openSheet(): void {
-    const { weightKg } = measureItems(selectInput(store.getState())?.items ?? []);
-    if (form.actualWeightKg === '' && weightKg.gt(0)) {
-      setForm({ ...form, actualWeightKg: weightKg.toFixed() });
+    if (form.actualWeightKg === '' || form.actualWeightKg === prefilledWeightKg) {
+      const { weightKg } = measureItems(selectInput(store.getState())?.items ?? []);
+      const actualWeightKg = weightKg.gt(0) ? weightKg.toFixed() : '';
+      setPrefilledWeightKg(actualWeightKg);
+      setForm({ ...form, actualWeightKg });
     }
     setIsOpen(true);
   }
