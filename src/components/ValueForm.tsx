@@ -56,7 +56,8 @@ export function ValueForm({
         error={isTouched ? fieldError : undefined}
         hint={getHint?.(value)}
         returnKeyType="done"
-        selectTextOnFocus
+        // Android selects the text at the first focused layout, which without autoFocus is mid-typing.
+        selectTextOnFocus={fieldProps.autoFocus}
       />
       <FailureBanner error={submitError} />
       <Button label={submitLabel} onPress={submit} isLoading={isRunning} />
