@@ -28,3 +28,12 @@ export async function fillFields(textByLabel: Record<string, string>) {
     await fireEvent(field, 'blur');
   }
 }
+
+/** Replaces the text of a field that keeps the focus, which delays the breakdown. */
+export async function typeWithoutBlur(label: string, text: string) {
+  const field = screen.getByLabelText(label);
+  await fireEvent(field, 'focus');
+  // fireEvent stops at the first handler, whereas a native focus event bubbles to the form.
+  await fireEvent(screen.getByText('Shipping and costs'), 'focus');
+  await fireEvent.changeText(field, text);
+}

@@ -57,3 +57,22 @@ it('says that an order over the simplified limit needs a full declaration', () =
 
   expect(buildSpanishSummary(input)).toContain('necesita una declaración completa');
 });
+
+it.each([
+  ['an exempt', buildExemptInput()],
+  ['an uninsured', buildSimplifiedInput({ insuranceMode: 'uninsured' })],
+])('names no insurance for %s order', (_description, input) => {
+  expect(buildSpanishSummary(input)).toMatch(/^Flete: /m);
+});
+
+it("explains why an IGV filer's customs payment exceeds the taxes in the cost", () => {
+  const text = buildSpanishSummary(buildSimplifiedInput({ taxRegime: 'igvFiler' }));
+
+  expect(text).toContain('Incluye S/ 372.82 de IGV e IPM, que son crédito fiscal y no un costo.');
+});
+
+it('states both exchange rates when there is a paymentExchangeRate', () => {
+  const text = buildSpanishSummary(buildSimplifiedInput({ paymentExchangeRate: '3.62' }));
+
+  expect(text).toContain('con el dólar a S/ 3.620 (S/ 3.500 en aduana).');
+});

@@ -2,8 +2,10 @@ import type { TFunction } from 'i18next';
 
 import { formatPen, formatPercent, formatUsd } from '../../lib/money';
 import { formatRateInSoles } from '../exchange-rate/formatRateInSoles';
+import { getCostLabel } from './getCostLabel';
 import { formatOrderLine, getItemName } from './itemText';
 import { listCostShares } from './listCostShares';
+import type { QuoteInput } from './quoteInput';
 import { isLoss, type CalculatedQuote, type QuoteResult } from './quoteResult';
 
 export interface SummaryOptions {
@@ -40,20 +42,24 @@ function describeItems(
   );
 }
 
-function describeCosts(t: Translate, result: QuoteResult): string {
+function describeCosts(t: Translate, { input, result }: CalculatedQuote): string {
   return joinLines([
     ...listCostShares(result).map(
-      ({ component, amountPen }) => `${t(`components.${component}`)}: ${formatPen(amountPen)}`,
+      ({ component, amountPen }) =>
+        `${getCostLabel(t, component, { input, result })}: ${formatPen(amountPen)}`,
     ),
     `*${t('figures.totalCost')}: ${formatPen(result.totalCostPen)}* (${formatUsd(result.totalCostUsd)})`,
   ]);
 }
 
-function describeCustoms(t: Translate, result: QuoteResult): string {
+function describeCustoms(t: Translate, { input, result }: CalculatedQuote): string {
+  const isTaxed = result.route === 'simplified';
   return joinLines([
     `${t('figures.fob')}: ${formatUsd(result.fobUsd)}`,
-    result.route === 'simplified' &&
-      `${t('figures.customsPayment')}: ${formatPen(result.customsPaymentPen)}`,
+    isTaxed && `${t('figures.customsPayment')}: ${formatPen(result.customsPaymentPen)}`,
+    isTaxed &&
+      input.taxRegime === 'igvFiler' &&
+      t('summary.taxCredit', { amount: formatPen(result.taxCreditPen) }),
     t(`summary.route.${result.exceedsSimplifiedLimit ? 'fullDeclaration' : result.route}`),
   ]);
 }
@@ -72,6 +78,16 @@ function describeMargin(
   ]);
 }
 
+function describeRates(t: Translate, { rateUsed, paymentExchangeRate }: QuoteInput): string {
+  const rate = formatRateInSoles(rateUsed);
+  return paymentExchangeRate
+    ? t('summary.footerWithPaymentRate', {
+        rate,
+        paymentRate: formatRateInSoles(paymentExchangeRate),
+      })
+    : t('summary.footer', { rate });
+}
+
 /** Builds a quote's summary as a chat message. WhatsApp shows text between asterisks in bold. */
 export function buildSummaryText(
   t: Translate,
@@ -82,10 +98,10 @@ export function buildSummaryText(
     [
       joinLines([`*${t('summary.heading')}*`, supplier && t('summary.supplier', { supplier })]),
       describeItems(t, quote, includesMargin),
-      describeCosts(t, quote.result),
-      describeCustoms(t, quote.result),
+      describeCosts(t, quote),
+      describeCustoms(t, quote),
       includesMargin && describeMargin(t, quote.result),
-      t('summary.footer', { rate: formatRateInSoles(quote.input.rateUsed) }),
+      describeRates(t, quote.input),
     ],
     '\n\n',
   );

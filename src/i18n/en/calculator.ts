@@ -67,6 +67,7 @@ export const calculator: Catalog<typeof source> = {
     collapse: 'Collapse product',
     remove: 'Remove product',
     removed: 'Product removed',
+    salePrice: 'Sells at {{price}}',
     incomplete: 'Tap to complete its details',
     limit: 'A quote holds up to {{limit}} products.',
     suggestCategory: '{{category}}? Check the restrictions',
@@ -113,7 +114,7 @@ export const calculator: Catalog<typeof source> = {
     rateOverrideHint: 'Replaces SUNAT’s rate in this calculation only.',
     weightHint: 'Used to estimate and allocate the freight.',
     uninsured: 'Uninsured shipment',
-    uninsuredHint: 'Customs assumes an insurance to work out the taxes, but you don’t pay it.',
+    uninsuredHint: 'Customs assumes an insurance cost to work out the taxes, but you don’t pay it.',
   },
   freight: {
     title: 'Estimate freight',
@@ -182,13 +183,15 @@ export const calculator: Catalog<typeof source> = {
     customsPayment: 'Taxes to pay',
     outlay: 'Outlay',
     income: 'Income',
+    overLimit: 'For reference only: other rates apply over US$\u00a02,000.',
     partialMargin: 'The profit covers only the products with a selling price.',
     igvFiler: 'Cost and profit exclude IGV, since you file it.',
     sellingFee: 'The {{percent}}\u00a0% selling fee is already deducted.',
   },
   components: {
     product: 'Product',
-    freight: 'Freight, insurance',
+    freight: 'Freight',
+    insuredFreight: 'Freight, insurance',
     taxes: 'Taxes',
     other: 'Other',
   },
@@ -251,7 +254,10 @@ export const calculator: Catalog<typeof source> = {
       simplified: 'Simplified route: ad valorem, IGV and IPM apply.',
       fullDeclaration: 'Over US$ 2,000: a full declaration applies, with other rates.',
     },
+    taxCredit: 'Includes {{amount}} of IGV and IPM, which is a tax credit and not a cost.',
     footer: 'Estimated with Arribo, with the dollar at {{rate}}.',
+    footerWithPaymentRate:
+      'Estimated with Arribo, with the dollar at {{paymentRate}} ({{rate}} at customs).',
   },
   draft: {
     new: {

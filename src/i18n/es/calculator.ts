@@ -64,6 +64,7 @@ export const calculator = {
     collapse: 'Cerrar producto',
     remove: 'Quitar producto',
     removed: 'Producto quitado',
+    salePrice: 'Venta {{price}}',
     incomplete: 'Toca para completar sus datos',
     limit: 'Una cotización admite hasta {{limit}} productos.',
     suggestCategory: '¿{{category}}? Revisa sus restricciones',
@@ -179,13 +180,15 @@ export const calculator = {
     customsPayment: 'Impuestos a pagar',
     outlay: 'Inversión',
     income: 'Ingresos',
+    overLimit: 'Solo como referencia: con más de US$\u00a02,000 se aplican otras tasas.',
     partialMargin: 'La ganancia solo cubre los productos con precio de venta.',
     igvFiler: 'Costo y ganancia sin IGV, porque lo declaras.',
     sellingFee: 'Ya descontamos {{percent}}\u00a0% de comisión por venta.',
   },
   components: {
     product: 'Producto',
-    freight: 'Flete y seguro',
+    freight: 'Flete',
+    insuredFreight: 'Flete y seguro',
     taxes: 'Impuestos',
     other: 'Otros',
   },
@@ -210,7 +213,7 @@ export const calculator = {
     freightBasis: {
       weightKg: 'El flete se reparte por peso.',
       value:
-        'El flete se reparte por valor. Ponle peso a todos los productos para repartirlo por peso.',
+        'El flete se reparte por valor. Ponles peso a todos los productos para repartirlo por peso.',
       quantity: 'Los gastos se reparten por cantidad, porque todos los productos son gratis.',
     },
   },
@@ -251,7 +254,10 @@ export const calculator = {
       simplified: 'Ruta simplificada: paga ad valorem, IGV e IPM.',
       fullDeclaration: 'Supera los US$ 2,000: necesita una declaración completa, con otras tasas.',
     },
+    taxCredit: 'Incluye {{amount}} de IGV e IPM, que son crédito fiscal y no un costo.',
     footer: 'Estimado con Arribo, con el dólar a {{rate}}.',
+    footerWithPaymentRate:
+      'Estimado con Arribo, con el dólar a {{paymentRate}} ({{rate}} en aduana).',
   },
   draft: {
     new: {

@@ -18,7 +18,7 @@ export const settings = {
     description: 'Se aplica a tus nuevos cálculos. Cada cotización guardada conserva el suyo.',
     standard: {
       short: 'Sin crédito fiscal',
-      label: 'Persona natural o Nuevo RUS',
+      label: 'Particular o Nuevo RUS',
       description: 'El IGV y el IPM de la importación son parte de tu costo.',
     },
     igvFiler: {

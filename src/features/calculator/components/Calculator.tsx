@@ -26,10 +26,6 @@ interface CalculatorProps extends DraftProviderProps, SaveProps {
   onRouteChange: (route: QuoteRoute) => void;
   /** Opens the import guide, at a category if one is given. */
   onOpenGuide: (categoryId?: CategoryId) => void;
-  /** Defaults to the name of `route`. */
-  title?: string;
-  /** Replaces the exchange rate in the header. */
-  headerActions?: ReactNode;
   /** Rows under the results that act on the draft's content. */
   quoteActions?: readonly QuoteAction[];
   aboveForm?: ReactNode;
@@ -73,8 +69,6 @@ export function Calculator({
   route,
   onRouteChange,
   onOpenGuide,
-  title,
-  headerActions,
   quoteActions = [],
   aboveForm,
   belowResults,
@@ -106,7 +100,7 @@ export function Calculator({
     >
       <SubmissionProvider>
         <TermSheetProvider>
-          <CalculatorHeader title={title} actions={headerActions} />
+          <CalculatorHeader />
           <Screen
             scrollRef={scrollRef}
             footerColor="hero"

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -10,8 +9,8 @@ import { formatRateInSoles } from '../../exchange-rate/formatRateInSoles';
 import type { CalculatorRootState } from '../draft/createDraftSelectors';
 import { useDraftEditor, useDraftValue } from '../draft/DraftProvider';
 
-/** Shows `actions` in the header, or the exchange rate in use when there are none. */
-export function CalculatorHeader({ title, actions }: { title?: string; actions?: ReactNode }) {
+/** Shows the open calculator's name and the exchange rate in use. */
+export function CalculatorHeader() {
   const { t } = useTranslation('calculator');
   const { route, selectTerms } = useDraftEditor();
   const rateOverride = useDraftValue((draft) => parseExchangeRate(draft.rateOverride));
@@ -25,5 +24,5 @@ export function CalculatorHeader({ title, actions }: { title?: string; actions?:
       />
     </Box>
   );
-  return <StackHeader title={title ?? t(`routes.${route}`)} actions={actions ?? rateBadge} />;
+  return <StackHeader title={t(`routes.${route}`)} actions={rateBadge} />;
 }

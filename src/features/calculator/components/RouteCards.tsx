@@ -19,12 +19,7 @@ const ROUTE_TILES = {
 function RouteCard({ route, onPress }: { route: QuoteRoute; onPress: () => void }) {
   const { t } = useTranslation('calculator');
   return (
-    <Touchable
-      label={null}
-
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Touchable label={null} onPress={onPress} style={styles.card}>
       <Card flexGrow={1}>
         <IconTile {...ROUTE_TILES[route]} />
         <Box>

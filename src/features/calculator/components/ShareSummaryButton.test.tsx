@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../../test/renderApp';
-import { EXEMPT_ORDER, fillFields, openCalculator } from '../../../../test/steps/calculator';
+import {
+  EXEMPT_ORDER,
+  fillFields,
+  openCalculator,
+  typeWithoutBlur,
+} from '../../../../test/steps/calculator';
 import { pressButton } from '../../../../test/steps/controls';
 
 async function openPreview() {
@@ -47,4 +52,16 @@ it('shows an error in the preview when the share sheet fails', async () => {
   await pressButton('Share');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t share the summary/);
+});
+
+it('shares the last keystroke before the breakdown has rendered it', async () => {
+  const { services } = await renderApp();
+  await openCalculator('Exempt');
+  await fillFields(EXEMPT_ORDER);
+  await typeWithoutBlur('Freight', '30');
+  await pressButton('Share summary');
+
+  await pressButton('Share');
+
+  expect(services.share.sharedTexts).toEqual([expect.stringContaining('*Total cost: S/ 647.50*')]);
 });

@@ -1,7 +1,8 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Banner } from '../../../components/Banner';
 import { Box } from '../../../components/Box';
@@ -13,11 +14,11 @@ import { TextButton } from '../../../components/TextButton';
 import { Toggle } from '../../../components/Toggle';
 import { useServices } from '../../../services/ServicesContext';
 import { buildSummaryText } from '../buildSummaryText';
-import { useDraftValue } from '../draft/DraftProvider';
-import type { CalculatedQuote } from '../quoteResult';
+import { calculateQuote } from '../calculateQuote';
+import { useDraftEditor, useDraftValue } from '../draft/DraftProvider';
 
-/** Keeps the Share button in view under the summary of a long order. */
-const PREVIEW_MAX_HEIGHT = 340;
+/** Of the window's height. It keeps the Share button in view under a long summary. */
+const PREVIEW_MAX_HEIGHT_FRACTION = 0.4;
 
 /** Shows the spans that start a line between asterisks in bold, as WhatsApp will. */
 function renderBoldSpans(text: string): ReactNode {
@@ -33,13 +34,21 @@ function renderBoldSpans(text: string): ReactNode {
   );
 }
 
-function SummaryPreview({ onShared, ...quote }: CalculatedQuote & { onShared: () => void }) {
+/** Reads the draft itself, because the breakdown that holds its button lags behind typing. */
+function SummaryPreview({ onShared }: { onShared: () => void }) {
   const { t } = useTranslation('calculator');
   const { share } = useServices();
+  const maxHeight = useWindowDimensions().height * PREVIEW_MAX_HEIGHT_FRACTION;
+  const input = useSelector(useDraftEditor().selectShownInput);
   const supplier = useDraftValue((draft) => draft.supplier.trim());
   const [includesSupplier, setIncludesSupplier] = useState(false);
   const [includesMargin, setIncludesMargin] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+  if (!input) {
+    return null;
+  }
+
+  const quote = { input, result: calculateQuote(input) };
   const text = buildSummaryText(t, quote, {
     supplier: includesSupplier ? supplier : '',
     includesMargin,
@@ -57,7 +66,7 @@ function SummaryPreview({ onShared, ...quote }: CalculatedQuote & { onShared: ()
 
   return (
     <>
-      <Box maxHeight={PREVIEW_MAX_HEIGHT} borderRadius="field" backgroundColor="primaryMuted">
+      <Box maxHeight={maxHeight} borderRadius="field" backgroundColor="primaryMuted">
         <ScrollView nestedScrollEnabled tabIndex={0}>
           <Text variant="caption" color="text" padding="m" selectable>
             {renderBoldSpans(text)}
@@ -97,14 +106,14 @@ function SummaryPreview({ onShared, ...quote }: CalculatedQuote & { onShared: ()
 }
 
 /** Opens a preview. Supplier and margin start off each time, since it may go to a customer. */
-export function ShareSummaryButton(quote: CalculatedQuote) {
+export function ShareSummaryButton() {
   const { t } = useTranslation('calculator');
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <TextButton icon={Share2} label={t('summary.title')} onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} title={t('summary.title')} onClose={() => setIsOpen(false)}>
-        <SummaryPreview {...quote} onShared={() => setIsOpen(false)} />
+        <SummaryPreview onShared={() => setIsOpen(false)} />
       </Sheet>
     </>
   );

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Box } from '../../../../components/Box';
 import { Icon } from '../../../../components/Icon';
 import { NumericText } from '../../../../components/NumericText';
+import { SplitRow } from '../../../../components/SplitRow';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
-import type { Currency } from '../../../../lib/money';
+import { formatPen, type Currency } from '../../../../lib/money';
 import type { DraftItem } from '../../draft/draft';
 import { isFilledItem, parseItem } from '../../draft/parseDraft';
 import { formatOrderLine, getItemName } from '../../itemText';
@@ -43,12 +44,19 @@ export const ItemRow = memo(function ItemRow({ item, currency, index, onExpand }
           <Text variant="bodyStrong" numberOfLines={2}>
             {name}
           </Text>
-          <NumericText
-            variant="caption"
-            color={!validInput && isFilledItem(item) ? 'negative' : 'textMuted'}
-          >
-            {detail}
-          </NumericText>
+          <SplitRow rowGap="none">
+            <NumericText
+              variant="caption"
+              color={!validInput && isFilledItem(item) ? 'negative' : 'textMuted'}
+            >
+              {detail}
+            </NumericText>
+            {validInput?.salePricePen !== undefined && (
+              <NumericText variant="caption">
+                {t('items.salePrice', { price: formatPen(validInput.salePricePen) })}
+              </NumericText>
+            )}
+          </SplitRow>
         </Box>
         <Icon icon={ChevronDown} color="textMuted" size={18} />
       </Box>

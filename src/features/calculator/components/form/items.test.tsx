@@ -30,6 +30,14 @@ describe('several products', () => {
     expect(screen.getByLabelText('Partial margin: 50.00 %')).toBeOnTheScreen();
   });
 
+  it("shows a collapsed product's selling price", async () => {
+    await fillFields({ Quantity: '5', 'Unit price': '5', 'Selling price': '49' });
+
+    await pressButton('Collapse product');
+
+    expect(screen.getByText('Sells at S/ 49.00')).toBeOnTheScreen();
+  });
+
   it('expands an incomplete product on Save', async () => {
     await fillFields({ Quantity: '5' });
     await pressButton(/^Lamp/);

@@ -7,6 +7,7 @@ import {
   fillFields,
   openCalculator,
   SIMPLIFIED_ORDER,
+  typeWithoutBlur,
 } from '../../../../../test/steps/calculator';
 import { pressButton } from '../../../../../test/steps/controls';
 import { lightColors } from '../../../../theme/colors';
@@ -67,4 +68,41 @@ it("shows an IGV filer's tax credit", async () => {
   await showResults(SIMPLIFIED_ORDER, services);
 
   expect(screen.getByText(/S\/ 365\.75 of IGV and IPM is a tax credit/)).toBeOnTheScreen();
+});
+
+it('marks a result over the simplified limit as a reference', async () => {
+  await showResults({ Quantity: '1', 'Unit price': '2000.01' });
+
+  expect(screen.getByText(/^For reference only/)).toBeOnTheScreen();
+});
+
+describe('while a field has the focus', () => {
+  it('keeps the previous breakdown until typing pauses', async () => {
+    await showResults(EXEMPT_ORDER);
+
+    await typeWithoutBlur('Freight', '30');
+
+    expect(screen.getByText('S/ 612.50')).toBeOnTheScreen();
+  });
+
+  it.each(['Exempt', 'Simplified'] as const)(
+    'hides the tax-free total in %s on the keystroke that takes FOB over 200 USD',
+    async (calculator) => {
+      await renderApp();
+      await openCalculator(calculator);
+      await fillFields(EXEMPT_ORDER);
+
+      await typeWithoutBlur('Quantity', '100');
+
+      expect(screen.queryByText('S/ 612.50')).not.toBeOnTheScreen();
+    },
+  );
+
+  it('hides the total on the keystroke that makes a field invalid', async () => {
+    await showResults(EXEMPT_ORDER);
+
+    await typeWithoutBlur('Freight', '20..');
+
+    expect(screen.queryByText('S/ 612.50')).not.toBeOnTheScreen();
+  });
 });

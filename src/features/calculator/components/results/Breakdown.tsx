@@ -1,11 +1,11 @@
-import { memo, useDeferredValue, useEffect } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { SectionHeading } from '../../../../components/Heading';
 import { calculateQuote } from '../../calculateQuote';
 import { useDraftEditor } from '../../draft/DraftProvider';
-import type { QuoteInput } from '../../quoteInput';
+import type { CalculatedQuote } from '../../quoteResult';
 import { ShareSummaryButton } from '../ShareSummaryButton';
 import { BreakEvenCard } from './BreakEvenCard';
 import { CostCompositionCard } from './CostCompositionCard';
@@ -14,16 +14,15 @@ import { ResultHero } from './ResultHero';
 import { TaxTable } from './TaxTable';
 import { useSettledValue } from './useSettledValue';
 
-const BreakdownCards = memo(function BreakdownCards({ input }: { input: QuoteInput }) {
+const BreakdownCards = memo(function BreakdownCards(quote: CalculatedQuote) {
   const { t } = useTranslation('calculator');
-  const quote = { input, result: calculateQuote(input) };
   return (
     <>
-      <SectionHeading title={t('resultsHeading')} accessory={<ShareSummaryButton {...quote} />} />
+      <SectionHeading title={t('resultsHeading')} accessory={<ShareSummaryButton />} />
       <ResultHero {...quote} />
-      <CostCompositionCard result={quote.result} />
+      <CostCompositionCard {...quote} />
       <BreakEvenCard {...quote} />
-      {input.items.length > 1 && <ItemResultsCard {...quote} />}
+      {quote.input.items.length > 1 && <ItemResultsCard {...quote} />}
       {quote.result.route === 'simplified' && <TaxTable {...quote} />}
     </>
   );
@@ -40,12 +39,19 @@ interface BreakdownProps {
  * stands in for them, so they render when typing pauses instead of on each keystroke.
  */
 export function Breakdown({ isFormFocused, onRendered }: BreakdownProps) {
-  const latestInput = useSelector(useDraftEditor().selectShownInput);
+  const { selectShownInput, selectTotals } = useDraftEditor();
+  const latestInput = useSelector(selectShownInput);
+  const latestRoute = useSelector(selectTotals)?.route;
   const input = useDeferredValue(useSettledValue(latestInput, { isDebounced: isFormFocused }));
   useEffect(() => {
     if (input === latestInput) {
       onRendered?.();
     }
   }, [input, latestInput, onRendered]);
-  return input && <BreakdownCards input={input} />;
+  const result = useMemo(() => input && calculateQuote(input), [input]);
+  // Hiding is not delayed: a tax-free total must not stay on screen once the order is taxed.
+  if (!input || !result || result.route !== latestRoute) {
+    return null;
+  }
+  return <BreakdownCards input={input} result={result} />;
 }

@@ -8,8 +8,9 @@ import { NumericText } from '../../../../components/NumericText';
 import { Text } from '../../../../components/Text';
 import { formatPen, formatPercent, formatUsd } from '../../../../lib/money';
 import type { ColorName } from '../../../../theme/theme';
+import { getCostLabel } from '../../getCostLabel';
 import { listCostShares } from '../../listCostShares';
-import type { CostComponent, QuoteTotals } from '../../quoteResult';
+import type { CalculatedQuote, CostComponent } from '../../quoteResult';
 
 const COMPONENT_COLORS: Record<CostComponent, ColorName> = {
   product: 'chartProduct',
@@ -18,7 +19,7 @@ const COMPONENT_COLORS: Record<CostComponent, ColorName> = {
   other: 'chartOther',
 };
 
-export function CostCompositionCard({ result }: { result: QuoteTotals }) {
+export function CostCompositionCard({ input, result }: CalculatedQuote) {
   const { t } = useTranslation('calculator');
   const shares = listCostShares(result);
   return (
@@ -59,7 +60,7 @@ export function CostCompositionCard({ result }: { result: QuoteTotals }) {
             />
             <Box flex={1} flexDirection="row" flexWrap="wrap" columnGap="s">
               <Text variant="caption" flexShrink={1}>
-                {t(`components.${component}`)}
+                {getCostLabel(t, component, { input, result })}
               </Text>
               <NumericText variant="label">{formatPercent(percent, 0)}</NumericText>
             </Box>

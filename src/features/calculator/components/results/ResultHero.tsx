@@ -72,6 +72,7 @@ export function ResultHero({ input, result }: CalculatedQuote) {
     { label: t('hero.customsPayment'), amountPen: !hasMargin && result.customsPaymentPen },
   ];
   const notes = [
+    result.exceedsSimplifiedLimit && t('hero.overLimit'),
     result.hasPartialMargin && t('hero.partialMargin'),
     input.taxRegime === 'igvFiler' && t('hero.igvFiler'),
     hasMargin && input.sellingFeePct && t('hero.sellingFee', { percent: input.sellingFeePct }),
