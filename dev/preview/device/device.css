@@ -156,3 +156,12 @@ body {
     }
   }
 }
+
+/*
+ * On a phone a covered page keeps its layout. React Navigation's web stack removes it, which makes
+ * FlashList measure each row as 0 high and render all of them.
+ */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
