@@ -7,7 +7,8 @@ import { deleteQuote, listScenarios, saveQuotes } from './quoteRepository';
 import { quotesApi } from './quotesApi';
 import {
   createScenario,
-  isScenarioNameTaken,
+  findFreeScenarioName,
+  hasScenarioWithInput,
   MAX_SCENARIO_COUNT,
   type ScenarioIdentity,
 } from './scenarios/scenario';
@@ -31,12 +32,15 @@ export function addScenario(
 ): Thunk<Promise<SaveRejection | 'alreadyAdded' | 'scenarioLimit' | null>> {
   return async (dispatch, _getState, { db, services }) => {
     const scenarios = await listScenarios(db, identity.parentQuoteId);
-    if (isScenarioNameTaken(scenarios, identity.scenarioName)) return 'alreadyAdded';
+    if (hasScenarioWithInput(scenarios, content.input)) return 'alreadyAdded';
     if (scenarios.length >= MAX_SCENARIO_COUNT) return 'scenarioLimit';
     const rejection = findSaveRejection(content.input);
     if (rejection) return rejection;
 
-    const scenario = createScenario(content, identity, services.clock.now());
+    const scenarioName = findFreeScenarioName(scenarios, 1, (number) =>
+      number === 1 ? identity.scenarioName : `${identity.scenarioName} (${number})`,
+    );
+    const scenario = createScenario(content, { ...identity, scenarioName }, services.clock.now());
     await dispatch(writeQuotes([scenario], identity.parentQuoteId));
     return null;
   };

@@ -1,5 +1,7 @@
+import isEqual from 'fast-deep-equal';
+
 import { normalizeSearchText } from '../../../lib/text/normalizeSearchText';
-import type { QuoteContent } from '../../calculator/quoteInput';
+import type { QuoteContent, QuoteInput } from '../../calculator/quoteInput';
 import { createQuote, type Quote } from '../quote';
 
 export const MAX_SCENARIO_COUNT = 50;
@@ -22,12 +24,18 @@ export function isScenarioNameTaken(scenarios: readonly Quote[], name: string): 
   return scenarios.some((scenario) => normalizeSearchText(scenario.scenarioName ?? '') === key);
 }
 
-/** Returns the first numbered name that is free, starting after the number of `scenarios`. */
+/** Compares inputs, since a name stays when the scenario or its base quote is edited. */
+export function hasScenarioWithInput(scenarios: readonly Quote[], input: QuoteInput): boolean {
+  return scenarios.some((scenario) => isEqual(scenario.input, input));
+}
+
+/** Returns the first numbered name that is free, counting from `firstNumber`. */
 export function findFreeScenarioName(
   scenarios: readonly Quote[],
+  firstNumber: number,
   formatName: (scenarioNumber: number) => string,
 ): string {
-  let scenarioNumber = scenarios.length + 1;
+  let scenarioNumber = firstNumber;
   while (isScenarioNameTaken(scenarios, formatName(scenarioNumber))) scenarioNumber += 1;
   return formatName(scenarioNumber);
 }

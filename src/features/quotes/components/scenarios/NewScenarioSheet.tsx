@@ -52,7 +52,7 @@ export function NewScenarioSheet({ content, family, onCreated, onClose }: NewSce
         <>
           <Text color="textMuted">{t(family ? 'scenarios.keepsBase' : 'scenarios.savesBase')}</Text>
           <ScenarioNameForm
-            initialName={findFreeScenarioName(otherScenarios, (number) =>
+            initialName={findFreeScenarioName(otherScenarios, otherScenarios.length + 1, (number) =>
               t('scenarios.defaultName', { number }),
             )}
             otherScenarios={otherScenarios}

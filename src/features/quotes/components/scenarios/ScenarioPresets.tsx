@@ -12,7 +12,7 @@ import { useAppDispatch } from '../../../../state/thunk';
 import type { QuoteFamily } from '../../quote';
 import { addScenario } from '../../quoteThunks';
 import { applyPreset, listPresets, type PresetId } from '../../scenarios/presets';
-import { isScenarioNameTaken, MAX_SCENARIO_COUNT } from '../../scenarios/scenario';
+import { hasScenarioWithInput, MAX_SCENARIO_COUNT } from '../../scenarios/scenario';
 
 function PresetChip({ family, presetId }: { family: QuoteFamily; presetId: PresetId }) {
   const { t } = useTranslation('quotes');
@@ -28,7 +28,7 @@ function PresetChip({ family, presetId }: { family: QuoteFamily; presetId: Prese
     presetId === 'dollarUp'
       ? t('scenarios.rateName', { rate: formatExchangeRate(input.rateUsed) })
       : label;
-  const isAdded = isScenarioNameTaken(scenarios, scenarioName);
+  const isAdded = hasScenarioWithInput(scenarios, input);
 
   async function savePreset(): Promise<void> {
     const identity = { parentQuoteId: baseQuote.id, scenarioName };

@@ -10,6 +10,7 @@ import {
 import { pressButton, typeInField } from '../../../../../test/steps/controls';
 import { deleteRow, openQuote, renderWithQuotes } from '../../../../../test/steps/quotes';
 import type { Quote } from '../../quote';
+import { applyPreset } from '../../scenarios/presets';
 import { MAX_SCENARIO_COUNT } from '../../scenarios/scenario';
 
 const baseQuote = buildQuote();
@@ -112,6 +113,25 @@ describe('presets', () => {
 
     await screen.findByText('Your scenarios');
     expect(await readQuotes()).toHaveLength(2);
+  });
+
+  it('numbers its name when a scenario of that name has another input', async () => {
+    await renderScenarios(baseQuote, buildScenario(baseQuote, { scenarioName: 'Double quantity' }));
+
+    await pressButton('Double quantity');
+
+    expect(
+      await screen.findByLabelText('Double quantity (2), Units: 20, changed'),
+    ).toBeOnTheScreen();
+  });
+
+  it('adds nothing when a renamed scenario has the same input', async () => {
+    const input = applyPreset(baseQuote.input, 'doubleQuantity');
+    await renderScenarios(baseQuote, buildScenario(baseQuote, { input }));
+
+    await pressButton('Double quantity');
+
+    expect(await screen.findByText('You already added this scenario.')).toBeOnTheScreen();
   });
 
   it('states the limit when the quote has MAX_SCENARIO_COUNT scenarios', async () => {
