@@ -27,9 +27,8 @@ function SavedQuote({ family, navigation }: SavedQuoteProps) {
     navigation.popTo('Scenarios', { quoteId: baseQuote.id });
   }
 
-  function openComparison(): void {
-    const { productName, itemCount } = summary;
-    if (productName === '' || itemCount > 1) navigation.navigate('ComparisonProducts');
+  function openComparison(productName: string | undefined): void {
+    if (productName === undefined) navigation.navigate('ComparisonProducts');
     else navigation.navigate('ComparisonQuotes', { productName, originQuoteId: quoteId });
   }
 

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
+import { normalizeSearchText } from '../../lib/text/normalizeSearchText';
 import { calculateQuoteTotals } from '../calculator/calculateQuote';
 import {
   MAX_NAME_LENGTH,
@@ -68,8 +69,10 @@ export function createQuote(
   };
 }
 
+/** Advances `updatedAt` even when `now` is behind it, or restoring a backup would revert the edit. */
 export function editQuote(quote: Quote, changes: Partial<Quote>, now: Date): Quote {
-  return { ...quote, ...changes, updatedAt: now.toISOString() };
+  const updatedAtMs = Math.max(now.getTime(), Date.parse(quote.updatedAt) + 1);
+  return { ...quote, ...changes, updatedAt: new Date(updatedAtMs).toISOString() };
 }
 
 export function getQuoteKind({ scenarioName }: Pick<Quote, 'scenarioName'>): 'quote' | 'scenario' {
@@ -79,6 +82,11 @@ export function getQuoteKind({ scenarioName }: Pick<Quote, 'scenarioName'>): 'qu
 /** Returns the items' names that are not blank. */
 export function listProductNames({ items }: QuoteInput): string[] {
   return items.map((item) => item.productName.trim()).filter((productName) => productName !== '');
+}
+
+/** Returns the distinct products, each under its normalized name. */
+export function getProductNamesByKey(input: QuoteInput): Map<string, string> {
+  return new Map(listProductNames(input).map((name) => [normalizeSearchText(name), name]));
 }
 
 /** Applies the calculator's conditions for saving to an input that was derived instead of typed. */

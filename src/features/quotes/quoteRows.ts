@@ -1,7 +1,7 @@
 import type { QuoteProductRow, QuoteRow } from '../../database/tables/quotes';
 import { normalizeSearchText } from '../../lib/text/normalizeSearchText';
 import type { QuoteInput } from '../calculator/quoteInput';
-import { listProductNames, type Quote } from './quote';
+import { getProductNamesByKey, listProductNames, type Quote } from './quote';
 import { summarizeQuote } from './quoteSummary';
 
 export const QUOTE_COLUMNS = [
@@ -35,10 +35,7 @@ export function buildQuoteRow(quote: Quote): QuoteRow {
 /** A scenario has no rows, since it is neither suggested nor compared with other suppliers. */
 export function buildProductRows(quote: Quote): QuoteProductRow[] {
   if (quote.parentQuoteId !== null) return [];
-  const namesByKey = new Map(
-    listProductNames(quote.input).map((name) => [normalizeSearchText(name), name]),
-  );
-  return [...namesByKey].map(([productKey, productName]) => ({
+  return [...getProductNamesByKey(quote.input)].map(([productKey, productName]) => ({
     productKey,
     quoteId: quote.id,
     createdAt: quote.createdAt,

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildOffer } from '../../../../../test/builders/quote';
+import { buildItem } from '../../../../../test/builders/quoteInput';
 import { createFakeServices } from '../../../../../test/createFakeServices';
 import { pressButton } from '../../../../../test/steps/controls';
 import {
@@ -102,6 +103,18 @@ it('asks for a second quote of a product that has one', async () => {
   await pressButton('Compare');
 
   expect(await screen.findByText(/only one quote for this product/)).toBeOnTheScreen();
+});
+
+it('asks which of its own products to compare from a quote of several', async () => {
+  const items = ['Mochila', 'Lámpara'].map((productName) => buildItem({ productName }));
+  await renderWithQuotes([buildOffer('Ningbo', {}, { items })]);
+  await openQuote(/^Mochila/);
+
+  await pressButton('Compare');
+  await pressButton('Lámpara');
+
+  expect(await screen.findByRole('heading', { name: 'Lámpara' })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: /^Ningbo/ })).toBeChecked();
 });
 
 it('lists no product when each is in only one quote', async () => {
