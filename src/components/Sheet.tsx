@@ -18,22 +18,34 @@ export interface SheetProps {
   children: ReactNode;
   /** list gives the full height to a child that scrolls by itself. */
   layout?: 'content' | 'list';
+  /** Stays in view under content that scrolls. */
+  footer?: ReactNode;
 }
 
 /**
  * A bottom sheet. iOS cannot present a picker, a share sheet or a second Sheet while this one is
  * closing: close it after they return.
  */
-export function Sheet({ isOpen, title, onClose, children, layout = 'content' }: SheetProps) {
+export function Sheet({
+  isOpen,
+  title,
+  onClose,
+  children,
+  layout = 'content',
+  footer,
+}: SheetProps) {
   const { t } = useTranslation();
   const { colors, spacing } = useTheme();
   const insets = useSafeAreaInsets();
-  const contentStyle = {
+  const lastSectionStyle = {
     gap: spacing.m,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.l,
     paddingBottom: insets.bottom + spacing.l,
   };
+  const contentStyle = footer
+    ? { ...lastSectionStyle, paddingBottom: spacing.s }
+    : lastSectionStyle;
 
   return (
     <Modal
@@ -89,6 +101,7 @@ export function Sheet({ isOpen, title, onClose, children, layout = 'content' }: 
               {children}
             </ScrollView>
           )}
+          {footer && <Box style={lastSectionStyle}>{footer}</Box>}
         </Box>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -42,6 +42,16 @@ function DeleteAction({
   );
 }
 
+type SwipeableRef = RefObject<SwipeableMethods | null>;
+
+let lastOpenedRef: SwipeableRef | undefined;
+
+/** Keeps one row open at a time, as the system's lists do. */
+function closeOtherRow(openingRef: SwipeableRef): void {
+  if (lastOpenedRef !== openingRef) lastOpenedRef?.current?.close();
+  lastOpenedRef = openingRef;
+}
+
 interface SwipeableRowProps {
   /** The row closes when a list recycles it for another item. */
   itemId: string;
@@ -79,7 +89,10 @@ export function SwipeableRow({
       overshootRight={false}
       containerStyle={style}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
-      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableOpenStartDrag={() => {
+        isSwipedRef.current = true;
+        closeOtherRow(swipeableRef);
+      }}
       onSwipeableClose={() => (isSwipedRef.current = false)}
       renderRightActions={(progress) => <DeleteAction progress={progress} onPress={deleteItem} />}
     >

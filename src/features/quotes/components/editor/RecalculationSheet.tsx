@@ -43,25 +43,24 @@ export function RecalculationSheet({ family, content, rate, onClose }: Recalcula
     showToast({ message: t('saved.quote') });
   }
 
-  return (
-    <Sheet isOpen title={t('recalculation.title')} onClose={onClose}>
-      <RecalculationChanges previousInput={content.input} input={quote.input} />
-      {rejection ? (
-        <Banner tone="negative" message={t(`rejections.${rejection}`)} />
-      ) : (
-        <>
-          {scenarios.length > 0 && (
-            <Text variant="caption">
-              {t('recalculation.scenarios', { count: scenarios.length })}
-            </Text>
-          )}
-          <FailureBanner error={saveError} />
-          <Button
-            label={t('recalculation.confirm')}
-            onPress={() => saveRecalculation().catch(setSaveError)}
-          />
-        </>
+  const footer = rejection ? (
+    <Banner tone="negative" message={t(`rejections.${rejection}`)} />
+  ) : (
+    <>
+      {scenarios.length > 0 && (
+        <Text variant="caption">{t('recalculation.scenarios', { count: scenarios.length })}</Text>
       )}
+      <FailureBanner error={saveError} />
+      <Button
+        label={t('recalculation.confirm')}
+        onPress={() => saveRecalculation().catch(setSaveError)}
+      />
+    </>
+  );
+
+  return (
+    <Sheet isOpen title={t('recalculation.title')} footer={footer} onClose={onClose}>
+      <RecalculationChanges previousInput={content.input} input={quote.input} />
     </Sheet>
   );
 }
