@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Screen } from '../components/Screen';
-import { ListSkeleton } from '../components/Skeleton';
 import { StackHeader } from '../components/StackHeader';
-import { RateStatusBanner } from '../features/exchange-rate/components/RateStatusBanner';
 import { compareSuppliers } from '../features/quotes/comparison/compareSuppliers';
+import { MissingRateScreen } from '../features/quotes/components/comparison/MissingRateScreen';
 import { ShareComparisonButton } from '../features/quotes/components/comparison/ShareComparisonButton';
 import { SupplierComparison } from '../features/quotes/components/comparison/SupplierComparison';
 import { UnavailableQuoteScreen } from '../features/quotes/components/UnavailableQuoteScreen';
@@ -21,13 +19,8 @@ export function ComparisonPage({ navigation, route: { params } }: PageProps<'Com
 
   function renderBody() {
     if (comparison) return <SupplierComparison comparison={comparison} />;
-    if (terms) return <UnavailableQuoteScreen query={query} onBack={() => navigation.goBack()} />;
-    return (
-      <Screen>
-        <RateStatusBanner />
-        <ListSkeleton />
-      </Screen>
-    );
+    if (!terms) return <MissingRateScreen />;
+    return <UnavailableQuoteScreen query={query} onBack={() => navigation.goBack()} />;
   }
 
   return (

@@ -78,6 +78,6 @@ export class PreviewApp {
   }
 
   private async waitUntilReady() {
-    await this.page.getByRole('tab').first().waitFor({ timeout: 60_000 });
+    await this.page.getByRole('heading').first().waitFor({ timeout: 60_000 });
   }
 }

@@ -48,11 +48,22 @@ export class QuoteScreens {
   }
 
   async swipeLeft(namePrefix: string) {
-    const { x, y, width, height } = await this.getButton(namePrefix).boundingBox();
+    const row = this.getButton(namePrefix);
+    await row.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await row.boundingBox();
     const start = { x: x + width - 20, y: y + height / 2 };
     await this.page.mouse.move(start.x, start.y);
     await this.page.mouse.down();
     await this.page.mouse.move(start.x - SWIPE_DISTANCE, start.y, { steps: 12 });
     await this.page.mouse.up();
+  }
+
+  /** Presses the action that `swipeLeft` revealed. Each closed row has a covered one. */
+  async pressRevealedDelete(namePrefix: string) {
+    const row = this.getButton(namePrefix);
+    // Waits for the end of the row's animation.
+    await row.hover();
+    const { x, y, width, height } = await row.boundingBox();
+    await this.page.mouse.click(x + width + 20, y + height / 2);
   }
 }

@@ -63,11 +63,24 @@ test('a swipe deletes a quote, and Undo restores it', async ({ app, page }) => {
   await screens.press('Quote history');
 
   await screens.swipeLeft(PRODUCT_NAME);
-  await page.getByText('Delete', { exact: true }).click();
+  await screens.pressRevealedDelete(PRODUCT_NAME);
 
   await expect(page.getByText('No saved quotes yet')).toBeVisible();
   await screens.press('Undo');
   await expect(screens.getButton(PRODUCT_NAME)).toBeVisible();
+});
+
+test('a swipe closes the row that was open', async ({ app, page }) => {
+  const screens = new QuoteScreens(page);
+  const quotes = [buildQuote(), buildOffer('', { productName: 'Mochila' })];
+  await app.open({ databasePath: await createQuoteDatabase(quotes) });
+  await screens.press('Quote history');
+  await screens.swipeLeft(PRODUCT_NAME);
+  await expect(screens.getButton(PRODUCT_NAME)).not.toBeInViewport({ ratio: 0.9 });
+
+  await screens.swipeLeft('Mochila');
+
+  await expect(screens.getButton(PRODUCT_NAME)).toBeInViewport({ ratio: 0.99 });
 });
 
 test('scrolling the history loads every page', async ({ app, page }) => {
@@ -103,6 +116,29 @@ test('a scenario is duplicated from a new calculation, edited and shown beside i
   await screens.goBack();
   await expect(screens.getButton('Scenarios (1)')).toBeVisible();
 });
+
+for (const { width, visibleCount } of [
+  { width: 390, visibleCount: 3 },
+  { width: 320, visibleCount: 2 },
+]) {
+  test(`the scenario chart and table show ${visibleCount} whole columns at ${width} pt`, async ({
+    app,
+    page,
+  }) => {
+    const quote = buildOffer('', { quantity: 8, unitPrice: '240', salePricePen: '2999' });
+    const { input } = buildOffer('', { quantity: 8, unitPrice: '240', salePricePen: '800' });
+    const scenarios = Array.from({ length: 6 }, () => buildScenario(quote, { input }));
+    await page.setViewportSize({ width, height: 1400 });
+    await app.open({ databasePath: await createQuoteDatabase([quote, ...scenarios]) });
+
+    await new QuoteScreens(page).press(PRODUCT_NAME, 'Scenarios');
+
+    for (const columns of [page.getByLabel(', Cost S/'), page.getByLabel(', Total S/')]) {
+      await expect(columns.nth(visibleCount - 1)).toBeInViewport({ ratio: 0.99 });
+      await expect(columns.nth(visibleCount)).not.toBeInViewport({ ratio: 0.01 });
+    }
+  });
+}
 
 for (const theme of ['light', 'dark'] as const) {
   test(`the quote screens pass axe in the ${theme} theme`, async ({ app, page }) => {

@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import { subDays } from 'date-fns/subDays';
 
 import type { Quote } from '../../src/features/quotes/quote';
@@ -115,6 +117,13 @@ test('failing database', async ({ app, page, language, takeScreenshot }) => {
   await takeScreenshot('save-error', { fullPage: false });
 });
 
+test('unreadable database', async ({ app, takeScreenshot }) => {
+  const databasePath = test.info().outputPath('corrupt.sqlite');
+  await writeFile(databasePath, 'not a SQLite file');
+  await app.open({ databasePath });
+  await takeScreenshot('database-error');
+});
+
 test('history', async ({ page, openQuotes, takeScreenshot }) => {
   const screens = await openQuotes(history);
   await takeScreenshot('home');
@@ -122,6 +131,10 @@ test('history', async ({ page, openQuotes, takeScreenshot }) => {
   await screens.press(screens.text.history.open);
   await screens.swipeLeft('Reloj deportivo');
   await takeScreenshot('history');
+
+  await screens.pressRevealedDelete('Reloj deportivo');
+  await page.getByText(screens.text.deleted.quote).waitFor();
+  await takeScreenshot('history-undo', { fullPage: false });
 
   await screens.press(screens.text.history.supplier);
   await takeScreenshot('history-suppliers', { fullPage: false });
@@ -186,6 +199,20 @@ test('comparison', async ({ openQuotes, takeScreenshot }) => {
 
   await screens.getCompareButton(3).click();
   await takeScreenshot('comparison');
+});
+
+test('comparison from a quote of two products', async ({ openQuotes, takeScreenshot }) => {
+  const screens = await openQuotes(history);
+  await screens.press('Mochila', screens.text.savedQuote.compare);
+  await takeScreenshot('comparison-own-products', { fullPage: false });
+});
+
+test('comparison without a rate', async ({ app, page, language, takeScreenshot }) => {
+  const screens = new QuoteScreens(page, language);
+  await app.open({ databasePath: await createQuoteDatabase(history), isOnline: false });
+  await screens.press(PRODUCT_NAME, screens.text.savedQuote.compare);
+  await screens.getCompareButton(3).click();
+  await takeScreenshot('comparison-no-rate');
 });
 
 test('tied comparison', async ({ openQuotes, takeScreenshot }) => {

@@ -85,7 +85,11 @@ export const quotes: Catalog<typeof source> = {
     profit: 'Profit S/',
     margin: 'Margin',
   },
-  table: { scrollHint: 'Swipe to see more', changed: 'changed', notional: '{{percent}} notional' },
+  table: {
+    scrollHint: 'Swipe to see all {{columnCount}}',
+    changed: 'changed',
+    notional: '{{percent}} notional',
+  },
   recalculation: {
     offer: 'You saved it with the dollar at {{savedRate}}. Today it is at {{currentRate}}.',
     title: "Recalculate at today's rate",
@@ -145,6 +149,11 @@ export const quotes: Catalog<typeof source> = {
     noProducts: {
       title: 'Nothing to compare yet',
       message: 'Save two quotes with the same product name, one for each supplier.',
+    },
+    noRate: {
+      title: 'A rate is needed first',
+      message:
+        'We compare them all at today’s rate, so that the dollar doesn’t pick your supplier.',
     },
     chooseQuotes: 'Choose {{min}} to {{max}} quotes.',
     needsSecondQuote: 'You have only one quote for this product. Add another to compare.',

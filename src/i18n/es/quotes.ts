@@ -83,7 +83,7 @@ export const quotes = {
     margin: 'Margen',
   },
   table: {
-    scrollHint: 'Desliza para ver más',
+    scrollHint: 'Desliza para ver los {{columnCount}}',
     changed: 'cambió',
     notional: '{{percent}} presunto',
   },
@@ -146,6 +146,10 @@ export const quotes = {
     noProducts: {
       title: 'Aún no hay qué comparar',
       message: 'Guarda dos cotizaciones con el mismo nombre de producto, una por proveedor.',
+    },
+    noRate: {
+      title: 'Falta el tipo de cambio',
+      message: 'Comparamos todas al cambio de hoy, para que el dólar no elija al proveedor.',
     },
     chooseQuotes: 'Elige de {{min}} a {{max}} cotizaciones.',
     needsSecondQuote: 'Solo tienes una cotización de este producto. Agrega otra para comparar.',

@@ -29,7 +29,7 @@ export function OfferTable({ comparison }: { comparison: Comparison }) {
   ];
 
   return (
-    <Card>
+    <Card paddingRight="s">
       <FigureTable columns={columns} rows={rows} />
     </Card>
   );

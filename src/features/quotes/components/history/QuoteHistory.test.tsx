@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildOffer, buildScenario } from '../../../../../test/builders/quote';
 import { fillFields } from '../../../../../test/steps/calculator';
@@ -44,6 +44,19 @@ it('lists quotes newest first under their months, with scenarios after their quo
 
   await expectRowNames(ALL_NAMES);
   expect(screen.getByRole('heading', { name: 'March 2025' })).toBeOnTheScreen();
+});
+
+// The "Open history" benchmark depends on this to time SQL instead of the cache.
+it('reads its first page from SQL each time it opens', async () => {
+  const { services } = await renderHistory();
+  await goBack();
+  await act(() => jest.advanceTimersByTimeAsync(1));
+  const execute = jest.spyOn(services.database, 'execute');
+
+  await openHistory();
+
+  await expectRowNames(ALL_NAMES);
+  expect(execute).toHaveBeenCalledWith(expect.stringMatching(/from "quotes".* limit \?$/), [30]);
 });
 
 it('filters by route', async () => {

@@ -68,7 +68,7 @@ export function Scenarios({ family, onOpenScenario }: ScenariosProps) {
         <Banner tone="info" icon={Lightbulb} message={t('scenarios.emptyHint')} />
       )}
       <ScenarioChartCard title={formatName(summarizeQuote(baseQuote))} variants={variants} />
-      <Card paddingVertical="m">
+      <Card paddingVertical="m" paddingRight="s">
         <VariantTable variants={variants} rows={rows} />
       </Card>
       <NewScenarioButton family={family} onOpenScenario={onOpenScenario} />

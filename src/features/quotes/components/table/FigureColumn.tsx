@@ -1,6 +1,6 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Box } from '../../../../components/Box';
 import { Icon } from '../../../../components/Icon';
@@ -8,17 +8,18 @@ import { NumericText } from '../../../../components/NumericText';
 import { Text } from '../../../../components/Text';
 import type { ColorName } from '../../../../theme/theme';
 import type { Cell, Column, Row } from '../../figureTable';
-import { estimateLabelWidth } from '../estimateLabelWidth';
+import { estimateLabelWidth, wrapLabel } from '../columnLayout';
 import { RowBox } from './RowBox';
 
-const MIN_TITLE_WIDTH = 56;
-const MAX_TITLE_WIDTH = 112;
-const TITLE_LINE_COUNT = 3;
+const CELL_PADDING = 6;
+/** Keeps a title readable above short figures. */
+const MIN_TEXT_WIDTH = 60;
+const MAX_TITLE_LINE_COUNT = 3;
 
-/** Fits each word that can start a full line of `title`, so that it wraps between words. */
-function getTitleWidth(title: string): number {
-  const wordWidths = title.split(' ', TITLE_LINE_COUNT - 1).map(estimateLabelWidth);
-  return Math.min(Math.max(MIN_TITLE_WIDTH, ...wordWidths), MAX_TITLE_WIDTH);
+/** Returns the width of a column that can hold any cell of `rows` on one line. */
+export function estimateColumnWidth(rows: readonly Row[], fontScale: number): number {
+  const textWidths = rows.flatMap(({ cells }) => cells.map(({ text }) => estimateLabelWidth(text)));
+  return Math.max(MIN_TEXT_WIDTH, ...textWidths) * fontScale + 2 * CELL_PADDING;
 }
 
 function getCellColor({ isChanged, isLoss }: Cell, isHighlighted: boolean): ColorName {
@@ -29,19 +30,16 @@ function getCellColor({ isChanged, isLoss }: Cell, isHighlighted: boolean): Colo
 
 function CellText({ cell, isHighlighted }: { cell: Cell; isHighlighted: boolean }) {
   const color = getCellColor(cell, isHighlighted);
-  const text = (
-    <NumericText
-      variant={color === 'text' ? 'caption' : 'label'}
-      color={color}
-      paddingHorizontal="s"
-    >
-      {cell.text}
-    </NumericText>
-  );
-  if (!cell.isChanged) return text;
   return (
-    <Box paddingVertical="xs" marginLeft="xxs" borderRadius="pill" backgroundColor="warningMuted">
-      {text}
+    <Box
+      paddingVertical="xs"
+      borderRadius="pill"
+      backgroundColor={cell.isChanged ? 'warningMuted' : 'transparent'}
+      style={styles.cell}
+    >
+      <NumericText variant={color === 'text' ? 'caption' : 'label'} color={color}>
+        {cell.text}
+      </NumericText>
     </Box>
   );
 }
@@ -50,16 +48,19 @@ interface FigureColumnProps {
   column: Column;
   columnIndex: number;
   rows: readonly Row[];
+  width: number;
 }
 
 export function FigureColumn({
   column: { title, highlightLabel },
   columnIndex,
   rows,
+  width,
 }: FigureColumnProps) {
   const { t } = useTranslation('quotes');
   const { fontScale } = useWindowDimensions();
   const isHighlighted = highlightLabel !== undefined;
+  const titleLines = wrapLabel(title, (width - 2 * CELL_PADDING) / fontScale, MAX_TITLE_LINE_COUNT);
 
   function renderCell({ id, cells }: Row) {
     const cell = cells[columnIndex];
@@ -71,7 +72,9 @@ export function FigureColumn({
         accessible
         role="group"
         aria-label={cell.isChanged ? `${label}, ${t('table.changed')}` : label}
-        alignItems="flex-end"
+        flexDirection="row"
+        alignItems="center"
+        justifyContent="flex-end"
       >
         <CellText cell={cell} isHighlighted={isHighlighted} />
       </RowBox>
@@ -80,8 +83,7 @@ export function FigureColumn({
 
   return (
     <Box
-      flexGrow={1}
-      marginLeft={isHighlighted ? 'xxs' : 'none'}
+      width={width}
       borderRadius="small"
       backgroundColor={isHighlighted ? 'positiveMuted' : 'transparent'}
     >
@@ -90,23 +92,34 @@ export function FigureColumn({
         role="heading"
         aria-label={isHighlighted ? `${title}, ${highlightLabel}` : title}
         flexGrow={1}
-        alignItems="flex-end"
         justifyContent="flex-end"
-        gap="xxs"
-        padding="s"
+        paddingVertical="s"
+        paddingLeft={isHighlighted ? 'xs' : 'xxs'}
+        style={styles.title}
       >
-        {isHighlighted && <Icon icon={Trophy} color="positive" size={15} />}
-        <Text
-          variant="label"
-          color={isHighlighted ? 'positive' : 'text'}
-          textAlign="right"
-          numberOfLines={TITLE_LINE_COUNT}
-          style={{ maxWidth: getTitleWidth(title) * fontScale }}
-        >
-          {title}
-        </Text>
+        {isHighlighted && (
+          <Box alignItems="flex-end" marginBottom="xxs">
+            <Icon icon={Trophy} color="positive" size={15} />
+          </Box>
+        )}
+        {titleLines.map((line, index) => (
+          <Text
+            key={index}
+            variant="label"
+            color={isHighlighted ? 'positive' : 'text'}
+            textAlign="right"
+            numberOfLines={1}
+          >
+            {line}
+          </Text>
+        ))}
       </Box>
       {rows.map(renderCell)}
     </Box>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: CELL_PADDING },
+  title: { paddingRight: CELL_PADDING },
+});

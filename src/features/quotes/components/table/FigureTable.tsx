@@ -4,8 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import { Box } from '../../../../components/Box';
 import { Text } from '../../../../components/Text';
 import type { Column, Row } from '../../figureTable';
-import { HorizontalScroller } from '../HorizontalScroller';
-import { FigureColumn } from './FigureColumn';
+import { ColumnScroller } from '../ColumnScroller';
+import { estimateColumnWidth, FigureColumn } from './FigureColumn';
 import { RowBox } from './RowBox';
 
 const LABEL_WIDTH = 88;
@@ -37,10 +37,16 @@ export function FigureTable({ columns, rows }: FigureTableProps) {
     </Box>
   );
   return (
-    <HorizontalScroller fixedContent={rowLabels} columnCount={columns.length}>
-      {columns.map((column, index) => (
-        <FigureColumn key={index} column={column} columnIndex={index} rows={rows} />
-      ))}
-    </HorizontalScroller>
+    <ColumnScroller
+      fixedContent={rowLabels}
+      columnCount={columns.length}
+      minColumnWidth={estimateColumnWidth(rows, fontScale)}
+    >
+      {(width) =>
+        columns.map((column, index) => (
+          <FigureColumn key={index} column={column} columnIndex={index} rows={rows} width={width} />
+        ))
+      }
+    </ColumnScroller>
   );
 }
