@@ -23,6 +23,8 @@ function normalizeEmail(email: string): string {
 export class InMemoryAccounts {
   private accounts: Account[] = [];
   private readonly emailsWithCode = new Set<string>();
+  /** Usernames of deleted accounts, which nobody can take. */
+  private readonly ownerlessUsernames = new Set<string>();
 
   issueCode(email: string): void {
     this.emailsWithCode.add(normalizeEmail(email));
@@ -54,7 +56,13 @@ export class InMemoryAccounts {
     );
   }
 
-  deleteAccount({ id }: Account): void {
+  isUsernameTaken(username: string, caller: Account | undefined): boolean {
+    const owner = this.findByUsername(username);
+    return owner ? owner !== caller : this.ownerlessUsernames.has(username);
+  }
+
+  deleteAccount({ id, heldUsernames }: Account): void {
+    for (const username of heldUsernames) this.ownerlessUsernames.add(username);
     this.accounts = this.accounts.filter((account) => account.id !== id);
   }
 

@@ -30,7 +30,9 @@ export class InMemoryStorefrontApi implements StorefrontApi {
   }
 
   async deleteAccount(): Promise<void> {
-    this.accounts.deleteAccount(await this.getAccount());
+    const account = await this.getAccount();
+    if (account.store) await this.deleteStore();
+    this.accounts.deleteAccount(account);
   }
 
   async getUsernameAvailability(name: string): Promise<ApiSchemas['UsernameAvailability']> {
@@ -38,6 +40,7 @@ export class InMemoryStorefrontApi implements StorefrontApi {
     const username = normalizeUsername(name);
     const reason = findUsernameError(username, caller, this.accounts);
     if (!reason) return { username, available: true, suggestions: [] };
+    if (reason === 'reserved') return { username, available: false, reason, suggestions: [] };
 
     const suggestions = [`${username}-pe`, `tienda-${username}`, `${username}-importa`].filter(
       (suggestion) => !findUsernameError(suggestion, caller, this.accounts),

@@ -25,8 +25,7 @@ export function findUsernameError(
   if (username.length > 30) return 'too_long';
   if (!/^-*[a-z0-9][a-z0-9-]*$/.test(username)) return 'invalid';
   if (RESERVED_USERNAMES.includes(username)) return 'reserved';
-  const owner = accounts.findByUsername(username);
-  return owner && owner !== caller ? 'taken' : undefined;
+  return accounts.isUsernameTaken(username, caller) ? 'taken' : undefined;
 }
 
 /** Returns the store that input describes, or throws the server's error for it. */

@@ -47,6 +47,12 @@ test('stores false and 0, and keeps the fields that an update omits', async ({ s
   expect(await seller.listProducts()).toEqual([{ ...product, stock: 0, visible: false }]);
 });
 
+test('returns the product for an update without changes', async ({ seller }) => {
+  const product = await createProduct(seller);
+
+  expect(await seller.updateProduct(product.id, {})).toEqual(product);
+});
+
 test('clears sourceQuoteId with null', async ({ seller }) => {
   const { id } = await createProduct(seller, { sourceQuoteId: crypto.randomUUID() });
 

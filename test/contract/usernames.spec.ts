@@ -32,6 +32,12 @@ test('suggests alternatives to a taken username', async ({ seller, otherSeller }
   expect(actual.suggestions).toContain(`${username}-pe`);
 });
 
+test('suggests no alternative to a reserved username', async ({ seller }) => {
+  const actual = await seller.getUsernameAvailability('sunat');
+
+  expect(actual.suggestions).toEqual([]);
+});
+
 test('reports a username as available to its owner', async ({ seller }) => {
   const { username } = await seller.saveStore(createStoreInput());
 
@@ -69,5 +75,13 @@ test("holds a deleted store's username for its owner", async ({ seller, otherSel
   await seller.deleteStore();
 
   expect(await seller.getUsernameAvailability(username)).toMatchObject({ available: true });
+  expect(await otherSeller.getUsernameAvailability(username)).toMatchObject({ reason: 'taken' });
+});
+
+test("holds a deleted account's username", async ({ seller, otherSeller }) => {
+  const { username } = await seller.saveStore(createStoreInput({ published: true }));
+
+  await seller.deleteAccount();
+
   expect(await otherSeller.getUsernameAvailability(username)).toMatchObject({ reason: 'taken' });
 });
