@@ -18,7 +18,7 @@ describe('applyCodeEdit', () => {
     ['appends a typed digit', '48', '482', '482'],
     ['deletes a digit', '482913', '48291', '48291'],
     ['ignores a letter', '48', '48a', '48'],
-    ['ignores a seventh digit', '482913', '4829135', '482913'],
+    ['starts a new code with a seventh digit', '482913', '4829135', '5'],
     ['replaces typed digits with a pasted code', '11', '11482 913', '482913'],
     ['replaces a wrong code with a pasted code', '111111', '111111482913', '482913'],
   ])('%s', (_title, previousDigits, text, expected) => {

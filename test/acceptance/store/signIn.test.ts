@@ -69,6 +69,16 @@ it('keeps a wrong code for correction', async () => {
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('090909');
 });
 
+it('does not offer to submit a rejected code again', async () => {
+  await renderEmailForm();
+  await requestCode();
+
+  await typeInField('6-digit code', '090909');
+
+  await screen.findByRole('alert');
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
+});
+
 it('counts the time spent in the background toward the resend delay', async () => {
   const { services } = await renderEmailForm();
   await requestCode();

@@ -32,6 +32,7 @@ export function CodeForm({ email, resendDelaySeconds, onSignedIn }: CodeFormProp
   const [requestCode] = useRequestSignInCodeMutation();
   // A code works once, and autofill can report it twice before the next render.
   const isSubmittedRef = useRef(false);
+  const isCodeRejected = toFailure(failure).code === 'invalid_sign_in_code';
 
   // An effect runs after the pages below have rendered, so they never show the former account.
   useEffect(() => {
@@ -69,11 +70,7 @@ export function CodeForm({ email, resendDelaySeconds, onSignedIn }: CodeFormProp
     <Screen>
       <Box gap="l" padding="s">
         <StepHeading icon={Mail} title={t('code.title')} message={t('code.message', { email })} />
-        <CodeInput
-          digits={digits}
-          hasError={toFailure(failure).code === 'invalid_sign_in_code'}
-          onChangeText={changeText}
-        />
+        <CodeInput digits={digits} hasError={isCodeRejected} onChangeText={changeText} />
         <SignInFailureBanner error={failure} />
         <Box flexDirection="row" alignItems="center" minHeight={24}>
           <ResendButton
@@ -86,7 +83,8 @@ export function CodeForm({ email, resendDelaySeconds, onSignedIn }: CodeFormProp
           label={t('signIn')}
           onPress={() => submitCode(digits)}
           isLoading={isLoading || isSuccess}
-          isDisabled={digits.length < CODE_LENGTH}
+          // Submitting a rejected code again would spend another of its attempts.
+          isDisabled={digits.length < CODE_LENGTH || isCodeRejected}
         />
         <Text variant="caption">{t('code.help')}</Text>
       </Box>

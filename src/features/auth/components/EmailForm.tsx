@@ -83,7 +83,7 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (sentCode: SentCode) => 
         />
         <SignInFailureBanner error={requestError} />
         <Button label={t('email.submit')} onPress={submit} isLoading={isRunning} />
-        <Text variant="caption">{t('email.privacy')}</Text>
+        {heading === 'email' && <Text variant="caption">{t('email.privacy')}</Text>}
       </Box>
     </Screen>
   );
