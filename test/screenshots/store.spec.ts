@@ -60,6 +60,11 @@ test('first use', async ({ app, page, seller, text, serverUrl, takeScreenshot })
   await seller.getPublishToggle().waitFor();
   await page.getByText(text.form.created).waitFor({ state: 'hidden' });
   await takeScreenshot('empty', { fullPage: false });
+
+  await page.route(`${serverUrl}/store`, (route) => route.abort(), { times: 1 });
+  await seller.getPublishToggle().click();
+  await page.getByRole('alert').waitFor();
+  await takeScreenshot('publish-failed', { fullPage: false });
 });
 
 test('products and settings', async ({
@@ -111,7 +116,7 @@ test('editor', async ({ app, page, seller, text, products, serverUrl, takeScreen
   await takeScreenshot('editor-errors');
 
   await seller.addPhotos([Buffer.from('not a photo')]);
-  await seller.getButton(seller.catalog.common.retry).waitFor();
+  await seller.getButton(text.photos.remove).waitFor();
   await page.route(`${serverUrl}/photos`, () => {});
   await seller.addPhotos(products[1].jpegs);
   await takeScreenshot('editor-uploads');

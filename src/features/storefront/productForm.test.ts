@@ -22,7 +22,7 @@ it.each([
 it.each([
   ['pricePen', '-5', 'Enter an amount like 89.90.'],
   ['pricePen', '0.125', 'Use at most 2 decimal places.'],
-  ['pricePen', 'US$ 30', 'This amount is in soles.'],
+  ['pricePen', 'US$ 30', 'Enter this amount in soles.'],
   ['stock', '', 'Enter a whole number from 0 to 1,000,000.'],
   ['stock', '1.000', 'Enter a whole number from 0 to 1,000,000.'],
   ['name', ' ', 'Enter the product’s name.'],

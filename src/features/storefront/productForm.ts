@@ -68,7 +68,8 @@ export function toProductFormValues(product: Product, unitCostPen = ''): Product
     description: product.description,
     pricePen: hasPrice(product.pricePen) ? product.pricePen : '',
     stock: String(product.stock),
-    visible: product.visible,
+    // A product that is hidden for lack of a price becomes visible once it has one.
+    visible: product.visible || !hasPrice(product.pricePen),
     unitCostPen,
     sourceQuoteId: product.sourceQuoteId ?? '',
   };

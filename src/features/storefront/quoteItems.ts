@@ -23,11 +23,29 @@ export function listQuoteItemValues({ id, input }: Quote): QuoteItemValues[] {
   }));
 }
 
-/** Returns the product that already sells item. */
-export function findListedProduct(products: Product[], item: QuoteItemValues): Product | undefined {
-  const itemName = normalizeSearchText(item.name);
-  return products.find(
-    ({ sourceQuoteId, name }) =>
-      sourceQuoteId === item.sourceQuoteId && normalizeSearchText(name) === itemName,
+/**
+ * Returns, for each of a quote's items, the product that already sells it. A renamed product is
+ * identified by its cost, unless several items have that cost.
+ */
+export function findListedProducts(
+  items: QuoteItemValues[],
+  products: Product[],
+  costsByProductId: Record<string, string>,
+): (Product | undefined)[] {
+  const candidates = products.filter(
+    ({ sourceQuoteId }) => sourceQuoteId === items[0]?.sourceQuoteId,
+  );
+  const candidatesByName = new Map(
+    candidates.map((product) => [normalizeSearchText(product.name), product]),
+  );
+
+  function findByCost(cost: string): Product | undefined {
+    const isUnique = items.filter(({ unitCostPen }) => unitCostPen === cost).length === 1;
+    return isUnique ? candidates.find(({ id }) => costsByProductId[id] === cost) : undefined;
+  }
+
+  return items.map(
+    ({ name, unitCostPen }) =>
+      candidatesByName.get(normalizeSearchText(name)) ?? findByCost(unitCostPen),
   );
 }

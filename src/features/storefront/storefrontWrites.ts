@@ -1,4 +1,7 @@
+import isEqual from 'fast-deep-equal';
+
 import { hasErrorCode, type ApiErrorCode } from '../../api/ApiError';
+import type { ApiSchemas } from '../../api/types';
 import type { Product, StorefrontApi } from '../../services/StorefrontApi';
 import type { AppContext } from '../../state/thunk';
 import type { ProductFields } from './product';
@@ -7,18 +10,25 @@ import { deleteProductCosts, saveProductCost } from './productCostRepository';
 export interface ProductSubmission {
   /** Absent for a new product. */
   productId?: string;
+  /** Values that the server is known to hold. An update omits them, to keep another phone's edits. */
+  storedFields?: ProductFields;
   /** The same for every attempt of one editor. */
   idempotencyKey: string;
   fields: ProductFields;
   unitCostPen: string | null;
 }
 
-function replaceFields(api: StorefrontApi, id: string, fields: ProductFields): Promise<Product> {
-  return api.updateProduct(id, { ...fields, sourceQuoteId: fields.sourceQuoteId ?? null });
-}
-
-function hasFields(product: Product, fields: ProductFields): boolean {
-  return JSON.stringify({ ...product, ...fields }) === JSON.stringify(product);
+/** Returns the fields that differ from storedFields, or all of them without it. null clears one. */
+function getChanges(
+  fields: ProductFields,
+  storedFields: ProductFields | undefined,
+): ApiSchemas['ProductChanges'] {
+  const names = Object.keys(fields) as (keyof ProductFields)[];
+  return Object.fromEntries(
+    names
+      .filter((name) => !storedFields || !isEqual(fields[name], storedFields[name]))
+      .map((name) => [name, fields[name] ?? null]),
+  );
 }
 
 /** A repeated idempotencyKey returns the first attempt's product, which lacks later edits. */
@@ -28,16 +38,17 @@ async function createProduct(
   idempotencyKey: string,
 ): Promise<Product> {
   const product = await api.createProduct(fields, idempotencyKey);
-  return hasFields(product, fields) ? product : replaceFields(api, product.id, fields);
+  const changes = getChanges(fields, product);
+  return Object.keys(changes).length === 0 ? product : api.updateProduct(product.id, changes);
 }
 
 /** Sends `fields` to the server, and keeps unitCostPen on the device. */
 export async function saveProduct(
   { services: { storefrontApi, clock }, db }: AppContext,
-  { productId, idempotencyKey, fields, unitCostPen }: ProductSubmission,
+  { productId, storedFields, idempotencyKey, fields, unitCostPen }: ProductSubmission,
 ): Promise<Product> {
   const product = productId
-    ? await replaceFields(storefrontApi, productId, fields)
+    ? await storefrontApi.updateProduct(productId, getChanges(fields, storedFields))
     : await createProduct(storefrontApi, fields, idempotencyKey);
 
   const { id } = product;

@@ -1,9 +1,17 @@
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
+import { toFailure, type Failure } from '../../api/Failure';
 import type { ImagePickerResult, ImagePickerSource, PickedImage } from '../../services/ImagePicker';
 import { useServices } from '../../services/ServicesContext';
 import { useUploadPhotoMutation } from './storefrontMutations';
+
+const REJECTED_FILE_CODES: Failure['code'][] = [
+  'invalid_photo',
+  'payload_too_large',
+  'photo_too_large',
+  'unsupported_photo_format',
+];
 
 /** A photo is stored once it has an id, has failed if it has an error, and is uploading otherwise. */
 export interface FormPhoto {
@@ -22,6 +30,11 @@ export type PhotoList = ReturnType<typeof usePhotoList>;
 
 export function isUploading({ id, error }: FormPhoto): boolean {
   return id === undefined && !error;
+}
+
+/** The server refused the file itself, so a retry cannot succeed. */
+export function isRejected({ error }: FormPhoto): boolean {
+  return REJECTED_FILE_CODES.includes(toFailure(error).code);
 }
 
 /** The photos of a form, cover first. Each one uploads as soon as it is picked. */
@@ -45,6 +58,10 @@ export function usePhotoList(initialIds: string[]) {
     void uploadPhoto({ image, onProgress: (progress) => updatePhoto(key, { progress }) }).then(
       ({ data, error }) => updatePhoto(key, { id: data?.id, error }),
     );
+  }
+
+  function retryUploads(): void {
+    photos.filter((photo) => photo.error && !isRejected(photo)).forEach(startUpload);
   }
 
   async function pickPhotos(source: ImagePickerSource, maxCount: number): Promise<FormPhoto[]> {
@@ -79,17 +96,16 @@ export function usePhotoList(initialIds: string[]) {
     ]);
   }
 
-  const failedPhotos = photos.filter(({ error }) => error);
   return {
     photos,
     storedIds: photos.flatMap(({ id }) => id ?? []),
     hasChanges: photos.map(({ key }) => key).join() !== initialIds.join(),
-    uploadError: failedPhotos[0]?.error,
+    failedPhoto: photos.find(({ error }) => error),
     pickerProblem,
     addPhotos,
     replacePhotos,
     removePhoto,
     setCover,
-    retryUploads: () => failedPhotos.forEach(startUpload),
+    retryUploads,
   };
 }

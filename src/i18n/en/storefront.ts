@@ -89,6 +89,8 @@ export const storefront: Catalog<typeof source> = {
     published: 'Anyone with the link can see it',
     unpublished: 'Your link shows “Store unavailable”',
     neverPublished: 'Nobody can see it yet. Publishing makes @{{username}} permanent.',
+    publishFailed: 'Your store wasn’t published. {{reason}}',
+    unpublishFailed: 'Your store is still published. {{reason}}',
     awaitingRestoration: 'It will show when the suspension ends',
   },
   suspended: {
@@ -128,12 +130,13 @@ export const storefront: Catalog<typeof source> = {
     add: 'Add to my store',
     added: 'Product added to your store',
     saved: 'Product saved',
+    savedHidden: 'Saved as hidden: customers can’t see it',
     missing: 'We couldn’t find this product',
     storeFull: 'Your store is full',
     errors: {
       name: 'Enter the product’s name.',
       amount: 'Enter an amount like 89.90.',
-      currency: 'This amount is in soles.',
+      currency: 'Enter this amount in soles.',
       decimalPlaces: 'Use at most 2 decimal places.',
       stock: 'Enter a whole number from 0 to 1,000,000.',
     },

@@ -86,6 +86,8 @@ export const storefront = {
     published: 'Cualquiera con el enlace puede verla',
     unpublished: 'Tu enlace muestra «Tienda no disponible»',
     neverPublished: 'Aún nadie puede verla. Al publicarla, @{{username}} queda fijo.',
+    publishFailed: 'Tu tienda no se publicó. {{reason}}',
+    unpublishFailed: 'Tu tienda sigue publicada. {{reason}}',
     awaitingRestoration: 'Se verá cuando termine la suspensión',
   },
   suspended: {
@@ -125,6 +127,7 @@ export const storefront = {
     add: 'Agregar a mi tienda',
     added: 'Producto agregado a tu tienda',
     saved: 'Producto guardado',
+    savedHidden: 'Guardado como oculto: tus clientes no lo ven',
     missing: 'No encontramos este producto',
     storeFull: 'Tu tienda está llena',
     errors: {

@@ -61,8 +61,20 @@ it('reverts the publish toggle when the request fails', async () => {
 
   await pressSwitch('Store published');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/^We couldn’t connect/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^Your store is still published/);
   expect(await findDashboard()).toBeChecked();
+});
+
+it('shows no error when the server applied a publish toggle that timed out', async () => {
+  const { api } = await renderStore();
+  const { failResponse } = holdNextResponse(api, 'saveStore');
+
+  await pressSwitch('Store published');
+  await failResponse(createApiError('timeout'));
+  await advanceTimers(100);
+
+  expect(await findDashboard()).not.toBeChecked();
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 it('counts every tap on minus and merges those made during a request', async () => {

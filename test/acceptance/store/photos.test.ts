@@ -60,7 +60,16 @@ it('saves without a refused photo once it is removed', async () => {
   await pressButton('Gallery');
   await screen.findByText(/^We don’t accept HEIC photos/);
 
-  await pressButton('Photo 1, Cover, Not uploaded');
+  await pressButton('Remove photo');
+
+  expect(await savePhotoIds(api)).toEqual([]);
+});
+
+it('removes a stored photo', async () => {
+  const { api } = await renderEditor();
+  await pressButton('Gallery');
+
+  await pressButton('Photo 1, Cover');
   await pressButton('Remove photo');
 
   expect(await savePhotoIds(api)).toEqual([]);

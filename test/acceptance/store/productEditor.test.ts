@@ -9,6 +9,7 @@ import {
   pressSwitch,
   renderStore,
   renderStoreTab,
+  WATCH,
 } from '../../steps/store';
 
 async function renderNewProduct() {
@@ -134,6 +135,55 @@ it('saves a stock of 0 and a hidden state', async () => {
 
   await findDashboard();
   expect(await api.listProducts()).toMatchObject([{ stock: 0, visible: false }]);
+});
+
+it('says that a product without a price was saved hidden', async () => {
+  await renderNewProduct();
+
+  await typeInField('Price', '');
+  await pressButton('Add to my store');
+
+  expect(await screen.findByText(/^Saved as hidden/)).toBeOnTheScreen();
+});
+
+it('makes a product visible when it gets its first price', async () => {
+  const { api } = await renderStore({ products: [{ ...WATCH, pricePen: '0' }] });
+  await pressButton(/^Reloj/);
+
+  await typeInField('Price', '120');
+  await pressButton('Save changes');
+
+  await findDashboard();
+  expect(await api.listProducts()).toMatchObject([{ visible: true }]);
+});
+
+it('keeps the stock that another phone changed while the editor was open', async () => {
+  const { api } = await renderStore();
+  await pressButton(/^Reloj/);
+  await typeInField('Description', 'Sumergible');
+  const [{ id }] = await api.listProducts();
+  await api.updateProduct(id, { stock: 8 });
+
+  await pressButton('Save changes');
+
+  await findDashboard();
+  expect(await api.listProducts()).toMatchObject([{ description: 'Sumergible', stock: 8 }]);
+});
+
+it('restores a price that is typed back after an update timed out', async () => {
+  const { api } = await renderStore();
+  const { failResponse } = holdNextResponse(api, 'updateProduct');
+  await pressButton(/^Reloj/);
+  await typeInField('Price', '130');
+  await pressButton('Save changes');
+  await failResponse(createApiError('timeout'));
+  await screen.findByText(/^The server took too long/);
+
+  await typeInField('Price', '120');
+  await pressButton('Save changes');
+
+  await findDashboard();
+  expect(await api.listProducts()).toMatchObject([{ pricePen: '120.00' }]);
 });
 
 it('completes a deletion that is retried after a timeout', async () => {

@@ -27,6 +27,16 @@ async function sellQuoteItem() {
   await pressButton('Reloj deportivo, Sell in my store');
 }
 
+async function renderNewProductWithSourceQuote() {
+  const items = [buildItem(), buildItem({ productName: 'Mochila', quantity: 4, unitPrice: '10' })];
+  const quote = buildQuote({ input: buildQuoteInput({ items }) });
+  await renderWithQuote(await createSellerServices({ products: [] }), quote);
+  await openTab('Store');
+  await pressButton('Add product');
+  await pressButton('Take it from a quote');
+  await pressButton(/^Reloj deportivo/);
+}
+
 it('continues through sign-in and setup to the prefilled editor', async () => {
   await renderWithQuote(createFakeServices());
 
@@ -64,19 +74,23 @@ it('takes only the cost from the source quote of an existing product', async () 
 });
 
 it('fills a new product from the chosen item of a source quote', async () => {
-  const items = [buildItem(), buildItem({ productName: 'Mochila', quantity: 4, unitPrice: '10' })];
-  const quote = buildQuote({ input: buildQuoteInput({ items }) });
-  await renderWithQuote(await createSellerServices({ products: [] }), quote);
-  await openTab('Store');
-  await pressButton('Add product');
+  await renderNewProductWithSourceQuote();
 
-  await pressButton('Take it from a quote');
-  await pressButton(/^Reloj deportivo/);
   await pressButton('S/ 35.00 · Mochila');
 
   expect(await screen.findByDisplayValue('35.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mochila');
   expect(screen.getByLabelText('Stock')).toHaveDisplayValue('4');
+});
+
+it('replaces the values of an item that was chosen earlier', async () => {
+  await renderNewProductWithSourceQuote();
+  await pressButton(/· Reloj deportivo$/);
+
+  await pressButton('S/ 35.00 · Mochila');
+
+  await screen.findByDisplayValue('35.00');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mochila');
 });
 
 it('removes a source quote that is no longer on the device', async () => {

@@ -36,7 +36,7 @@ export function FormScreen({
 }: FormScreenProps) {
   const { t } = useTranslation('storefront');
   const hasRunningUpload = photoList.photos.some(isUploading);
-  const hasFailedUpload = Boolean(photoList.uploadError);
+  const hasFailedUpload = photoList.failedPhoto !== undefined;
 
   useEffect(() => {
     if (isSaving) Keyboard.dismiss();

@@ -10,11 +10,12 @@ import { ListRow } from '../../../components/ListRow';
 import { TextButton } from '../../../components/TextButton';
 import { getItemName } from '../../calculator/itemText';
 import type { Quote } from '../../quotes/quote';
-import { findListedProduct, listQuoteItemValues, type QuoteItemValues } from '../quoteItems';
+import { findListedProducts, listQuoteItemValues, type QuoteItemValues } from '../quoteItems';
+import { useListProductCostsQuery } from '../storefrontQueries';
 import { useStorefront } from '../useStorefront';
 import type { ProductTarget } from './product-editor/ProductEditor';
 
-const COLLAPSED_ITEM_COUNT = 4;
+const COLLAPSED_ITEM_COUNT = 3;
 
 interface SellInStoreCardProps {
   quote: Quote;
@@ -27,12 +28,14 @@ export function SellInStoreCard({ quote, onOpenEditor, onOpenStore }: SellInStor
   const { t } = useTranslation('storefront');
   const { t: translateCalculator } = useTranslation('calculator');
   const { storefront } = useStorefront();
+  const { data: costs } = useListProductCostsQuery();
   const [isExpanded, setIsExpanded] = useState(false);
   const items = useMemo(() => listQuoteItemValues(quote), [quote]);
+  const listedProducts = findListedProducts(items, storefront?.products ?? [], costs ?? {});
   const shownItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
 
   function renderItem(item: QuoteItemValues, index: number) {
-    const product = findListedProduct(storefront?.products ?? [], item);
+    const product = listedProducts[index];
     return (
       <ListRow
         key={index}

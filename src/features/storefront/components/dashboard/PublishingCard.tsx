@@ -2,21 +2,29 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../../components/Banner';
-import { FailureBanner } from '../../../../components/FailureBanner';
+import { useFailureMessage } from '../../../../i18n/useFailureMessage';
 import type { Store } from '../../../../services/StorefrontApi';
 import { useAppDispatch } from '../../../../state/thunk';
 import { setStorePublished } from '../../pendingChangesSlice';
 import { ToggleCard } from '../ToggleCard';
 
+interface FailedChange {
+  published: boolean;
+  error: unknown;
+}
+
 export function PublishingCard({ store }: { store: Store }) {
-  const { t } = useTranslation('storefront');
+  const { t } = useTranslation(['storefront', 'common']);
   const dispatch = useAppDispatch();
-  const [error, setError] = useState<unknown>(null);
+  const getFailureMessage = useFailureMessage();
+  const [failedChange, setFailedChange] = useState<FailedChange | null>(null);
   const { published, suspended, username, usernameLocked } = store;
 
   function changePublished(isOn: boolean): void {
-    setError(null);
-    dispatch(setStorePublished(store, isOn)).catch(setError);
+    setFailedChange(null);
+    dispatch(setStorePublished(store, isOn)).catch((error: unknown) =>
+      setFailedChange({ published: isOn, error }),
+    );
   }
 
   function getDescription(): string {
@@ -37,7 +45,16 @@ export function PublishingCard({ store }: { store: Store }) {
         isOn={published}
         onChange={changePublished}
       />
-      <FailureBanner error={error} />
+      {/* The refresh after a timeout can show that the server applied the change. */}
+      {failedChange && failedChange.published !== published && (
+        <Banner
+          tone="negative"
+          message={t(published ? 'publishing.unpublishFailed' : 'publishing.publishFailed', {
+            reason: getFailureMessage(failedChange.error),
+          })}
+          action={{ label: t('common:retry'), onPress: () => changePublished(!published) }}
+        />
+      )}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { Box } from '../../../../components/Box';
 import { Button } from '../../../../components/Button';
 import { Sheet } from '../../../../components/Sheet';
 import { Touchable } from '../../../../components/Touchable';
-import { isUploading, type FormPhoto, type PhotoList } from '../../usePhotoList';
+import { isRejected, isUploading, type FormPhoto, type PhotoList } from '../../usePhotoList';
 import { RequestFailureBanner } from '../RequestFailureBanner';
 import { UploadThumbnail } from './UploadThumbnail';
 
@@ -54,7 +54,10 @@ export function PhotoTile({ photo, index, size, photoList }: PhotoTileProps) {
         <Box alignItems="center" paddingBottom="s">
           <UploadThumbnail photo={photo} size={PREVIEW_SIZE} />
         </Box>
-        <RequestFailureBanner error={photo.error} onRetry={photoList.retryUploads} />
+        <RequestFailureBanner
+          error={photo.error}
+          onRetry={isRejected(photo) ? undefined : photoList.retryUploads}
+        />
         {!isCover && <Button icon={Star} label={t('photos.makeCover')} onPress={makeCover} />}
         <Button
           variant="dangerTonal"

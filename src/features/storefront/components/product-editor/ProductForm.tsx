@@ -13,7 +13,6 @@ import { CURRENCY_SYMBOLS } from '../../../../lib/money';
 import type { Product } from '../../../../services/StorefrontApi';
 import {
   createProductFormSchema,
-  NEW_PRODUCT_VALUES,
   parsePenAmount,
   type ProductFormOutput,
   type ProductFormValues,
@@ -38,6 +37,7 @@ export function ProductForm({ product, initialValues }: ProductFormProps) {
   const showToast = useToast();
   const photoList = usePhotoList(product?.photos ?? []);
   const [idempotencyKey] = useState(() => createUuid());
+  const [prefilledValues, setPrefilledValues] = useState<QuoteItemValues>(initialValues);
   const [saveProduct, saving] = useSaveProductMutation();
   const [deleteProduct, deletion] = useDeleteProductMutation();
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
@@ -50,11 +50,15 @@ export function ProductForm({ product, initialValues }: ProductFormProps) {
     const fields = { ...values, photos: photoList.storedIds };
     const { error } = await saveProduct({
       productId: product?.id,
+      // The server may have applied an attempt that failed.
+      storedFields: saving.isError ? undefined : product,
       idempotencyKey,
       fields,
       unitCostPen,
     });
-    if (!error) showToast({ message: t(product ? 'editor.saved' : 'editor.added') });
+    if (error) return;
+    const visibleMessage = t(product ? 'editor.saved' : 'editor.added');
+    showToast({ message: fields.visible ? visibleMessage : t('editor.savedHidden') });
   }
 
   /** Takes the cost of item and, in a new product, whatever else has not been typed. */
@@ -63,8 +67,9 @@ export function ProductForm({ product, initialValues }: ProductFormProps) {
     setValue('unitCostPen', item.unitCostPen, options);
     if (product) return;
     for (const name of ['name', 'pricePen', 'stock'] as const) {
-      if (getValues(name) === NEW_PRODUCT_VALUES[name]) setValue(name, item[name], options);
+      if (getValues(name) === prefilledValues[name]) setValue(name, item[name], options);
     }
+    setPrefilledValues(item);
   }
 
   return (
