@@ -3,7 +3,7 @@ import { saveAccountEmail } from '../../src/features/auth/accountRepository';
 import { saveProductCost } from '../../src/features/storefront/productCostRepository';
 import { createDatabaseFile } from './createDatabaseFile';
 import { toPickedImage } from './renderIllustration';
-import { createUniqueName, signIn } from './signIn';
+import { publishStore } from './store-page/publishStore';
 
 type SellerProduct = ApiSchemas['ProductInput'] & {
   jpegs?: Buffer[];
@@ -12,14 +12,7 @@ type SellerProduct = ApiSchemas['ProductInput'] & {
 
 /** Publishes a store that lists products in order. `app.open(session)` signs in as its owner. */
 export async function createSeller(serverUrl: string, products: SellerProduct[] = []) {
-  const { api, email, token } = await signIn(serverUrl);
-  const store = await api.saveStore({
-    username: createUniqueName('tecno'),
-    name: 'Tecno Sur',
-    contactNumber: '987654321',
-    published: true,
-  });
-
+  const { api, email, token, ...store } = await publishStore(serverUrl);
   const databasePath = await createDatabaseFile(async (db) => {
     await saveAccountEmail(db, email);
     for (const { jpegs = [], unitCostPen, ...fields } of products.toReversed()) {

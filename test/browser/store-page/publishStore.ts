@@ -6,7 +6,7 @@ export async function publishStore(
   serverUrl: string,
   overrides: Partial<ApiSchemas['StoreInput']> = {},
 ) {
-  const { api } = await signIn(serverUrl);
+  const { api, email, token } = await signIn(serverUrl);
   const settings = {
     username: createUniqueName('tecno'),
     name: 'Tecno Sur',
@@ -14,18 +14,20 @@ export async function publishStore(
     published: true,
     ...overrides,
   };
-  const { url } = await api.saveStore(settings);
+  const store = await api.saveStore(settings);
 
   return {
+    ...store,
     api,
-    url,
+    email,
+    token,
     updateSettings: (changes: Partial<ApiSchemas['StoreInput']>) =>
       api.saveStore(Object.assign(settings, changes)),
     /** Creates a product at S/ 89.00 with 10 in stock, unless fields says otherwise. */
     async addProduct(name: string, fields: Partial<ApiSchemas['ProductInput']> = {}) {
       const input = { name, pricePen: '89', stock: 10, ...fields };
       const { id } = await api.createProduct(input, crypto.randomUUID());
-      return { id, url: `${url}/products/${id}` };
+      return { id, url: `${store.url}/products/${id}` };
     },
   };
 }
