@@ -26,6 +26,7 @@ const DEVICE_LIBRARIES = [
       'react-native-get-random-values',
       'react-native-image-picker',
       'react-native-keychain',
+      'react-native-permissions',
       'react-native-share',
       '**/services/native/*',
     ],
