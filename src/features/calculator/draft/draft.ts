@@ -36,6 +36,8 @@ export const draftSchema = quoteInputSchema
     paymentExchangeRate: z.string(),
     sellingFeePct: z.string(),
     rateOverride: z.string(),
+    /** The payment rate as typed, and the rate in use then. Set while `rateOverride` scales it. */
+    unscaledRates: z.object({ rateUsed: z.string(), paymentExchangeRate: z.string() }).optional(),
     /** Null in a new quote, which follows the current rate and settings. */
     storedTerms: storedTermsSchema.nullable(),
   });

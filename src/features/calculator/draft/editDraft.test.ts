@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '../../settings/settingsSchema';
 import { MAX_ITEM_COUNT } from '../quoteInput';
 import { createBlankDraft, createBlankItem } from './createDraft';
-import { applySalePrices, changeRateOverride, insertItem } from './editDraft';
+import { applySalePrices, changePaymentRate, changeRateOverride, insertItem } from './editDraft';
 
 const blankDraft = createBlankDraft(DEFAULT_SETTINGS);
 
@@ -43,5 +43,20 @@ describe('changeRateOverride', () => {
 
   it('restores paymentExchangeRate when the override is cleared', () => {
     expect(typeRateOverride(['4', '']).paymentExchangeRate).toBe('3.600');
+  });
+
+  it('accumulates no rounding error over keystrokes', () => {
+    const draft = ['3', '3.4', '3.42', '3.4', '3', ''].reduce(
+      (current, text) => changeRateOverride(current, text, '3.456'),
+      changePaymentRate(blankDraft, '3.752'),
+    );
+
+    expect(draft.paymentExchangeRate).toBe('3.752');
+  });
+
+  it('scales a paymentExchangeRate that was typed under an override', () => {
+    const draft = changePaymentRate(typeRateOverride(['4']), '4.4');
+
+    expect(changeRateOverride(draft, '', '3.5').paymentExchangeRate).toBe('3.850');
   });
 });

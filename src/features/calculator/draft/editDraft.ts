@@ -60,23 +60,35 @@ export function restoreSalePrices(draft: Draft, previousItems: readonly DraftIte
   );
 }
 
+export function changePaymentRate(draft: Draft, paymentExchangeRate: string): Draft {
+  return { ...draft, paymentExchangeRate, unscaledRates: undefined };
+}
+
+function parseRates(draft: Draft, baseRate: string | null): Draft['unscaledRates'] {
+  const paymentExchangeRate = parseExchangeRate(draft.paymentExchangeRate);
+  const rateUsed = parseExchangeRate(draft.rateOverride) ?? baseRate;
+  return paymentExchangeRate && rateUsed ? { rateUsed, paymentExchangeRate } : undefined;
+}
+
 /** Sets `rateOverride` and scales the payment rate with it. `baseRate` applies while it is unset. */
 export function changeRateOverride(
   draft: Draft,
   rateOverride: string,
   baseRate: string | null,
 ): Draft {
-  const paymentExchangeRate = parseExchangeRate(draft.paymentExchangeRate);
-  const rateUsed = parseExchangeRate(draft.rateOverride) ?? baseRate;
-  const nextRate = parseExchangeRate(rateOverride) ?? baseRate;
-  if (!paymentExchangeRate || !rateUsed || !nextRate) {
+  // Scaling the previous keystroke's result would accumulate rounding errors.
+  const unscaledRates = draft.unscaledRates ?? parseRates(draft, baseRate);
+  const parsedOverride = parseExchangeRate(rateOverride);
+  const nextRate = parsedOverride ?? baseRate;
+  if (!unscaledRates || !nextRate) {
     return { ...draft, rateOverride };
   }
-  const scaledRates = changeExchangeRate({ rateUsed, paymentExchangeRate }, nextRate);
+  const scaledRates = changeExchangeRate(unscaledRates, nextRate);
   return {
     ...draft,
     rateOverride,
     paymentExchangeRate: formatExchangeRateInput(scaledRates.paymentExchangeRate),
+    unscaledRates: parsedOverride ? unscaledRates : undefined,
   };
 }
 

@@ -21,7 +21,7 @@ import type { CalculatorRootState } from '../../draft/createDraftSelectors';
 import type { Draft } from '../../draft/draft';
 import type { FieldPath } from '../../draft/draftFields';
 import { useDraftEditor, useDraftValue } from '../../draft/DraftProvider';
-import { changeRateOverride, getOnlyItemId } from '../../draft/editDraft';
+import { changePaymentRate, changeRateOverride, getOnlyItemId } from '../../draft/editDraft';
 import { useOnRejection } from '../../draft/SubmissionProvider';
 import { MAX_NOTES_LENGTH } from '../../quoteInput';
 import { ItemField, QuoteField } from './DraftFields';
@@ -90,6 +90,7 @@ function ExchangeRateFields() {
         name="paymentExchangeRate"
         hint={t('options.paymentRateHint')}
         placeholder={placeholder}
+        applyText={changePaymentRate}
       />
       <QuoteField
         name="rateOverride"
