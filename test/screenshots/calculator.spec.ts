@@ -1,3 +1,5 @@
+import { en } from '../../src/i18n/en';
+import { es } from '../../src/i18n/es';
 import { CalculatorScreen, THREE_PRODUCTS } from '../browser/CalculatorScreen';
 import { test as base } from './fixtures';
 
@@ -70,6 +72,20 @@ test('several products', async ({ app, calculator, takeScreenshot }) => {
   await takeScreenshot('three-products-solver', VIEWPORT_ONLY);
 });
 
+test('IGV filer', async ({ app, page, language, calculator, takeScreenshot }) => {
+  const { common, settings } = { es, en }[language];
+  await app.open();
+  await page.getByRole('tab', { name: common.tabs.more }).click();
+  await page.getByRole('button', { name: settings.taxRegime.title }).click();
+  await calculator.select(settings.taxRegime.igvFiler.label);
+  await page.getByRole('tab', { name: common.tabs.calculate }).click();
+  await calculator.open('simplified');
+  await calculator.fill({ ...EXEMPT_ORDER, quantity: '40', salePricePen: '120' });
+  await takeScreenshot('igv-filer');
+  await calculator.press(calculator.text.summary.title);
+  await takeScreenshot('igv-filer-summary', VIEWPORT_ONLY);
+});
+
 test('sheets', async ({ app, page, calculator, takeScreenshot }) => {
   const { solver, freight, figures } = calculator.text;
   await app.open();
@@ -106,6 +122,7 @@ test('options, permits and errors', async ({ app, calculator, takeScreenshot }) 
   await calculator.press(calculator.text.bar.incomplete);
   await takeScreenshot('errors');
   await calculator.press(/^¿Celulares|^Phones\?/);
+  await takeScreenshot('permit-warning');
   await calculator.press(calculator.text.options.heading);
   await calculator.fill({
     quantity: '1',
