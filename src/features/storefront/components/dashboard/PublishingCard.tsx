@@ -14,7 +14,7 @@ interface FailedChange {
 }
 
 export function PublishingCard({ store }: { store: Store }) {
-  const { t } = useTranslation(['storefront', 'common']);
+  const { t } = useTranslation('storefront');
   const dispatch = useAppDispatch();
   const getFailureMessage = useFailureMessage();
   const [failedChange, setFailedChange] = useState<FailedChange | null>(null);
@@ -52,7 +52,6 @@ export function PublishingCard({ store }: { store: Store }) {
           message={t(published ? 'publishing.unpublishFailed' : 'publishing.publishFailed', {
             reason: getFailureMessage(failedChange.error),
           })}
-          action={{ label: t('common:retry'), onPress: () => changePublished(!published) }}
         />
       )}
     </>
