@@ -2,7 +2,7 @@
 const CHARACTER_WIDTHS = [
   { pattern: /[\s.,ijlíI]/, width: 3.6 },
   { pattern: /[frt/()]/, width: 5.2 },
-  { pattern: /[mwMW%—]/, width: 12.6 },
+  { pattern: /[mwMW%—…]/, width: 12.6 },
   { pattern: /[a-zá-ü]/, width: 7.9 },
   { pattern: /[\d−+$]/, width: 8.5 },
 ];
@@ -28,18 +28,17 @@ export function fitColumnWidth(
   return visibleCount === 0 ? minColumnWidth : visibleWidth / visibleCount;
 }
 
-/**
- * Breaks `text` at spaces only, where the platform would also break inside a long word.
- * The last line holds the words that remain, so any line can exceed `maxWidth`.
- */
-export function wrapLabel(text: string, maxWidth: number, maxLineCount: number): string[] {
-  const lines: string[] = [];
-  for (const word of text.split(/ +/)) {
-    const extendedLine = [...lines.slice(-1), word].join(' ');
-    const isSameLine =
-      lines.length === maxLineCount || estimateLabelWidth(extendedLine) <= maxWidth;
-    if (isSameLine) lines.splice(-1, 1, extendedLine);
-    else lines.push(word);
+function truncateWord(word: string, maxWidth: number): string {
+  if (estimateLabelWidth(word) <= maxWidth) return word;
+  let prefix = '';
+  for (const character of word) {
+    if (estimateLabelWidth(`${prefix}${character}…`) > maxWidth) break;
+    prefix += character;
   }
-  return lines;
+  return `${prefix}…`;
+}
+
+/** Ends each word wider than `maxWidth` with an ellipsis, so that `text` wraps only between words. */
+export function truncateLongWords(text: string, maxWidth: number): string {
+  return text.replace(/[^ -]+/g, (word) => truncateWord(word, maxWidth));
 }

@@ -8,18 +8,27 @@ import { NumericText } from '../../../../components/NumericText';
 import { Text } from '../../../../components/Text';
 import type { ColorName } from '../../../../theme/theme';
 import type { Cell, Column, Row } from '../../figureTable';
-import { estimateLabelWidth, wrapLabel } from '../columnLayout';
+import { estimateLabelWidth, truncateLongWords } from '../columnLayout';
 import { RowBox } from './RowBox';
 
 const CELL_PADDING = 6;
+/** The least space before a text that has no pill. */
+const MIN_TEXT_GAP = 2;
 /** Keeps a title readable above short figures. */
-const MIN_TEXT_WIDTH = 60;
+const MIN_COLUMN_WIDTH = 70;
 const MAX_TITLE_LINE_COUNT = 3;
+
+function estimateCellWidth({ text, isChanged }: Cell, fontScale: number): number {
+  const leadingSpace = isChanged ? CELL_PADDING : MIN_TEXT_GAP;
+  return leadingSpace + estimateLabelWidth(text) * fontScale + CELL_PADDING;
+}
 
 /** Returns the width of a column that can hold any cell of `rows` on one line. */
 export function estimateColumnWidth(rows: readonly Row[], fontScale: number): number {
-  const textWidths = rows.flatMap(({ cells }) => cells.map(({ text }) => estimateLabelWidth(text)));
-  return Math.max(MIN_TEXT_WIDTH, ...textWidths) * fontScale + 2 * CELL_PADDING;
+  const cellWidths = rows.flatMap(({ cells }) =>
+    cells.map((cell) => estimateCellWidth(cell, fontScale)),
+  );
+  return Math.max(MIN_COLUMN_WIDTH * fontScale, ...cellWidths);
 }
 
 function getCellColor({ isChanged, isLoss }: Cell, isHighlighted: boolean): ColorName {
@@ -35,7 +44,7 @@ function CellText({ cell, isHighlighted }: { cell: Cell; isHighlighted: boolean 
       paddingVertical="xs"
       borderRadius="pill"
       backgroundColor={cell.isChanged ? 'warningMuted' : 'transparent'}
-      style={styles.cell}
+      style={cell.isChanged ? styles.pill : styles.cell}
     >
       <NumericText variant={color === 'text' ? 'caption' : 'label'} color={color}>
         {cell.text}
@@ -60,7 +69,7 @@ export function FigureColumn({
   const { t } = useTranslation('quotes');
   const { fontScale } = useWindowDimensions();
   const isHighlighted = highlightLabel !== undefined;
-  const titleLines = wrapLabel(title, (width - 2 * CELL_PADDING) / fontScale, MAX_TITLE_LINE_COUNT);
+  const titleWidth = (width - CELL_PADDING - MIN_TEXT_GAP) / fontScale;
 
   function renderCell({ id, cells }: Row) {
     const cell = cells[columnIndex];
@@ -94,7 +103,6 @@ export function FigureColumn({
         flexGrow={1}
         justifyContent="flex-end"
         paddingVertical="s"
-        paddingLeft={isHighlighted ? 'xs' : 'xxs'}
         style={styles.title}
       >
         {isHighlighted && (
@@ -102,17 +110,14 @@ export function FigureColumn({
             <Icon icon={Trophy} color="positive" size={15} />
           </Box>
         )}
-        {titleLines.map((line, index) => (
-          <Text
-            key={index}
-            variant="label"
-            color={isHighlighted ? 'positive' : 'text'}
-            textAlign="right"
-            numberOfLines={1}
-          >
-            {line}
-          </Text>
-        ))}
+        <Text
+          variant="label"
+          color={isHighlighted ? 'positive' : 'text'}
+          textAlign="right"
+          numberOfLines={MAX_TITLE_LINE_COUNT}
+        >
+          {truncateLongWords(title, titleWidth)}
+        </Text>
       </Box>
       {rows.map(renderCell)}
     </Box>
@@ -120,6 +125,7 @@ export function FigureColumn({
 }
 
 const styles = StyleSheet.create({
-  cell: { paddingHorizontal: CELL_PADDING },
-  title: { paddingRight: CELL_PADDING },
+  cell: { paddingRight: CELL_PADDING },
+  pill: { paddingHorizontal: CELL_PADDING },
+  title: { paddingLeft: MIN_TEXT_GAP, paddingRight: CELL_PADDING },
 });
