@@ -227,7 +227,7 @@ export const calculator: Catalog<typeof source> = {
     statutoryRates:
       'In {{year}} the law sets IGV at {{igvPct}}\u00a0% and IPM at {{ipmPct}}\u00a0%. The total is the same 18\u00a0%.',
     credit:
-      'Of what you pay at customs, {{amount}} of IGV and IPM is a tax credit and not part of your cost.',
+      '{{amount}} of IGV and IPM is a tax credit: you pay it at customs, but it is not part of your cost.',
   },
   formulas: {
     cif: 'FOB {{fob}} + freight {{freight}} + insurance {{insurance}}',

@@ -227,7 +227,7 @@ export const calculator = {
     statutoryRates:
       'En {{year}} la ley fija el IGV en {{igvPct}}\u00a0% y el IPM en {{ipmPct}}\u00a0%. El total es el mismo 18\u00a0%.',
     credit:
-      'De lo que pagas en aduana, {{amount}} de IGV e IPM son crédito fiscal y no entran en tu costo.',
+      '{{amount}} de IGV e IPM son crédito fiscal: los pagas en aduana, pero no entran en tu costo.',
   },
   formulas: {
     cif: 'FOB {{fob}} + flete {{freight}} + seguro {{insurance}}',
