@@ -4,6 +4,7 @@ import { showSystemDialog } from '../device/systemState';
 
 export const device: Device = {
   getLocale: () => navigator.language,
+  mayPauseTimers: () => false,
   async openUrl(url) {
     if (await showSystemDialog({ title: 'Open link', message: url, confirmLabel: 'Open' })) {
       window.open(url, '_blank', 'noopener');

@@ -1,11 +1,12 @@
 import { createApiError } from '../../../test/fakes/createApiError';
+import { FakeDevice } from '../../../test/fakes/FakeDevice';
 import { FakeTracker, KNOWN_TRACKING_NUMBER } from '../../../test/fakes/FakeTracker';
 import { lookUpShipment } from './lookUpShipment';
 
-function startFailingLookup(error) {
+function startFailingLookup(error, device = new FakeDevice()) {
   const tracker = new FakeTracker();
   tracker.error = error;
-  const lookup = lookUpShipment(tracker, KNOWN_TRACKING_NUMBER, {
+  const lookup = lookUpShipment({ tracker, device }, KNOWN_TRACKING_NUMBER, {
     language: 'es',
     mode: 'standard',
   });
@@ -23,6 +24,18 @@ it('retries tracking_busy after retryAfterSeconds', async () => {
 
   expect(await result).toMatchObject({ trackingNumber: KNOWN_TRACKING_NUMBER });
   expect(tracker.lookups).toHaveLength(2);
+});
+
+it('rejects tracking_busy without starting a timer while timers are paused', async () => {
+  const device = new FakeDevice();
+  device.areTimersPaused = true;
+  const error = createApiError('tracking_busy', { retryAfterSeconds: 4 });
+
+  const { result } = startFailingLookup(error, device);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(jest.getTimerCount()).toBe(0);
+  expect(await result).toBe(error);
 });
 
 it.each([

@@ -51,7 +51,7 @@ async function fetchShipment(
   options: LookupOptions,
 ): Promise<{ staleReason: ApiErrorCode | null; hasResult: boolean }> {
   try {
-    const tracked = await lookUpShipment(services.tracker, trackingNumber, options);
+    const tracked = await lookUpShipment(services, trackingNumber, options);
     await applyTrackedShipment(db, tracked);
     return { staleReason: tracked.staleReason ?? null, hasResult: true };
   } catch (error) {

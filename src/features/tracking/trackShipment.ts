@@ -11,7 +11,7 @@ export async function trackShipment(
 ): Promise<string> {
   const saved = await findShipmentByNumber(db, trackingNumber);
   if (saved) return saved.id;
-  const tracked = await lookUpShipment(services.tracker, trackingNumber, {
+  const tracked = await lookUpShipment(services, trackingNumber, {
     language,
     mode: 'standard',
   });

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { device } from './device';
 
@@ -8,6 +8,20 @@ it('returns the default locale of Intl', () => {
 
   expect(device.getLocale()).toBe('es-PE');
 });
+
+it.each([
+  { platform: 'android', state: 'background', expected: true },
+  { platform: 'android', state: 'active', expected: false },
+  { platform: 'ios', state: 'background', expected: false },
+])(
+  'returns $expected from mayPauseTimers on $platform in state $state',
+  ({ platform, state, expected }) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    AppState.currentState = state;
+
+    expect(device.mayPauseTimers()).toBe(expected);
+  },
+);
 
 it('opens a URL through the system', async () => {
   await device.openUrl('https://arribo.example/@rosa');
