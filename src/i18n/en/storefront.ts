@@ -154,7 +154,7 @@ export const storefront: Catalog<typeof source> = {
     progress: 'Uploading: {{percent}} %',
     failed: 'Not uploaded',
     uploading: 'Uploading photos…',
-    blocksSaving: 'A photo wasn’t uploaded. Retry or remove it to save.',
+    blocksSaving: 'A photo wasn’t uploaded. Check it before saving.',
     problems: {
       permissionDenied:
         'Arribo isn’t allowed to use your camera or photos. You can allow it in settings.',

@@ -151,7 +151,7 @@ export const storefront = {
     progress: 'Subiendo: {{percent}} %',
     failed: 'No se subió',
     uploading: 'Subiendo fotos…',
-    blocksSaving: 'Una foto no se subió. Reintenta o quítala para guardar.',
+    blocksSaving: 'Una foto no se subió. Revísala para poder guardar.',
     problems: {
       permissionDenied:
         'Arribo no tiene permiso para usar tu cámara o tus fotos. Puedes darlo en los ajustes.',

@@ -1,5 +1,4 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import Headphones from 'lucide-react-native/icons/headphones';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Tag from 'lucide-react-native/icons/tag';
@@ -18,6 +17,7 @@ import { searchProducts } from '../../product';
 import type { Storefront } from '../../store';
 import { useListProductCostsQuery } from '../../storefrontQueries';
 import { ConnectionBanner } from './ConnectionBanner';
+import { FirstProductCard } from './FirstProductCard';
 import { ProductRow } from './ProductRow';
 import { PublishingCard } from './PublishingCard';
 import { StoreHero } from './StoreHero';
@@ -61,7 +61,7 @@ export function StoreDashboard({
   }
 
   const header = (
-    <Box gap="m" paddingTop="xs" paddingBottom={matches.length > 0 ? 'm' : 'none'}>
+    <Box gap="m" paddingTop="xs" paddingBottom="m">
       <ConnectionBanner error={refreshError} onRetry={onRefresh} />
       {/* Without these cards, the matches fit above the keyboard. */}
       {!isSearching && (
@@ -87,12 +87,7 @@ export function StoreDashboard({
       message={t('products.noMatchMessage')}
     />
   ) : (
-    <EmptyState
-      icons={[Headphones, Tag]}
-      title={t('products.emptyTitle')}
-      message={t('products.emptyMessage')}
-      action={{ label: t('products.addFirst'), onPress: addProduct }}
-    />
+    <FirstProductCard onAddProduct={addProduct} />
   );
 
   return (
