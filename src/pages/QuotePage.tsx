@@ -1,3 +1,4 @@
+import { hasSalePrice } from '../features/calculator/saleTerms';
 import { QuoteEditor } from '../features/quotes/components/editor/QuoteEditor';
 import { RecalculationOffer } from '../features/quotes/components/editor/RecalculationOffer';
 import { SavedQuoteActions } from '../features/quotes/components/editor/SavedQuoteActions';
@@ -32,6 +33,21 @@ function SavedQuote({ family, navigation }: SavedQuoteProps) {
     else navigation.navigate('ComparisonQuotes', { productName, originQuoteId: quoteId });
   }
 
+  const sellCard = !isScenario && (
+    <SellInStoreCard
+      quote={quote}
+      onOpenEditor={(target) => navigation.navigate('ProductEditor', target)}
+      onOpenStore={() =>
+        navigation.popTo('Tabs', {
+          screen: 'StoreTab',
+          params: { screen: 'Store', pop: true },
+        })
+      }
+    />
+  );
+  // A private buyer sets no selling price, and sees the offer only at the end.
+  const isForSale = quote.input.items.some(hasSalePrice);
+
   const aboveForm = isScenario ? (
     <SavedScenarioCard family={family} onOpenScenarios={showScenarios} />
   ) : (
@@ -44,6 +60,7 @@ function SavedQuote({ family, navigation }: SavedQuoteProps) {
         onRepeatOrder={() => navigation.navigate('QuoteCopy', { quoteId, kind: 'repeatOrder' })}
       />
       <RecalculationOffer family={family} />
+      {isForSale && sellCard}
     </>
   );
 
@@ -60,18 +77,7 @@ function SavedQuote({ family, navigation }: SavedQuoteProps) {
       aboveForm={aboveForm}
       belowResults={
         <>
-          {!isScenario && (
-            <SellInStoreCard
-              quote={quote}
-              onOpenEditor={(target) => navigation.navigate('ProductEditor', target)}
-              onOpenStore={() =>
-                navigation.popTo('Tabs', {
-                  screen: 'StoreTab',
-                  params: { screen: 'Store', pop: true },
-                })
-              }
-            />
-          )}
+          {!isForSale && sellCard}
           <LinkedShipmentCard
             quoteId={quoteId}
             onOpenShipment={(shipmentId) => navigation.navigate('ShipmentDetail', { shipmentId })}
