@@ -17,6 +17,8 @@ const MIN_TEXT_GAP = 2;
 /** Keeps a title readable above short figures. */
 const MIN_COLUMN_WIDTH = 70;
 const MAX_TITLE_LINE_COUNT = 3;
+/** Separates a title from the previous one, unless one of its words needs the room. */
+const TITLE_GAP = 10;
 
 function estimateCellWidth({ text, isChanged }: Cell, fontScale: number): number {
   const leadingSpace = isChanged ? CELL_PADDING : MIN_TEXT_GAP;
@@ -70,6 +72,9 @@ export function FigureColumn({
   const { fontScale } = useWindowDimensions();
   const isHighlighted = highlightLabel !== undefined;
   const titleWidth = (width - CELL_PADDING - MIN_TEXT_GAP) / fontScale;
+  const hasWideWord = title
+    .split(' ')
+    .some((word) => estimateLabelWidth(word) > titleWidth - TITLE_GAP);
 
   function renderCell({ id, cells }: Row) {
     const cell = cells[columnIndex];
@@ -103,7 +108,7 @@ export function FigureColumn({
         flexGrow={1}
         justifyContent="flex-end"
         paddingVertical="s"
-        style={styles.title}
+        style={[styles.cell, { paddingLeft: hasWideWord ? MIN_TEXT_GAP : TITLE_GAP }]}
       >
         {isHighlighted && (
           <Box alignItems="flex-end" marginBottom="xxs">
@@ -127,5 +132,4 @@ export function FigureColumn({
 const styles = StyleSheet.create({
   cell: { paddingRight: CELL_PADDING },
   pill: { paddingHorizontal: CELL_PADDING },
-  title: { paddingLeft: MIN_TEXT_GAP, paddingRight: CELL_PADDING },
 });
