@@ -53,7 +53,9 @@ export const { selectSession } = sessionSlice.selectors;
 
 export function loadSession(): Thunk<Promise<void>> {
   return async (dispatch, _getState, { services, db }) => {
-    const [token, email] = await Promise.all([services.tokenStorage.read(), findAccountEmail(db)]);
+    // An unreadable keychain costs a sign-in, and must not keep the rest of the app from starting.
+    const token = await services.tokenStorage.read().catch(() => null);
+    const email = await findAccountEmail(db);
     dispatch(sessionSlice.actions.restoreSession({ hasToken: token !== null, email }));
   };
 }

@@ -30,6 +30,15 @@ async function signOut() {
   await screen.findByText('Sell what you import');
 }
 
+it('starts the app when the keychain cannot be read', async () => {
+  const { services, restartApp } = await renderStore();
+  jest.spyOn(services.tokenStorage, 'read').mockRejectedValue(new Error('keystore is locked'));
+
+  await restartApp();
+
+  expect(screen.getByRole('heading', { name: 'Calculate' })).toBeOnTheScreen();
+});
+
 it('keeps the session across a restart', async () => {
   const { restartApp } = await renderStore();
 
