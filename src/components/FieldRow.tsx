@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Box } from './Box';
+import { useFontScale } from './fontScale';
 
 const DEFAULT_MIN_WIDTH = 120;
 
@@ -13,7 +13,7 @@ interface FieldRowProps {
 
 /** Sets fields side by side, and stacks them on a narrow screen or with large text. */
 export function FieldRow({ children, minWidths = [] }: FieldRowProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const fields = Children.toArray(children).filter(isValidElement);
   return (
     <Box flexDirection="row" flexWrap="wrap" gap="m">

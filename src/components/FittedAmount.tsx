@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTheme, type ColorName } from '../theme/theme';
+import { useFontScale } from './fontScale';
 import { NumericText } from './NumericText';
 
 /** An upper bound of the mean character width in an amount set in Inter Bold, in em. */
@@ -17,7 +18,7 @@ interface FittedAmountProps {
 /** An amount that shrinks to fit on one line. Its parent must set its width, as a column does. */
 export function FittedAmount({ children, variant, color = 'text', textAlign }: FittedAmountProps) {
   const { fontSize, letterSpacing } = useTheme().textVariants[variant];
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale(variant);
   const [availableWidth, setAvailableWidth] = useState(0);
   const fullWidth = children.length * CHARACTER_WIDTH_EM * fontSize * fontScale;
   const scale = availableWidth > 0 ? Math.min(1, availableWidth / fullWidth) : 1;

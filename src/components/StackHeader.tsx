@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, type ReactNode } from 'react';
 
 import { Box } from './Box';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from './fontScale';
 
 interface StackHeaderProps {
   title: string;
@@ -15,7 +16,7 @@ export function StackHeader({ title, actions }: StackHeaderProps) {
   useLayoutEffect(() => {
     const renderActions = () => (
       <Box flexDirection="row" alignItems="center" paddingHorizontal="s">
-        {actions}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{actions}</MaxFontScaleContext>
       </Box>
     );
     navigation.setOptions({ title, headerRight: actions ? renderActions : undefined });

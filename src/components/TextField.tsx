@@ -15,6 +15,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { fonts, useTheme } from '../theme/theme';
 import { Box } from './Box';
+import { useFontScale } from './fontScale';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { ThemedTextInput, type TextInputHandle } from './ThemedTextInput';
@@ -22,6 +23,7 @@ import { Touchable } from './Touchable';
 
 /** Extends upward, so that a tap on the value below still focuses the input. */
 const EXPLAIN_HIT_SLOP = { top: 18, bottom: 2, left: 10, right: 10 };
+const MULTILINE_MIN_HEIGHT = 72;
 
 export interface TextFieldHandle {
   focus(): void;
@@ -87,6 +89,7 @@ export function TextField({
 }: TextFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   const inputRef = useRef<TextInputHandle>(null);
   const [isFocused, setIsFocused] = useState(false);
   const focus = () => inputRef.current?.focus();
@@ -136,7 +139,9 @@ export function TextField({
                 onBlur?.(event);
               }}
               style={
-                multiline ? styles.multiline : [styles.singleLine, value !== '' && styles.value]
+                multiline
+                  ? [styles.multiline, { minHeight: MULTILINE_MIN_HEIGHT * fontScale }]
+                  : [styles.singleLine, value !== '' && styles.value]
               }
             />
             {suffix !== undefined && <Text color="textMuted">{suffix}</Text>}
@@ -168,5 +173,5 @@ const styles = StyleSheet.create({
   },
   value: { fontFamily: fonts.semiBold, fontSize: 16 },
   singleLine: { minHeight: 22 },
-  multiline: { minHeight: 72, paddingTop: 2, textAlignVertical: 'top' },
+  multiline: { paddingTop: 2, textAlignVertical: 'top' },
 });

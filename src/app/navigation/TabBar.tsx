@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Box } from '../../components/Box';
+import { MAX_BAR_FONT_SCALE } from '../../components/fontScale';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -53,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               <Icon icon={icon} color={color} size={21} />
             </Box>
-            <Text variant="tab" color={color} maxFontSizeMultiplier={1.2}>
+            <Text variant="tab" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {t(`tabs.${labelKey}`)}
             </Text>
           </Touchable>

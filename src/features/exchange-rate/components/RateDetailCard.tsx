@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { Box } from '../../../components/Box';
 import { FittedAmount } from '../../../components/FittedAmount';
+import { useIsLargeText } from '../../../components/fontScale';
 import { HeroCard } from '../../../components/HeroCard';
 import { SplitRow } from '../../../components/SplitRow';
 import { Stat } from '../../../components/Stat';
@@ -19,6 +20,7 @@ export function RateDetailCard() {
   const { t } = useTranslation('exchangeRate');
   const { formatDate, formatDayAndTime } = useDateFormat();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const snapshot = useSelector(selectCurrentRate);
   if (!snapshot) return <PendingRateCard />;
 
@@ -26,7 +28,7 @@ export function RateDetailCard() {
   return (
     <HeroCard>
       <SplitRow alignItems="flex-end">
-        <Box flexGrow={1} flexBasis={140}>
+        <Box flexGrow={1} flexBasis={isLargeText ? '100%' : 140}>
           <Text variant="caption" color="onHeroMuted">
             {isManualRate(snapshot) ? t('manual.label') : t('sell')}
           </Text>
@@ -40,7 +42,7 @@ export function RateDetailCard() {
             label={t('buy')}
             value={formatRateInSoles(buyRate)}
             valueVariant="amount"
-            textAlign="right"
+            textAlign={isLargeText ? 'left' : 'right'}
           />
         )}
       </SplitRow>

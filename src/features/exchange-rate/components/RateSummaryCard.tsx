@@ -65,7 +65,7 @@ export function RateSummaryCard({ onPress }: { onPress: () => void }) {
           <Sparkline />
         </Box>
         <SplitRow minHeight={24}>
-          <Text variant="caption" color="onHeroMuted">
+          <Text variant="caption" color="onHeroMuted" flexShrink={1}>
             {sourceAndAge}
           </Text>
           <DailyChangeBadge />

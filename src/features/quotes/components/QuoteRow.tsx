@@ -1,7 +1,7 @@
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
-import { useWindowDimensions } from 'react-native';
 
 import { Box } from '../../../components/Box';
+import { useFontScale, useIsLargeText } from '../../../components/fontScale';
 import { Icon } from '../../../components/Icon';
 import { NumericText } from '../../../components/NumericText';
 import { SplitRow } from '../../../components/SplitRow';
@@ -23,7 +23,9 @@ interface QuoteRowContentProps {
 
 export function QuoteRowContent({ quote, isNested = false }: QuoteRowContentProps) {
   const { formatName, formatDetails, formatMargin } = useQuoteLabels();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
+  const Figures = isLargeText ? SplitRow : Box;
   const textVariant = isNested ? undefined : 'bodyStrong';
   return (
     <Box flexDirection="row" alignItems="center" gap="s" paddingVertical={isNested ? 's' : 'm'}>
@@ -33,18 +35,18 @@ export function QuoteRowContent({ quote, isNested = false }: QuoteRowContentProp
           <Text variant={textVariant} numberOfLines={2}>
             {formatName(quote)}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={isLargeText ? 2 : 1}>
             {formatDetails(quote)}
           </Text>
         </Box>
-        <Box alignItems="flex-end">
+        <Figures alignItems="flex-end" width={isLargeText ? '100%' : undefined}>
           <NumericText variant={textVariant}>{formatPen(quote.totalCostPen)}</NumericText>
           {quote.marginPct !== null && (
             <NumericText variant="label" color={isLoss(quote.marginPct) ? 'negative' : 'positive'}>
               {formatMargin(quote)}
             </NumericText>
           )}
-        </Box>
+        </Figures>
       </SplitRow>
     </Box>
   );

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { Badge } from '../../../components/Badge';
 import { Box } from '../../../components/Box';
 import { Card } from '../../../components/Card';
+import { useIsLargeText } from '../../../components/fontScale';
 import { IconTile } from '../../../components/IconTile';
 import { SplitRow } from '../../../components/SplitRow';
 import { SwipeableRow } from '../../../components/SwipeableRow';
@@ -51,6 +52,7 @@ export function ShipmentCard({ shipment, now, onOpen, onDelete }: ShipmentCardPr
   const { borderRadii } = useTheme();
   const { formatDate, formatAge } = useDateFormat();
   const isOnline = useSelector(selectIsOnline);
+  const isLargeText = useIsLargeText();
   const formatTimestamp = useTimestampFormat();
 
   const { id, statusDescription, lastEventTimestamp } = shipment;
@@ -102,7 +104,7 @@ export function ShipmentCard({ shipment, now, onOpen, onDelete }: ShipmentCardPr
         </Box>
         <StageProgress stage={stage} color={tones[tone].foreground} trackColor="surfaceMuted" />
         {summary !== '' && (
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={isLargeText ? 4 : 2}>
             {summary}
           </Text>
         )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
 import { Box } from '../../../components/Box';
+import { useIsLargeText } from '../../../components/fontScale';
 import { HeroCard } from '../../../components/HeroCard';
 import { SplitRow } from '../../../components/SplitRow';
 import { Stat } from '../../../components/Stat';
@@ -18,6 +19,7 @@ function capitalize(text: string): string {
 export function ShipmentHero({ shipment, now }: { shipment: Shipment; now: Date }) {
   const { t } = useTranslation('tracking');
   const { formatDate } = useDateFormat();
+  const isLargeText = useIsLargeText();
   const { origin, destination } = shipment;
   const stage = getShipmentStage(shipment);
   const stageLabel = t(`stages.${stage}.label`);
@@ -45,14 +47,18 @@ export function ShipmentHero({ shipment, now }: { shipment: Shipment; now: Date 
         trackColor="heroRaised"
       />
       {(origin !== null || destination !== null) && (
-        <SplitRow flexWrap="nowrap" alignItems="flex-start">
+        <SplitRow
+          flexDirection={isLargeText ? 'column' : 'row'}
+          flexWrap="nowrap"
+          alignItems="flex-start"
+        >
           {origin !== null && <Stat isOnHero label={t('detail.origin')} value={origin} />}
           {destination !== null && (
             <Stat
               isOnHero
               label={t('detail.destination')}
               value={destination}
-              textAlign={origin === null ? 'left' : 'right'}
+              textAlign={origin === null || isLargeText ? 'left' : 'right'}
             />
           )}
         </SplitRow>

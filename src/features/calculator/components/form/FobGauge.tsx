@@ -28,7 +28,7 @@ function FobAmount() {
   const fobUsd = useFobUsd();
   const limit = formatQuantity(Number(FOB_LIMITS_USD[useDraftEditor().route]));
   return (
-    <NumericText variant="label" color={fobUsd ? 'text' : 'textMuted'}>
+    <NumericText variant="label" color={fobUsd ? 'text' : 'textMuted'} flexShrink={1}>
       {fobUsd
         ? t('gauge.amount', { amount: formatUsd(fobUsd), limit })
         : t('gauge.limit', { limit })}

@@ -160,7 +160,7 @@ export function MoreOptionsCard() {
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <Box flexDirection="row" alignItems="center" gap="m" minHeight={56}>
+        <Box flexDirection="row" alignItems="center" gap="m" minHeight={56} paddingVertical="s">
           <Icon icon={SlidersHorizontal} color="primary" size={18} />
           <SplitRow flex={1}>
             <Text variant="bodyStrong">{t('options.heading')}</Text>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Box } from '../../../../components/Box';
 import { Card } from '../../../../components/Card';
+import { useIsLargeText } from '../../../../components/fontScale';
 import { CardHeading } from '../../../../components/Heading';
 import { NumericText } from '../../../../components/NumericText';
 import { Text } from '../../../../components/Text';
@@ -21,6 +22,7 @@ const COMPONENT_COLORS: Record<CostComponent, ColorName> = {
 
 export function CostCompositionCard({ input, result }: CalculatedQuote) {
   const { t } = useTranslation('calculator');
+  const isLargeText = useIsLargeText();
   const shares = listCostShares(result);
   return (
     <Card>
@@ -51,7 +53,14 @@ export function CostCompositionCard({ input, result }: CalculatedQuote) {
       </Box>
       <Box gap="s">
         {shares.map(({ component, amountPen, percent }) => (
-          <Box key={component} accessible flexDirection="row" alignItems="center" gap="s">
+          <Box
+            key={component}
+            accessible
+            flexDirection="row"
+            flexWrap="wrap"
+            alignItems="center"
+            columnGap="s"
+          >
             <Box
               width={10}
               height={10}
@@ -64,7 +73,11 @@ export function CostCompositionCard({ input, result }: CalculatedQuote) {
               </Text>
               <NumericText variant="label">{formatPercent(percent, 0)}</NumericText>
             </Box>
-            <NumericText variant="label">{formatPen(amountPen)}</NumericText>
+            <Box width={isLargeText ? '100%' : undefined}>
+              <NumericText variant="label" textAlign="right">
+                {formatPen(amountPen)}
+              </NumericText>
+            </Box>
           </Box>
         ))}
       </Box>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '../../../../components/Box';
+import { useIsLargeText } from '../../../../components/fontScale';
 import { SectionHeading } from '../../../../components/Heading';
 import { ListCard } from '../../../../components/ListCard';
 import { NumericText } from '../../../../components/NumericText';
@@ -28,15 +29,16 @@ interface ItemResultRowProps {
 
 function ItemResultRow({ name, item, itemResult, shownSharePen, rateUsed }: ItemResultRowProps) {
   const { t } = useTranslation('calculator');
+  const isLargeText = useIsLargeText();
   const { unitCostPen, marginUnitPen, marginPct } = itemResult;
   return (
     <Box accessible gap="xxs" paddingVertical="m">
-      <Box flexDirection="row" gap="m">
-        <Text variant="bodyStrong" flex={1}>
+      <SplitRow alignItems="flex-start">
+        <Text variant="bodyStrong" flexGrow={1} flexShrink={1} flexBasis={isLargeText ? 'auto' : 0}>
           {name}
         </Text>
         <NumericText variant="bodyStrong">{formatPen(shownSharePen)}</NumericText>
-      </Box>
+      </SplitRow>
       <SplitRow>
         <NumericText variant="caption">
           {t('itemResults.cost', {

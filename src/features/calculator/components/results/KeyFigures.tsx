@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 
+import { useFontScale } from '../../../../components/fontScale';
 import { Stat } from '../../../../components/Stat';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
@@ -42,7 +43,8 @@ function CostAndMargin() {
   const { t } = useTranslation('calculator');
   const totals = useSelector(useDraftEditor().selectTotals);
   const hasOneItem = useDraftValue((draft) => draft.items.length === 1);
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   if (!totals) {
     return <MissingResultMessage />;
   }
@@ -79,7 +81,7 @@ export function KeyFigures({ onShowBreakdown }: { onShowBreakdown: () => void })
   const store = useStore<CalculatorRootState>();
   const { selectParsedDraft } = useDraftEditor();
   const { setRejectedFields } = useSubmission();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   function showDetails(): void {
     const { input, invalidFields } = selectParsedDraft(store.getState());

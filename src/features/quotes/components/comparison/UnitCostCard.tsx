@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Box } from '../../../../components/Box';
 import { Card } from '../../../../components/Card';
+import { useIsLargeText } from '../../../../components/fontScale';
 import { CardHeading } from '../../../../components/Heading';
 import { NumericText } from '../../../../components/NumericText';
+import { SplitRow } from '../../../../components/SplitRow';
 import { Text } from '../../../../components/Text';
 import { formatPen } from '../../../../lib/money';
 import type { Comparison } from '../../comparison/compareSuppliers';
@@ -14,6 +16,7 @@ const BAR_HEIGHT = 10;
 export function UnitCostCard({ comparison }: { comparison: Comparison }) {
   const { t } = useTranslation('calculator');
   const { formatSupplier } = useComparisonText(comparison);
+  const isLargeText = useIsLargeText();
   const { productName, offers, winners } = comparison;
   const maxCostPen = Math.max(...offers.map((offer) => Number(offer.unitCostPen))) || 1;
   const hasBothRoutes = new Set(offers.map((offer) => offer.route)).size > 1;
@@ -26,13 +29,13 @@ export function UnitCostCard({ comparison }: { comparison: Comparison }) {
       </Box>
       {offers.map((offer) => (
         <Box key={offer.quoteId} accessible gap="xs">
-          <Box flexDirection="row" alignItems="flex-end" gap="m">
-            <Box flex={1}>
+          <SplitRow alignItems="flex-end">
+            <Box flexGrow={1} flexShrink={1} flexBasis={isLargeText ? 'auto' : 0}>
               <Text>{formatSupplier(offer)}</Text>
               {hasBothRoutes && <Text variant="caption">{t(`routes.${offer.route}`)}</Text>}
             </Box>
             <NumericText variant="bodyStrong">{formatPen(offer.unitCostPen)}</NumericText>
-          </Box>
+          </SplitRow>
           <Box
             width={`${(Number(offer.unitCostPen) / maxCostPen) * 100}%`}
             minWidth={BAR_HEIGHT}

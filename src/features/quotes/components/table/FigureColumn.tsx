@@ -1,8 +1,9 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Box } from '../../../../components/Box';
+import { useFontScale } from '../../../../components/fontScale';
 import { Icon } from '../../../../components/Icon';
 import { NumericText } from '../../../../components/NumericText';
 import { Text } from '../../../../components/Text';
@@ -69,7 +70,7 @@ export function FigureColumn({
   width,
 }: FigureColumnProps) {
   const { t } = useTranslation('quotes');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isHighlighted = highlightLabel !== undefined;
   const titleWidth = (width - CELL_PADDING - MIN_TEXT_GAP) / fontScale;
   const hasWideWord = title

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Box } from '../../../../components/Box';
+import { MaxFontScaleContext, useFontScale } from '../../../../components/fontScale';
 import { Text } from '../../../../components/Text';
 import type { Column, Row } from '../../figureTable';
 import { ColumnScroller } from '../ColumnScroller';
@@ -9,27 +9,22 @@ import { estimateColumnWidth, FigureColumn } from './FigureColumn';
 import { RowBox } from './RowBox';
 
 const LABEL_WIDTH = 88;
-/** Leaves room for a whole column beside the labels on a narrow screen. */
-const MAX_LABEL_SCALE = 1.4;
+/** Leaves room to compare two columns beside the labels. */
+const MAX_FONT_SCALE = 1.4;
 
 interface FigureTableProps {
   columns: readonly Column[];
   rows: readonly Row[];
 }
 
-/** The row labels stay in place while the columns scroll sideways. No figure is truncated. */
-export function FigureTable({ columns, rows }: FigureTableProps) {
+function FigureTableContent({ columns, rows }: FigureTableProps) {
   const { t } = useTranslation('quotes');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const rowLabels = (
-    <Box
-      aria-hidden
-      width={LABEL_WIDTH * Math.min(fontScale, MAX_LABEL_SCALE)}
-      justifyContent="flex-end"
-    >
+    <Box aria-hidden width={LABEL_WIDTH * fontScale} justifyContent="flex-end">
       {rows.map(({ id }) => (
         <RowBox key={id}>
-          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          <Text variant="caption" numberOfLines={2}>
             {t(`rows.${id}`)}
           </Text>
         </RowBox>
@@ -48,5 +43,14 @@ export function FigureTable({ columns, rows }: FigureTableProps) {
         ))
       }
     </ColumnScroller>
+  );
+}
+
+/** The row labels stay in place while the columns scroll sideways. No figure is truncated. */
+export function FigureTable(props: FigureTableProps) {
+  return (
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <FigureTableContent {...props} />
+    </MaxFontScaleContext>
   );
 }

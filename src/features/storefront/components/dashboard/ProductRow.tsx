@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Box } from '../../../../components/Box';
 import { Divider } from '../../../../components/Divider';
+import { useIsLargeText } from '../../../../components/fontScale';
 import { NumericText } from '../../../../components/NumericText';
 import { Text } from '../../../../components/Text';
 import { useToast } from '../../../../components/Toast';
@@ -29,10 +30,11 @@ interface ProductSummaryProps {
 
 function ProductSummary({ product: { name, pricePen }, unitCostPen }: ProductSummaryProps) {
   const { t } = useTranslation('storefront');
+  const isLargeText = useIsLargeText();
   const margin = useProductMargin(pricePen, unitCostPen);
   return (
     <Box minHeight={MIN_TOUCH_SIZE}>
-      <Text variant="bodyStrong" numberOfLines={2}>
+      <Text variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
         {name}
       </Text>
       <Box flexDirection="row" flexWrap="wrap" columnGap="s">

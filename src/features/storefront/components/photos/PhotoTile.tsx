@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../components/Badge';
 import { Box } from '../../../../components/Box';
 import { Button } from '../../../../components/Button';
+import { MaxFontScaleContext } from '../../../../components/fontScale';
 import { Sheet } from '../../../../components/Sheet';
 import { Touchable } from '../../../../components/Touchable';
 import { isRejected, isUploading, type FormPhoto, type PhotoList } from '../../usePhotoList';
@@ -46,7 +47,9 @@ export function PhotoTile({ photo, index, size, photoList }: PhotoTileProps) {
         <UploadThumbnail photo={photo} size={size} />
         {isCover && photo.id !== undefined && (
           <Box position="absolute" left={4} right={4} bottom={4} alignItems="flex-start">
-            <Badge tone="accent" label={t('photos.cover')} />
+            <MaxFontScaleContext value={1}>
+              <Badge tone="accent" label={t('photos.cover')} />
+            </MaxFontScaleContext>
           </Box>
         )}
       </Touchable>
