@@ -35,9 +35,10 @@ const DEVICE_LIBRARIES = [
 ];
 
 const BARRELS = {
-  regex: '^(lucide-react-native(/icons)?|date-fns(/locale)?)$',
+  regex: '^(lucide-react-native(/icons)?|date-fns(/locale)?|zod|@reduxjs/toolkit/query)$',
   allowTypeImports: true,
-  message: 'Metro does not tree-shake. Import the icon, function or locale by its subpath.',
+  message:
+    'Metro does not tree-shake. Import one icon, function or locale by its subpath, zod/v3, or @reduxjs/toolkit/query/react.',
 };
 
 function createBoundary(directory, forbiddenDirectories, forbiddenLibraries = DEVICE_LIBRARIES) {

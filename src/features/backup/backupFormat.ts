@@ -1,11 +1,11 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { draftSchema } from '../calculator/draft/draft';
 import { quoteInputSchema } from '../calculator/quoteInput';
 import { MANUAL_SOURCE } from '../exchange-rate/rateSnapshot';
-import { quoteSchema, type Quote } from '../quotes/quote';
+import { timestampSchema, type Quote } from '../quotes/quote';
 import { settingsSchema, type Settings } from '../settings/settingsSchema';
 import { parseTrackingNumber } from '../tracking/parseTrackingNumber';
 import { MAX_LABEL_LENGTH } from '../tracking/shipment';
@@ -15,7 +15,7 @@ export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 100;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
-export const timestampSchema = quoteSchema.shape.updatedAt;
+const flagSchema = z.union([z.literal(0), z.literal(1)]);
 const decimalSchema = z.string().regex(/^\d{1,20}(?:\.\d{1,30})?$/);
 const exchangeRateSchema = quoteInputSchema.shape.rateUsed;
 const carrierTextSchema = z.string().nullable();
@@ -38,7 +38,7 @@ export const settingsRecordSchema = z
 export const draftRecordSchema = z.object({ key: z.string().min(1), draft: draftSchema });
 
 export const shipmentRecordSchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   carrier: z.literal('DHL'),
   trackingNumber: z.string().refine((text) => parseTrackingNumber(text) === text),
   label: z.string().max(MAX_LABEL_LENGTH).nullable(),
@@ -52,7 +52,7 @@ export const shipmentRecordSchema = z.object({
   estimatedDelivery: carrierTimestampSchema,
   service: carrierTextSchema,
   weightKg: decimalSchema.nullable(),
-  pieces: z.int().nullable(),
+  pieces: z.number().int().nullable(),
   lastEventTimestamp: carrierTimestampSchema,
   lastCheckedAt: timestampSchema,
   createdAt: timestampSchema,
@@ -69,11 +69,11 @@ export const shipmentRecordSchema = z.object({
 });
 
 export const rateAlertRecordSchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   direction: z.enum(['below', 'above']),
   threshold: exchangeRateSchema,
-  enabled: z.literal([0, 1]),
-  armed: z.literal([0, 1]),
+  enabled: flagSchema,
+  armed: flagSchema,
   lastFiredAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -85,14 +85,14 @@ export const rateSnapshotRecordSchema = z
     pair: z.literal('USDPEN'),
     rate: exchangeRateSchema,
     buyRate: exchangeRateSchema.nullable(),
-    date: z.iso.date(),
+    date: z.string().date(),
     source: z.string().min(1),
     fetchedAt: timestampSchema,
   })
   .refine(({ id, date, source }) => id === (source === MANUAL_SOURCE ? MANUAL_SOURCE : date));
 
 export const productCostRecordSchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   unitCostPen: decimalSchema,
   updatedAt: timestampSchema,
 });

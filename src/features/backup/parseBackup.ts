@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { quoteSchema } from '../quotes/quote';
+import { quoteSchema, timestampSchema } from '../quotes/quote';
 import { BackupError } from './BackupError';
 import {
   BACKUP_FORMAT,
@@ -11,7 +11,6 @@ import {
   rateSnapshotRecordSchema,
   settingsRecordSchema,
   shipmentRecordSchema,
-  timestampSchema,
   type Backup,
   type BackupSection,
 } from './backupFormat';

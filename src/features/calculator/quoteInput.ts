@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   AMOUNT_RANGE,
@@ -20,14 +20,13 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTES_LENGTH = 1000;
 
 function createDecimalSchema({ min, max }: DecimalRange) {
+  const isInRange = (value: string) => new Big(value).gte(min) && new Big(value).lte(max);
+  // The pipe keeps malformed text, on which Big throws, from reaching isInRange.
   return z
     .string()
-    .max(MAX_DECIMAL_LENGTH, { abort: true })
-    .regex(/^\d+(?:\.\d+)?$/, { abort: true })
-    .refine((value) => new Big(value).gte(min) && new Big(value).lte(max), {
-      error: `Expected a decimal from ${min} to ${max}`,
-      abort: true,
-    });
+    .max(MAX_DECIMAL_LENGTH)
+    .regex(/^\d+(?:\.\d+)?$/)
+    .pipe(z.string().refine(isInRange, `Expected a decimal from ${min} to ${max}`));
 }
 
 const amountSchema = createDecimalSchema(AMOUNT_RANGE);
@@ -36,7 +35,7 @@ const exchangeRateSchema = createDecimalSchema(EXCHANGE_RATE_RANGE);
 
 const quoteItemInputSchema = z.object({
   productName: z.string().max(MAX_NAME_LENGTH),
-  quantity: z.int().min(1).max(MAX_QUANTITY),
+  quantity: z.number().int().min(1).max(MAX_QUANTITY),
   /** In the quote's `inputCurrency`. */
   unitPrice: amountSchema,
   salePricePen: amountSchema.optional(),

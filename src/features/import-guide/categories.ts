@@ -65,7 +65,7 @@ const CATEGORY_RULES = {
 
 export type CategoryId = keyof typeof CATEGORY_RULES;
 
-export const CATEGORY_IDS = Object.keys(CATEGORY_RULES) as CategoryId[];
+export const CATEGORY_IDS = Object.keys(CATEGORY_RULES) as [CategoryId, ...CategoryId[]];
 
 export function getCategoryRules(categoryId: CategoryId): CategoryRules {
   return CATEGORY_RULES[categoryId];

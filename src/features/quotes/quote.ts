@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { normalizeSearchText } from '../../lib/text/normalizeSearchText';
 import { calculateQuoteTotals } from '../calculator/calculateQuote';
@@ -14,24 +14,24 @@ import {
 export const MAX_SCENARIO_NAME_LENGTH = 40;
 
 /** Timestamps are ordered as text, which requires the one format of `Date.toISOString`. */
-const timestampSchema = z.iso.datetime({ precision: 3 });
+export const timestampSchema = z.string().datetime({ precision: 3 });
 
 export const quoteSchema = z
   .object({
-    id: z.uuid(),
+    id: z.string().uuid(),
     /** Set on a scenario. It names a base quote, never another scenario. */
-    parentQuoteId: z.uuid().nullable(),
+    parentQuoteId: z.string().uuid().nullable(),
     scenarioName: z.string().min(1).max(MAX_SCENARIO_NAME_LENGTH).nullable(),
-    shipmentId: z.uuid().nullable(),
+    shipmentId: z.string().uuid().nullable(),
     input: quoteInputSchema,
     supplier: z.string().max(MAX_NAME_LENGTH),
     notes: z.string().max(MAX_NOTES_LENGTH),
-    rateFetchedAt: z.iso.datetime({ offset: true }),
+    rateFetchedAt: z.string().datetime({ offset: true }),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   })
   .refine((quote) => (quote.parentQuoteId === null) === (quote.scenarioName === null), {
-    error: 'Expected parentQuoteId and scenarioName to be both set or both null',
+    message: 'Expected parentQuoteId and scenarioName to be both set or both null',
     path: ['scenarioName'],
   });
 

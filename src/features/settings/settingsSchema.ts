@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { LANGUAGES } from '../../lib/Language';
 import { CURRENCIES, parsePercent } from '../../lib/money';
@@ -18,7 +18,7 @@ export const settingsSchema = z.object({
     .catch('1.5'),
   taxRegime: z.enum(TAX_REGIMES).catch('standard'),
   /** Null until the user changes a setting. */
-  updatedAt: z.iso.datetime().nullable().catch(null),
+  updatedAt: z.string().datetime().nullable().catch(null),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

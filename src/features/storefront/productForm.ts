@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   formatAmountInput,
@@ -27,7 +27,7 @@ export function createProductFormSchema(t: Translate) {
     .string()
     .refine((text) => !hasConflictingCurrency(text, 'PEN'), t('editor.errors.currency'))
     .transform(allowBlank(parsePenAmount))
-    .pipe(z.string(t('editor.errors.amount')));
+    .pipe(z.string({ message: t('editor.errors.amount') }));
 
   return z
     .object({
@@ -39,7 +39,7 @@ export function createProductFormSchema(t: Translate) {
       stock: z
         .string()
         .transform(parseStock)
-        .pipe(z.number(t('editor.errors.stock'))),
+        .pipe(z.number({ message: t('editor.errors.stock') })),
       visible: z.boolean(),
       unitCostPen: optionalAmount.transform((amount) => amount || null),
       sourceQuoteId: z.string().transform((id) => id || undefined),

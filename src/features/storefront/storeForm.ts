@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Store } from '../../services/StorefrontApi';
 import { formatContactNumber, parseContactNumber } from './contactNumber';
@@ -15,16 +15,16 @@ export function createStoreFormSchema(t: Translate) {
     username: z
       .string()
       .transform(parseUsername)
-      .pipe(z.string(t('username.invalid'))),
+      .pipe(z.string({ message: t('username.invalid') })),
     contactNumber: z
       .string()
       .transform(parseContactNumber)
-      .pipe(z.string(t('form.contactNumberInvalid'))),
+      .pipe(z.string({ message: t('form.contactNumberInvalid') })),
     description: createTextSchema(t, 160),
     paymentMethods: z.array(z.enum(PAYMENT_METHODS)),
     complaintsBookUrl: createTextSchema(t, 500)
       .transform(allowBlank(parseHttpsUrl))
-      .pipe(z.string(t('form.complaintsBookInvalid'))),
+      .pipe(z.string({ message: t('form.complaintsBookInvalid') })),
     published: z.boolean().optional(),
   });
 }

@@ -1,14 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { toFailure } from '../../../api/Failure';
 import { Box } from '../../../components/Box';
 import { Button } from '../../../components/Button';
+import { createFormResolver } from '../../../components/createFormResolver';
 import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -35,12 +35,12 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (sentCode: SentCode) => 
   const { control, handleSubmit } = useForm({
     mode: 'onTouched',
     defaultValues: { email: session.email },
-    resolver: zodResolver(
+    resolver: createFormResolver(
       z.object({
         email: z
           .string()
           .transform(parseEmail)
-          .pipe(z.string(t('email.invalid'))),
+          .pipe(z.string({ message: t('email.invalid') })),
       }),
     ),
   });

@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { CATEGORY_IDS } from '../../import-guide/categories';
 import { quoteInputSchema } from '../quoteInput';
 
 const draftItemSchema = z.object({
   /** Unique within the draft. */
-  id: z.int(),
+  id: z.number().int(),
   productName: z.string(),
   quantity: z.string(),
   unitPrice: z.string(),

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import { Card } from '../../../../components/Card';
+import { createFormResolver } from '../../../../components/createFormResolver';
 import { FieldRow } from '../../../../components/FieldRow';
 import { FormTextField } from '../../../../components/FormTextField';
 import { ListCard } from '../../../../components/ListCard';
@@ -43,7 +43,7 @@ export function ProductForm({ product, initialValues }: ProductFormProps) {
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
     mode: 'onTouched',
     defaultValues: initialValues,
-    resolver: useMemo(() => zodResolver(createProductFormSchema(t)), [t]),
+    resolver: useMemo(() => createFormResolver(createProductFormSchema(t)), [t]),
   });
 
   async function submitProduct({ unitCostPen, ...values }: ProductFormOutput): Promise<void> {

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { toFailure } from '../../../../api/Failure';
 import { Banner } from '../../../../components/Banner';
+import { createFormResolver } from '../../../../components/createFormResolver';
 import { Card } from '../../../../components/Card';
 import { FormTextField } from '../../../../components/FormTextField';
 import { useToast } from '../../../../components/Toast';
@@ -44,7 +44,7 @@ export function StoreForm({ store }: { store?: Store }) {
   const { control, formState, handleSubmit, setError, setValue } = useForm({
     mode: 'onTouched',
     defaultValues: store ? toStoreFormValues(store) : NEW_STORE_VALUES,
-    resolver: useMemo(() => zodResolver(createStoreFormSchema(t)), [t]),
+    resolver: useMemo(() => createFormResolver(createStoreFormSchema(t)), [t]),
   });
 
   async function submitStore(values: StoreFormOutput): Promise<void> {
