@@ -7,10 +7,14 @@ import type { ReportProgress } from './progress';
 /** Hermes has this global, and React Native's types omit it. */
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
 /** Returns the text of a backup file. Throws if `readBackupFile` would refuse its size. */
 export function serializeBackup(backup: Backup): string {
   const text = JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
-  if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) {
+  // Encoding copies the whole text, so it runs only for a text that can be over the limit.
+  const canExceedLimit = text.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_BACKUP_BYTES;
+  if (canExceedLimit && new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) {
     throw new BackupError('dataTooLarge');
   }
   return text;
