@@ -129,6 +129,8 @@ function readProduct(button) {
 
 /** @type {(product: Product) => void} */
 function addUnit(product) {
+  // A tap can precede the first read, and must not overwrite the saved cart.
+  if (cart === EMPTY_CART) restoreCart();
   // A line's data can be newer than the page's, so an existing line takes precedence.
   const line = findLine(cart, product.id) ?? { ...product, quantity: 0 };
   if (line.quantity === 0 && cart.lines.length >= config.maxLineCount) {
@@ -196,4 +198,5 @@ window.addEventListener('storage', restoreCart);
 window.addEventListener('pageshow', (event) => {
   if (event.persisted) refreshCart();
 });
-refreshCart();
+// The first read of localStorage blocks the page, so it waits for the first paint.
+requestAnimationFrame(() => setTimeout(refreshCart));

@@ -18,6 +18,12 @@
   gap: var(--gap);
 }
 
+/* Cards below the fold are styled and laid out as they approach the viewport. */
+.product-grid > :nth-child(n + 7) {
+  content-visibility: auto;
+  contain-intrinsic-height: auto 15rem;
+}
+
 .photo {
   width: 100%;
   aspect-ratio: 1;
