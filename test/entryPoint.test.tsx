@@ -46,7 +46,7 @@ async function emitBackgroundLaunch(taskId: string) {
 beforeAll(() => {
   (openAsync as jest.Mock).mockResolvedValue(database);
   jest.mocked(notifee.getInitialNotification).mockResolvedValue(null);
-  jest.spyOn(globalThis, 'WebSocket').mockReturnValue({ close() {} } as WebSocket);
+  jest.spyOn(globalThis, 'WebSocket').mockReturnValue({ close() {}, send() {} } as WebSocket);
   axios.defaults.adapter = async (config) => {
     if (config.url !== '/rates/latest') throw new Error(`no response for ${config.url}`);
     return { config, status: 200, statusText: 'OK', headers: {}, data: createRateRecord(3.512) };
