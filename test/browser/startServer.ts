@@ -12,7 +12,8 @@ const LOG_PATH = path.join(BUILD_DIRECTORY, 'test-server.log');
 /** Starts the server's development entry point on a free port and a throwaway database. */
 export async function startServer() {
   // `go run` would not forward the signal on which the server drops its database.
-  execFileSync('go', ['build', '-buildvcs=false', '-o', EXECUTABLE_PATH, './dev'], {
+  // CI sets -race in GOFLAGS for the Go tests. It would slow each photo upload here.
+  execFileSync('go', ['build', '-race=false', '-buildvcs=false', '-o', EXECUTABLE_PATH, './dev'], {
     cwd: SERVER_DIRECTORY,
     stdio: 'inherit',
   });
