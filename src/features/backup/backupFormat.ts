@@ -52,7 +52,7 @@ export const shipmentRecordSchema = z.object({
   estimatedDelivery: carrierTimestampSchema,
   service: carrierTextSchema,
   weightKg: decimalSchema.nullable(),
-  pieces: z.number().int().nullable(),
+  pieces: z.number().int().safe().nullable(),
   lastEventTimestamp: carrierTimestampSchema,
   lastCheckedAt: timestampSchema,
   createdAt: timestampSchema,

@@ -5,7 +5,7 @@ import { quoteInputSchema } from '../quoteInput';
 
 const draftItemSchema = z.object({
   /** Unique within the draft. */
-  id: z.number().int(),
+  id: z.number().int().safe(),
   productName: z.string(),
   quantity: z.string(),
   unitPrice: z.string(),
