@@ -12,8 +12,6 @@ module.exports = (api) => {
   return {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
-      // zod uses `export * as`, which the preset does not transform.
-      '@babel/plugin-transform-export-namespace-from',
       ['transform-define', { 'process.env.API_BASE_URL': apiBaseUrl }],
       // The worklets plugin must be last.
       'react-native-worklets/plugin',
