@@ -31,3 +31,9 @@ it('limits the font scale to the value of MaxFontScaleContext', async () => {
 
   expect(screen.getByText('Flete')).toHaveProp('maxFontSizeMultiplier', 1.2);
 });
+
+it('keeps an amount in a sentence on one line', async () => {
+  await renderWithTheme(<Text>Ahorras S/ 3.45</Text>);
+
+  expect(screen.getByText('Ahorras S/ 3.45')).toHaveProp('children', 'Ahorras S/\u00a03.45');
+});

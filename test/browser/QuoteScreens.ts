@@ -25,7 +25,7 @@ export class QuoteScreens {
 
   /** Returns the first button whose name starts with `namePrefix`. */
   getButton(namePrefix: string) {
-    const name = new RegExp(`^${RegExp.escape(namePrefix.replaceAll('\u00a0', ' '))}`);
+    const name = new RegExp(`^${RegExp.escape(namePrefix)}`);
     return this.page.getByRole('button', { name }).first();
   }
 

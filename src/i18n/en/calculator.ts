@@ -75,21 +75,21 @@ export const calculator: Catalog<typeof source> = {
   gauge: { amount: '{{amount}} of {{limit}}', limit: 'Up to US$ {{limit}}' },
   switchTo: { exempt: 'Switch to Exempt', simplified: 'Switch to Simplified' },
   overExempt: {
-    title: 'Your order is over US$\u00a0200',
+    title: 'Your order is over US$ 200',
     message: 'You will pay taxes on the whole order. Work them out with the same details.',
   },
   underExempt: {
     title: 'This order pays no taxes',
     message:
-      'Up to US$\u00a0200 the exempt route applies, which is calculated without insurance or ad valorem.',
+      'Up to US$ 200 the exempt route applies, which is calculated without insurance or ad valorem.',
   },
   overSimplified: {
     title: 'Exceeds simplified limit',
     message:
-      'Over US$\u00a02,000 a full customs declaration applies, with other rates. This result is only a reference and can’t be saved.',
+      'Over US$ 2,000 a full customs declaration applies, with other rates. This result is only a reference and can’t be saved.',
   },
   rejected: {
-    overLimit: 'Not saved: the FOB value is over US$\u00a02,000.',
+    overLimit: 'Not saved: the FOB value is over US$ 2,000.',
     noRate: 'Not saved: the exchange rate is missing.',
   },
   adValorem: {
@@ -153,8 +153,8 @@ export const calculator: Catalog<typeof source> = {
     limitedBy: {
       targetMargin: 'That keeps the margin when you sell at {{price}}.',
       exemptLimit:
-        'Selling at {{price}}. Pay more and you go over US$\u00a0200, where taxes take you below that margin.',
-      simplifiedLimit: 'Selling at {{price}}. Pay more and you go over the US$\u00a02,000 limit.',
+        'Selling at {{price}}. Pay more and you go over US$ 200, where taxes take you below that margin.',
+      simplifiedLimit: 'Selling at {{price}}. Pay more and you go over the US$ 2,000 limit.',
     },
   },
   bar: {
@@ -183,10 +183,10 @@ export const calculator: Catalog<typeof source> = {
     customsPayment: 'Taxes to pay',
     outlay: 'Outlay',
     income: 'Income',
-    overLimit: 'For reference only: other rates apply over US$\u00a02,000.',
+    overLimit: 'For reference only: other rates apply over US$ 2,000.',
     partialMargin: 'The profit covers only the products with a selling price.',
     igvFiler: 'Cost and profit exclude IGV, since you file it.',
-    sellingFee: 'The {{percent}}\u00a0% selling fee is already deducted.',
+    sellingFee: 'The {{percent}} % selling fee is already deducted.',
   },
   components: {
     product: 'Product',
@@ -225,7 +225,7 @@ export const calculator: Catalog<typeof source> = {
     igv: 'IGV {{percent}} %',
     total: 'Total taxes',
     statutoryRates:
-      'In {{year}} the law sets IGV at {{igvPct}}\u00a0% and IPM at {{ipmPct}}\u00a0%. The total is the same 18\u00a0%.',
+      'In {{year}} the law sets IGV at {{igvPct}} % and IPM at {{ipmPct}} %. The total is the same 18 %.',
     credit:
       '{{amount}} of IGV and IPM is a tax credit: you pay it at customs, but it is not part of your cost.',
   },
@@ -233,11 +233,11 @@ export const calculator: Catalog<typeof source> = {
     cif: 'FOB {{fob}} + freight {{freight}} + insurance {{insurance}}',
     insurance: {
       amount: 'Insurance: the amount you declared',
-      percent: 'Insurance: (FOB + freight) × {{percent}}\u00a0%',
-      uninsured: 'Notional insurance, which you don’t pay: FOB × {{percent}}\u00a0%',
+      percent: 'Insurance: (FOB + freight) × {{percent}} %',
+      uninsured: 'Notional insurance, which you don’t pay: FOB × {{percent}} %',
     },
-    adValorem: 'CIF {{cif}} × {{percent}}\u00a0%',
-    salesTax: '(CIF {{cif}} + ad valorem {{adValorem}}) × {{percent}}\u00a0%',
+    adValorem: 'CIF {{cif}} × {{percent}} %',
+    salesTax: '(CIF {{cif}} + ad valorem {{adValorem}}) × {{percent}} %',
     total: 'Ad valorem {{adValorem}} + IPM {{ipm}} + IGV {{igv}}',
     payment: '{{taxes}} × exchange rate {{rate}}',
   },

@@ -7,7 +7,7 @@ export const importGuide: Catalog<typeof source> = {
   courierRate: {
     label: 'Ad valorem by courier or post',
     message:
-      'It is the same rate for almost any product, on orders over US$\u00a0200 and up to US$\u00a02,000.',
+      'It is the same rate for almost any product, on orders over US$ 200 and up to US$ 2,000.',
   },
   articlesHeading: 'The basics',
   categoriesHeading: 'Permits and duty by product',
@@ -30,7 +30,7 @@ export const importGuide: Catalog<typeof source> = {
   },
   statusMessage: {
     permit:
-      'It is required even for orders of US$\u00a0200 or less. Confirm with {{agency}} before you buy.',
+      'It is required even for orders of US$ 200 or less. Confirm with {{agency}} before you buy.',
     prohibited: 'It can’t be imported into Peru. Confirm with SUNAT before you buy.',
     unrestricted: 'We know of no permit for this category. Confirm with your courier or SUNAT.',
   },
@@ -76,10 +76,10 @@ export const importGuide: Catalog<typeof source> = {
     heading: 'Ad valorem',
     courier: 'By courier',
     courierMessage:
-      'A flat rate on the CIF value, for orders over US$\u00a0200 and up to US$\u00a02,000. IGV and IPM add 18\u00a0%.',
+      'A flat rate on the CIF value, for orders over US$ 200 and up to US$ 2,000. IGV and IPM add 18 %.',
     ownRate: 'The product’s own rate',
     ownRateMessage:
-      'From the 2022 tariff. It applies to cargo, to orders over US$\u00a02,000, to goods with excise tax (ISC), antidumping duty or a trade preference, and to restricted goods sent by post.',
+      'From the 2022 tariff. It applies to cargo, to orders over US$ 2,000, to goods with excise tax (ISC), antidumping duty or a trade preference, and to restricted goods sent by post.',
     unknownRate: 'Ask SUNAT',
   },
   picker: { title: 'Category', none: 'No category' },
@@ -123,23 +123,23 @@ export const importGuide: Catalog<typeof source> = {
   articles: {
     routes: {
       title: 'What you pay by order value',
-      summary: 'Exempt, simplified and over US$\u00a02,000',
+      summary: 'Exempt, simplified and over US$ 2,000',
     },
     terms: { title: 'Customs terms', summary: 'FOB, CIF, ad valorem, IGV and more' },
     withoutRuc: { title: 'Importing without a RUC', summary: 'How often and how much' },
   },
   sections: {
     exemptRoute: {
-      title: 'Exempt: up to US$\u00a0200',
-      body: 'If the shipment’s FOB value is US$\u00a0200 or less, you pay no ad valorem, IGV or IPM. Your courier may still charge a clearance fee. SUNAT’s position is that this exemption is meant for personal use.',
+      title: 'Exempt: up to US$ 200',
+      body: 'If the shipment’s FOB value is US$ 200 or less, you pay no ad valorem, IGV or IPM. Your courier may still charge a clearance fee. SUNAT’s position is that this exemption is meant for personal use.',
     },
     simplifiedRoute: {
-      title: 'Simplified: up to US$\u00a02,000',
-      body: 'From US$\u00a0200.01 you pay 4\u00a0% ad valorem on the whole CIF value, and 18\u00a0% IGV and IPM on CIF plus ad valorem. There is no percepción by courier.',
+      title: 'Simplified: up to US$ 2,000',
+      body: 'From US$ 200.01 you pay 4 % ad valorem on the whole CIF value, and 18 % IGV and IPM on CIF plus ad valorem. There is no percepción by courier.',
     },
     fullDeclaration: {
-      title: 'Over US$\u00a02,000',
-      body: 'You need a full customs declaration. You pay the product’s own rate, 18\u00a0% IGV and IPM, and a percepción: 3.5\u00a0%, 5\u00a0% for used goods, or 10\u00a0% on a first import or without a RUC.',
+      title: 'Over US$ 2,000',
+      body: 'You need a full customs declaration. You pay the product’s own rate, 18 % IGV and IPM, and a percepción: 3.5 %, 5 % for used goods, or 10 % on a first import or without a RUC.',
     },
     limit: {
       title: 'What counts toward the limit',
@@ -155,11 +155,11 @@ export const importGuide: Catalog<typeof source> = {
     },
     freight: {
       title: 'Freight',
-      body: 'International transport to Peru. It doesn’t count toward the US$\u00a0200 limit, but it is part of the tax base.',
+      body: 'International transport to Peru. It doesn’t count toward the US$ 200 limit, but it is part of the tax base.',
     },
     insurance: {
       title: 'Insurance',
-      body: 'What you pay to insure the shipment. If you don’t insure it, customs assumes a percentage of the FOB value, only to work out the taxes. Other importers use 0.75\u00a0% for electronics and 1.5\u00a0% otherwise; these are not official figures.',
+      body: 'What you pay to insure the shipment. If you don’t insure it, customs assumes a percentage of the FOB value, only to work out the taxes. Other importers use 0.75 % for electronics and 1.5 % otherwise; these are not official figures.',
     },
     cif: {
       title: 'CIF value',
@@ -167,7 +167,7 @@ export const importGuide: Catalog<typeof source> = {
     },
     adValorem: {
       title: 'Ad valorem',
-      body: 'The customs duty: a percentage of the CIF value. By courier or post it is 4\u00a0% for almost any product.',
+      body: 'The customs duty: a percentage of the CIF value. By courier or post it is 4 % for almost any product.',
     },
     ipm: {
       title: 'IPM',
@@ -175,19 +175,19 @@ export const importGuide: Catalog<typeof source> = {
     },
     igv: {
       title: 'IGV',
-      body: 'The general sales tax. It is calculated on the CIF value plus ad valorem, and adds up to 18\u00a0% with IPM.',
+      body: 'The general sales tax. It is calculated on the CIF value plus ad valorem, and adds up to 18 % with IPM.',
     },
     clearanceFee: {
       title: 'Clearance fee',
-      body: 'What your courier charges for the paperwork, on exempt orders too: from US$\u00a04 to US$\u00a0117 in the price lists reviewed. Like any service billed in Peru, it is outside the base of customs taxes.',
+      body: 'What your courier charges for the paperwork, on exempt orders too: from US$ 4 to US$ 117 in the price lists reviewed. Like any service billed in Peru, it is outside the base of customs taxes.',
     },
     rucAllowance: {
       title: 'How much you can import',
-      body: 'Without a RUC you can make three imports a year of up to US$\u00a01,000 FOB each, or a single one over US$\u00a01,000.',
+      body: 'Without a RUC you can make three imports a year of up to US$ 1,000 FOB each, or a single one over US$ 1,000.',
     },
     rucExemptParcels: {
       title: 'Do exempt orders count?',
-      body: 'It is unsettled whether orders of up to US$\u00a0200 count among those three imports. If you buy often, ask SUNAT.',
+      body: 'It is unsettled whether orders of up to US$ 200 count among those three imports. If you buy often, ask SUNAT.',
     },
     taxRegime: {
       title: 'If you have a RUC',

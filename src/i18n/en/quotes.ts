@@ -17,7 +17,7 @@ export const quotes: Catalog<typeof source> = {
     alreadyAdded: 'You already added this scenario.',
     scenarioLimit: 'A quote holds up to {{limit}} scenarios. Delete one to create another.',
     overLimit:
-      'Exceeds simplified limit: the FOB value would be over US$\u00a02,000, so it can’t be saved.',
+      'Exceeds simplified limit: the FOB value would be over US$ 2,000, so it can’t be saved.',
     outOfRange: 'A value would be outside its allowed range, so it can’t be saved.',
   },
   empty: {
@@ -101,8 +101,8 @@ export const quotes: Catalog<typeof source> = {
       equal: 'The total cost stays the same.',
     },
     routeChange: {
-      exempt: 'At this rate your order is no longer over US$\u00a0200, so it pays no taxes.',
-      simplified: 'At this rate your order is over US$\u00a0200, so it now pays taxes.',
+      exempt: 'At this rate your order is no longer over US$ 200, so it pays no taxes.',
+      simplified: 'At this rate your order is over US$ 200, so it now pays taxes.',
     },
     scenarios_one: '{{count}} scenario with the same exchange rate is updated too.',
     scenarios_other: '{{count}} scenarios with the same exchange rate are updated too.',
@@ -135,9 +135,9 @@ export const quotes: Catalog<typeof source> = {
     },
     presetsHeading: 'What if…?',
     presets: {
-      dollarUp: 'Dollar +5\u00a0%',
-      freightUp: 'Freight +20\u00a0%',
-      salePriceDown: 'Selling price −10\u00a0%',
+      dollarUp: 'Dollar +5 %',
+      freightUp: 'Freight +20 %',
+      salePriceDown: 'Selling price −10 %',
       doubleQuantity: 'Double quantity',
     },
     rateName: 'Dollar at {{rate}}',
@@ -166,7 +166,7 @@ export const quotes: Catalog<typeof source> = {
     terms: 'All at today’s rate, {{rate}}, and under one tax regime: {{regime}}.',
     sharedCosts: 'In an order of several products, only this product’s share is counted.',
     overLimit:
-      'At today’s rate, the order from {{supplier}} is over US$\u00a02,000. Its cost is only a reference.',
+      'At today’s rate, the order from {{supplier}} is over US$ 2,000. Its cost is only a reference.',
     share: 'Share comparison',
     shareFailed: 'We couldn’t share the comparison. Please try again.',
     sharedHeading: 'Supplier comparison: {{product}}',

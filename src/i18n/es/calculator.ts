@@ -72,21 +72,20 @@ export const calculator = {
   gauge: { amount: '{{amount}} de {{limit}}', limit: 'Hasta US$ {{limit}}' },
   switchTo: { exempt: 'Cambiar a Exonerada', simplified: 'Cambiar a Simplificada' },
   overExempt: {
-    title: 'Tu pedido supera los US$\u00a0200',
+    title: 'Tu pedido supera los US$ 200',
     message: 'Pagarás impuestos sobre todo el pedido. Calcúlalos con los mismos datos.',
   },
   underExempt: {
     title: 'Este pedido no paga impuestos',
-    message:
-      'Hasta US$\u00a0200 te toca la ruta exonerada, que se calcula sin seguro ni ad valorem.',
+    message: 'Hasta US$ 200 te toca la ruta exonerada, que se calcula sin seguro ni ad valorem.',
   },
   overSimplified: {
     title: 'Supera el límite de la simplificada',
     message:
-      'Con más de US$\u00a02,000 necesitas una declaración aduanera completa, con otras tasas. Este cálculo es solo una referencia y no se puede guardar.',
+      'Con más de US$ 2,000 necesitas una declaración aduanera completa, con otras tasas. Este cálculo es solo una referencia y no se puede guardar.',
   },
   rejected: {
-    overLimit: 'No se guardó: el valor FOB supera los US$\u00a02,000.',
+    overLimit: 'No se guardó: el valor FOB supera los US$ 2,000.',
     noRate: 'No se guardó: falta el tipo de cambio.',
   },
   adValorem: {
@@ -150,8 +149,8 @@ export const calculator = {
     limitedBy: {
       targetMargin: 'Así logras ese margen vendiendo a {{price}}.',
       exemptLimit:
-        'Vendiendo a {{price}}. Si pagas más, superas los US$\u00a0200 y los impuestos te dejan bajo ese margen.',
-      simplifiedLimit: 'Vendiendo a {{price}}. Si pagas más, superas el límite de US$\u00a02,000.',
+        'Vendiendo a {{price}}. Si pagas más, superas los US$ 200 y los impuestos te dejan bajo ese margen.',
+      simplifiedLimit: 'Vendiendo a {{price}}. Si pagas más, superas el límite de US$ 2,000.',
     },
   },
   bar: {
@@ -180,10 +179,10 @@ export const calculator = {
     customsPayment: 'Impuestos a pagar',
     outlay: 'Inversión',
     income: 'Ingresos',
-    overLimit: 'Solo como referencia: con más de US$\u00a02,000 se aplican otras tasas.',
+    overLimit: 'Solo como referencia: con más de US$ 2,000 se aplican otras tasas.',
     partialMargin: 'La ganancia solo cubre los productos con precio de venta.',
     igvFiler: 'Costo y ganancia sin IGV, porque lo declaras.',
-    sellingFee: 'Ya descontamos {{percent}}\u00a0% de comisión por venta.',
+    sellingFee: 'Ya descontamos {{percent}} % de comisión por venta.',
   },
   components: {
     product: 'Producto',
@@ -225,7 +224,7 @@ export const calculator = {
     igv: 'IGV {{percent}} %',
     total: 'Total impuestos',
     statutoryRates:
-      'En {{year}} la ley fija el IGV en {{igvPct}}\u00a0% y el IPM en {{ipmPct}}\u00a0%. El total es el mismo 18\u00a0%.',
+      'En {{year}} la ley fija el IGV en {{igvPct}} % y el IPM en {{ipmPct}} %. El total es el mismo 18 %.',
     credit:
       '{{amount}} de IGV e IPM son crédito fiscal: los pagas en aduana, pero no entran en tu costo.',
   },
@@ -233,11 +232,11 @@ export const calculator = {
     cif: 'FOB {{fob}} + flete {{freight}} + seguro {{insurance}}',
     insurance: {
       amount: 'Seguro: el monto que declaraste',
-      percent: 'Seguro: (FOB + flete) × {{percent}}\u00a0%',
-      uninsured: 'Seguro presunto, que no pagas: FOB × {{percent}}\u00a0%',
+      percent: 'Seguro: (FOB + flete) × {{percent}} %',
+      uninsured: 'Seguro presunto, que no pagas: FOB × {{percent}} %',
     },
-    adValorem: 'CIF {{cif}} × {{percent}}\u00a0%',
-    salesTax: '(CIF {{cif}} + ad valorem {{adValorem}}) × {{percent}}\u00a0%',
+    adValorem: 'CIF {{cif}} × {{percent}} %',
+    salesTax: '(CIF {{cif}} + ad valorem {{adValorem}}) × {{percent}} %',
     total: 'Ad valorem {{adValorem}} + IPM {{ipm}} + IGV {{igv}}',
     payment: '{{taxes}} × tipo de cambio {{rate}}',
   },

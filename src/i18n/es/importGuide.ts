@@ -4,7 +4,7 @@ export const importGuide = {
   courierRate: {
     label: 'Ad valorem por courier o correo',
     message:
-      'Es la misma tasa para casi todo producto, si tu pedido pasa de US$\u00a0200 y llega hasta US$\u00a02,000.',
+      'Es la misma tasa para casi todo producto, si tu pedido pasa de US$ 200 y llega hasta US$ 2,000.',
   },
   articlesHeading: 'Lo básico',
   categoriesHeading: 'Permisos y aranceles por producto',
@@ -27,7 +27,7 @@ export const importGuide = {
   },
   statusMessage: {
     permit:
-      'Se exige aunque tu pedido no pase de US$\u00a0200. Confírmalo con {{agency}} antes de comprar.',
+      'Se exige aunque tu pedido no pase de US$ 200. Confírmalo con {{agency}} antes de comprar.',
     prohibited: 'No se puede importar al Perú. Confírmalo con SUNAT antes de comprar.',
     unrestricted:
       'No conocemos un permiso para esta categoría. Confírmalo con tu courier o con SUNAT.',
@@ -74,10 +74,10 @@ export const importGuide = {
     heading: 'Ad valorem',
     courier: 'Por courier',
     courierMessage:
-      'Tasa única sobre el valor CIF, si tu pedido pasa de US$\u00a0200 y llega hasta US$\u00a02,000. Se suma el 18\u00a0% de IGV e IPM.',
+      'Tasa única sobre el valor CIF, si tu pedido pasa de US$ 200 y llega hasta US$ 2,000. Se suma el 18 % de IGV e IPM.',
     ownRate: 'Tasa propia del producto',
     ownRateMessage:
-      'Según el arancel de 2022. Se aplica a la carga, a pedidos de más de US$\u00a02,000, a productos con ISC, derechos antidumping o una preferencia comercial, y a productos restringidos enviados por correo.',
+      'Según el arancel de 2022. Se aplica a la carga, a pedidos de más de US$ 2,000, a productos con ISC, derechos antidumping o una preferencia comercial, y a productos restringidos enviados por correo.',
     unknownRate: 'Consulta a SUNAT',
   },
   picker: { title: 'Categoría', none: 'Sin categoría' },
@@ -121,23 +121,23 @@ export const importGuide = {
   articles: {
     routes: {
       title: 'Cuánto pagas según tu pedido',
-      summary: 'Exonerada, simplificada y más de US$\u00a02,000',
+      summary: 'Exonerada, simplificada y más de US$ 2,000',
     },
     terms: { title: 'Términos de aduana', summary: 'FOB, CIF, ad valorem, IGV y más' },
     withoutRuc: { title: 'Importar sin RUC', summary: 'Cuántas veces y hasta cuánto' },
   },
   sections: {
     exemptRoute: {
-      title: 'Exonerada: hasta US$\u00a0200',
-      body: 'Si el valor FOB del envío no pasa de US$\u00a0200, no pagas ad valorem, IGV ni IPM. Tu courier igual puede cobrarte el desaduanaje. Según SUNAT, esta exoneración está pensada para uso personal.',
+      title: 'Exonerada: hasta US$ 200',
+      body: 'Si el valor FOB del envío no pasa de US$ 200, no pagas ad valorem, IGV ni IPM. Tu courier igual puede cobrarte el desaduanaje. Según SUNAT, esta exoneración está pensada para uso personal.',
     },
     simplifiedRoute: {
-      title: 'Simplificada: hasta US$\u00a02,000',
-      body: 'Desde US$\u00a0200.01 pagas 4\u00a0% de ad valorem sobre todo el valor CIF, y 18\u00a0% de IGV e IPM sobre el CIF más el ad valorem. Por courier no hay percepción.',
+      title: 'Simplificada: hasta US$ 2,000',
+      body: 'Desde US$ 200.01 pagas 4 % de ad valorem sobre todo el valor CIF, y 18 % de IGV e IPM sobre el CIF más el ad valorem. Por courier no hay percepción.',
     },
     fullDeclaration: {
-      title: 'Más de US$\u00a02,000',
-      body: 'Necesitas una declaración aduanera completa. Pagas la tasa propia del producto, 18\u00a0% de IGV e IPM y una percepción: 3.5\u00a0%, 5\u00a0% si el producto es usado, o 10\u00a0% si es tu primera importación o no tienes RUC.',
+      title: 'Más de US$ 2,000',
+      body: 'Necesitas una declaración aduanera completa. Pagas la tasa propia del producto, 18 % de IGV e IPM y una percepción: 3.5 %, 5 % si el producto es usado, o 10 % si es tu primera importación o no tienes RUC.',
     },
     limit: {
       title: 'Qué cuenta para el límite',
@@ -153,11 +153,11 @@ export const importGuide = {
     },
     freight: {
       title: 'Flete',
-      body: 'El transporte internacional hasta el Perú. No cuenta para el límite de US$\u00a0200, pero sí entra en la base de los impuestos.',
+      body: 'El transporte internacional hasta el Perú. No cuenta para el límite de US$ 200, pero sí entra en la base de los impuestos.',
     },
     insurance: {
       title: 'Seguro',
-      body: 'Lo que pagas por asegurar el envío. Si no lo aseguras, aduanas presume un porcentaje del valor FOB solo para calcular los impuestos. Otros importadores usan 0.75\u00a0% para electrónica y 1.5\u00a0% para lo demás; no son cifras oficiales.',
+      body: 'Lo que pagas por asegurar el envío. Si no lo aseguras, aduanas presume un porcentaje del valor FOB solo para calcular los impuestos. Otros importadores usan 0.75 % para electrónica y 1.5 % para lo demás; no son cifras oficiales.',
     },
     cif: {
       title: 'Valor CIF',
@@ -165,7 +165,7 @@ export const importGuide = {
     },
     adValorem: {
       title: 'Ad valorem',
-      body: 'El arancel: un porcentaje del valor CIF. Por courier o correo es 4\u00a0% para casi todo producto.',
+      body: 'El arancel: un porcentaje del valor CIF. Por courier o correo es 4 % para casi todo producto.',
     },
     ipm: {
       title: 'IPM',
@@ -173,19 +173,19 @@ export const importGuide = {
     },
     igv: {
       title: 'IGV',
-      body: 'Impuesto General a las Ventas. Se calcula sobre el valor CIF más el ad valorem, y con el IPM suma 18\u00a0%.',
+      body: 'Impuesto General a las Ventas. Se calcula sobre el valor CIF más el ad valorem, y con el IPM suma 18 %.',
     },
     clearanceFee: {
       title: 'Desaduanaje',
-      body: 'Lo que cobra tu courier por el trámite, incluso en pedidos exonerados: de US$\u00a04 a US$\u00a0117 en los tarifarios revisados. Como todo servicio facturado en el Perú, no entra en la base de los impuestos de aduana.',
+      body: 'Lo que cobra tu courier por el trámite, incluso en pedidos exonerados: de US$ 4 a US$ 117 en los tarifarios revisados. Como todo servicio facturado en el Perú, no entra en la base de los impuestos de aduana.',
     },
     rucAllowance: {
       title: 'Cuánto puedes importar',
-      body: 'Sin RUC puedes hacer tres importaciones al año de hasta US$\u00a01,000 de valor FOB cada una, o una sola de más de US$\u00a01,000.',
+      body: 'Sin RUC puedes hacer tres importaciones al año de hasta US$ 1,000 de valor FOB cada una, o una sola de más de US$ 1,000.',
     },
     rucExemptParcels: {
       title: '¿Cuentan los pedidos exonerados?',
-      body: 'No está claro si los pedidos de hasta US$\u00a0200 cuentan entre esas tres importaciones. Si compras seguido, consúltalo con SUNAT.',
+      body: 'No está claro si los pedidos de hasta US$ 200 cuentan entre esas tres importaciones. Si compras seguido, consúltalo con SUNAT.',
     },
     taxRegime: {
       title: 'Si tienes RUC',

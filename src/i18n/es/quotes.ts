@@ -14,7 +14,7 @@ export const quotes = {
     alreadyAdded: 'Ya agregaste este escenario.',
     scenarioLimit: 'Una cotización admite hasta {{limit}} escenarios. Elimina uno para crear otro.',
     overLimit:
-      'Supera el límite simplificado: el valor FOB pasaría de US$\u00a02,000 y no se puede guardar.',
+      'Supera el límite simplificado: el valor FOB pasaría de US$ 2,000 y no se puede guardar.',
     outOfRange: 'Un dato quedaría fuera del rango permitido, así que no se puede guardar.',
   },
   empty: {
@@ -98,8 +98,8 @@ export const quotes = {
       equal: 'El costo total no cambia.',
     },
     routeChange: {
-      exempt: 'Con este cambio tu pedido ya no supera los US$\u00a0200 y deja de pagar impuestos.',
-      simplified: 'Con este cambio tu pedido supera los US$\u00a0200 y pasa a pagar impuestos.',
+      exempt: 'Con este cambio tu pedido ya no supera los US$ 200 y deja de pagar impuestos.',
+      simplified: 'Con este cambio tu pedido supera los US$ 200 y pasa a pagar impuestos.',
     },
     scenarios_one: 'También se actualiza {{count}} escenario con el mismo tipo de cambio.',
     scenarios_other: 'También se actualizan {{count}} escenarios con el mismo tipo de cambio.',
@@ -132,9 +132,9 @@ export const quotes = {
     },
     presetsHeading: '¿Qué pasa si…?',
     presets: {
-      dollarUp: 'Dólar +5\u00a0%',
-      freightUp: 'Flete +20\u00a0%',
-      salePriceDown: 'Venta −10\u00a0%',
+      dollarUp: 'Dólar +5 %',
+      freightUp: 'Flete +20 %',
+      salePriceDown: 'Venta −10 %',
       doubleQuantity: 'Doble cantidad',
     },
     rateName: 'Dólar a {{rate}}',
@@ -162,7 +162,7 @@ export const quotes = {
     terms: 'Todas al cambio de hoy, {{rate}}, y con el mismo régimen tributario: {{regime}}.',
     sharedCosts: 'En pedidos de varios productos se cuenta solo la parte de este.',
     overLimit:
-      'Al cambio de hoy, el pedido a {{supplier}} supera los US$\u00a02,000. Su costo es solo referencial.',
+      'Al cambio de hoy, el pedido a {{supplier}} supera los US$ 2,000. Su costo es solo referencial.',
     share: 'Compartir comparación',
     shareFailed: 'No pudimos compartir la comparación. Inténtalo de nuevo.',
     sharedHeading: 'Comparación de proveedores: {{product}}',

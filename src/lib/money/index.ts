@@ -1,3 +1,4 @@
+export { bindUnitsToNumbers } from './bindUnitsToNumbers';
 export { CURRENCIES, CURRENCY_SYMBOLS, hasConflictingCurrency, type Currency } from './currency';
 export {
   formatAmount,
