@@ -35,11 +35,20 @@ type invocation struct {
 	output      io.Writer
 }
 
-func (i invocation) requireArgumentCount(expected int) error {
+func (i *invocation) requireArgumentCount(expected int) error {
 	if len(i.arguments) != expected {
 		return fmt.Errorf("%w: expected %d, got %d", errUsage, expected, len(i.arguments))
 	}
 	return nil
+}
+
+// extractFlag removes flag from the arguments, and reports whether it was there.
+func (i *invocation) extractFlag(flag string) bool {
+	index := slices.Index(i.arguments, flag)
+	if index != -1 {
+		i.arguments = slices.Concat(i.arguments[:index], i.arguments[index+1:])
+	}
+	return index != -1
 }
 
 // runCommand runs the command that the first argument names, with the remaining arguments.
@@ -65,7 +74,7 @@ func formatUsage() string {
 	var usage strings.Builder
 	usage.WriteString("Usage: arribo COMMAND\n\n")
 	for _, listed := range commands {
-		fmt.Fprintf(&usage, "  %-36s %s\n", listed.name+" "+listed.parameters, listed.summary)
+		fmt.Fprintf(&usage, "  %s\n      %s\n", strings.TrimSpace(listed.name+" "+listed.parameters), listed.summary)
 	}
 	return usage.String()
 }

@@ -2,6 +2,7 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"os"
 	"time"
@@ -9,18 +10,29 @@ import (
 	"arribo/server/internal/exchangerate"
 )
 
+const (
+	dayFirstFlag   = "--day-first"
+	monthFirstFlag = "--month-first"
+)
+
 var importExchangeRatesCommand = command{
 	name:       "import-exchange-rates",
-	parameters: "FILE",
+	parameters: "[" + dayFirstFlag + " | " + monthFirstFlag + "] FILE",
 	summary:    "Import past rates from a date,buy,sell CSV file",
 	run:        runImportExchangeRates,
 }
 
 func runImportExchangeRates(ctx context.Context, call invocation) error {
+	dateOrder := exchangerate.DetectOrder
+	if call.extractFlag(dayFirstFlag) {
+		dateOrder = exchangerate.DayFirst
+	} else if call.extractFlag(monthFirstFlag) {
+		dateOrder = exchangerate.MonthFirst
+	}
 	if err := call.requireArgumentCount(1); err != nil {
 		return err
 	}
-	rates, err := readRatesFile(call.arguments[0])
+	rates, err := readRatesFile(call.arguments[0], dateOrder)
 	if err != nil {
 		return fmt.Errorf("no rate was imported: %w", err)
 	}
@@ -43,14 +55,17 @@ func runImportExchangeRates(ctx context.Context, call invocation) error {
 	return nil
 }
 
-func readRatesFile(path string) ([]exchangerate.DailyRate, error) {
+func readRatesFile(path string, dateOrder exchangerate.DateOrder) ([]exchangerate.DailyRate, error) {
 	file, err := os.Open(path)
 	if err != nil {
 		return nil, err
 	}
 	defer file.Close()
 
-	rates, err := exchangerate.ParseCSV(file, exchangerate.GetLimaDate(time.Now()))
+	rates, err := exchangerate.ParseCSV(file, dateOrder, exchangerate.GetLimaDate(time.Now()))
+	if errors.Is(err, exchangerate.ErrAmbiguousDateOrder) {
+		err = fmt.Errorf("%w; run again with %s or %s", err, dayFirstFlag, monthFirstFlag)
+	}
 	if err != nil {
 		return nil, fmt.Errorf("parse %s: %w", path, err)
 	}

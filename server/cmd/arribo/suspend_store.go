@@ -3,7 +3,6 @@ package main
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"arribo/server/internal/clock"
 	"arribo/server/internal/storefront"
@@ -20,9 +19,8 @@ var suspendStoreCommand = command{
 
 func runSuspendStore(ctx context.Context, call invocation) error {
 	isSuspended, outcome := true, "suspended"
-	if index := slices.Index(call.arguments, restoreFlag); index != -1 {
+	if call.extractFlag(restoreFlag) {
 		isSuspended, outcome = false, "restored"
-		call.arguments = slices.Delete(call.arguments, index, index+1)
 	}
 	if err := call.requireArgumentCount(1); err != nil {
 		return err

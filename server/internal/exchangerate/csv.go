@@ -18,19 +18,22 @@ var (
 
 // ParseCSV reads date, buy and sell columns as spreadsheets save them, and returns the rates oldest first.
 // It fails at the first invalid row, or one dated after today, and names its line.
-func ParseCSV(reader io.Reader, today time.Time) ([]DailyRate, error) {
+func ParseCSV(reader io.Reader, order DateOrder, today time.Time) ([]DailyRate, error) {
 	table, err := readTable(reader)
 	if err != nil {
 		return nil, err
+	}
+	table.rows = slices.DeleteFunc(table.rows, func(row tableRow) bool { return !holdsRate(row) })
+	if order == DetectOrder {
+		if order, err = detectDateOrder(table, today); err != nil {
+			return nil, err
+		}
 	}
 
 	var rates []DailyRate
 	ratesByDate := map[time.Time]DailyRate{}
 	for _, row := range table.rows {
-		if !holdsRate(row) {
-			continue
-		}
-		rate, err := parseRow(row, table.columns, today)
+		rate, err := parseRow(row, table.columns, order, today)
 		if err != nil {
 			return nil, fmt.Errorf("line %d: %w", row.lineNumber, err)
 		}
@@ -54,7 +57,7 @@ func holdsRate(row tableRow) bool {
 	return !isSummary && strings.ContainsFunc(strings.Join(row.cells, ""), unicode.IsDigit)
 }
 
-func parseRow(row tableRow, columns tableColumns, today time.Time) (DailyRate, error) {
+func parseRow(row tableRow, columns tableColumns, order DateOrder, today time.Time) (DailyRate, error) {
 	// Otherwise the unquoted decimal commas of "2026-01-02,3,7,3,72" would read as buy 3 and sell 7.
 	if len(row.cells) > columns.count {
 		return DailyRate{}, fmt.Errorf("expected at most %d columns, got %d; a value that holds the delimiter needs quotes", columns.count, len(row.cells))
@@ -63,7 +66,7 @@ func parseRow(row tableRow, columns tableColumns, today time.Time) (DailyRate, e
 	if strings.Contains(strings.Join(row.cells, ""), "\n") {
 		return DailyRate{}, errors.New("a quoted value continues on the next line")
 	}
-	date, err := parseDate(row.getCell(columns.date))
+	date, err := parseDate(row.getCell(columns.date), order)
 	if err != nil {
 		return DailyRate{}, err
 	}

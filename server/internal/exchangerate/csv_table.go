@@ -111,8 +111,9 @@ func isDataRow(row tableRow) bool {
 	if len(row.cells) < 3 {
 		return false
 	}
-	_, err := parseDate(row.cells[0])
-	return err == nil
+	_, dayFirstErr := parseDate(row.cells[0], DayFirst)
+	_, monthFirstErr := parseDate(row.cells[0], MonthFirst)
+	return dayFirstErr == nil || monthFirstErr == nil
 }
 
 func parseHeader(row tableRow) (tableColumns, bool) {

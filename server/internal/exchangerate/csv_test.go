@@ -11,22 +11,28 @@ import (
 )
 
 var equivalentFiles = map[string]string{
-	"plain":                     "date,buy,sell\n2026-01-02,3.705,3.713\n2026-09-13,3.7,3.72\n",
-	"no header":                 "2026-01-02,3.705,3.713\n2026-09-13,3.700,3.720",
-	"title without header":      "Tipo de cambio 2026\n2026-01-02,3.705,3.713\n2026-09-13,3.7,3.72\n",
-	"Spanish spreadsheet":       "\ufeffCompra y venta por fecha, 2026;;\r\n;;\r\nFecha;Compra;Venta\r\n02/01/2026;3,705;3,713\r\n13/09/2026;3,7;3,72\r\n;;\r\n",
-	"Windows-1252 title":        "D\xf3lar\ndate,buy,sell\n2026-01-02,3.705,3.713\n2026-09-13,3.7,3.72\n",
-	"quoted decimal commas":     "date,buy,sell\n2/1/26,\"3,705\",\"3,713\"\n13/9/26,\"3,7\",\"3,72\"\n",
-	"tabs and carriage returns": "DATE \tBUY\tSELL\r02.01.2026\t3.705\t3.713\r2026/09/13\t3.7\t3.72\r",
-	"reordered and extra":       "T.C. Venta,Nota,T.C. Compra,Fecha\n3.72,feriado,3.7,2026-09-13\n3.713,,3.705,2026-01-02\n",
-	"month names":               "date,buy,sell\n2 Jan 2026,3.705,3.713\n13-Set-26,3.7,3.72\n",
-	"abbreviation periods":      "date,buy,sell\n02-ene.-26,3.705,3.713\n13 sept. 2026,3.7,3.72\n",
-	"12-hour times":             "date,buy,sell\n02/01/2026 12:00:00 a.\u00a0m.,3.705,3.713\n13/09/2026 1:30 PM,3.7,3.72\n",
-	"serial number and time":    "date,buy,sell\n46024,3.705,3.713\n13/09/2026 00:00,3.7,3.72\n",
-	"currency format":           "date,buy,sell\n2026-01-02,S/ 3.705,S/. 3.713\n2026-09-13,3.7000000000000002,3.72\n",
-	"units and summary rows":    "date,buy,sell\n,S/,S/\n2026-01-02,3.705,3.713\n  \n2026-09-13,3.7,3.72\nPromedio,3.703,3.717\n",
-	"identical repeated row":    "date,buy,sell\n2026-01-02,3.705,3.713\n2026-09-13,3.7,3.72\n2026-09-13,3.70,3.72\n",
-	"SUNAT's daily lines":       "02/01/2026|3.705|3.713|\n13/09/2026|3.7|3.72|\n",
+	"plain":                      "date,buy,sell\n2026-01-02,3.705,3.713\n2026-09-13,3.7,3.72\n",
+	"no header":                  "2026-01-02,3.705,3.713\n2026-09-13,3.700,3.720",
+	"title without header":       "Tipo de cambio 2026\n2026-01-02,3.705,3.713\n2026-09-13,3.7,3.72\n",
+	"Spanish spreadsheet":        "\ufeffCompra y venta por fecha, 2026;;\r\n;;\r\nFecha;Compra;Venta\r\n02/01/2026;3,705;3,713\r\n13/09/2026;3,7;3,72\r\n;;\r\n",
+	"Windows-1252 title":         "D\xf3lar\ndate,buy,sell\n2026-01-02,3.705,3.713\n2026-09-13,3.7,3.72\n",
+	"quoted decimal commas":      "date,buy,sell\n2/1/26,\"3,705\",\"3,713\"\n13/9/26,\"3,7\",\"3,72\"\n",
+	"tabs and carriage returns":  "DATE \tBUY\tSELL\r2026/01/02\t3.705\t3.713\r13.09.2026\t3.7\t3.72\r",
+	"reordered and extra":        "T.C. Venta,Nota,T.C. Compra,Fecha\n3.72,feriado,3.7,2026-09-13\n3.713,,3.705,2026-01-02\n",
+	"month names":                "date,buy,sell\n2 Jan 2026,3.705,3.713\n13-Set-26,3.7,3.72\n",
+	"long month names":           "date,buy,sell\n\"January 2, 2026\",3.705,3.713\n13 de setiembre del 2026,3.7,3.72\n",
+	"month-first without header": "1/2/2026,3.705,3.713\n9/13/26,3.7,3.72\n",
+	"abbreviation periods":       "date,buy,sell\n02-ene.-26,3.705,3.713\n13 sept. 2026,3.7,3.72\n",
+	"12-hour times":              "date,buy,sell\n02/01/2026 12:00:00 a.\u00a0m.,3.705,3.713\n13/09/2026 1:30 PM,3.7,3.72\n",
+	"serial number and time":     "date,buy,sell\n46024,3.705,3.713\n13/09/2026 00:00,3.7,3.72\n",
+	"currency format":            "date,buy,sell\n2026-01-02,S/ 3.705,S/. 3.713\n2026-09-13,3.7000000000000002,3.72\n",
+	"units and summary rows":     "date,buy,sell\n,S/,S/\n2026-01-02,3.705,3.713\n  \n2026-09-13,3.7,3.72\nPromedio,3.703,3.717\n",
+	"identical repeated row":     "date,buy,sell\n2026-01-02,3.705,3.713\n2026-09-13,3.7,3.72\n2026-09-13,3.70,3.72\n",
+	"SUNAT's daily lines":        "02/01/2026|3.705|3.713|\n13/09/2026|3.7|3.72|\n",
+}
+
+func parseCSV(content string, order exchangerate.DateOrder) ([]exchangerate.DailyRate, error) {
+	return exchangerate.ParseCSV(strings.NewReader(content), order, exchangerate.GetLimaDate(startTime))
 }
 
 func TestParseCSVReadsFilesAsSpreadsheetsSaveThem(t *testing.T) {
@@ -36,7 +42,7 @@ func TestParseCSVReadsFilesAsSpreadsheetsSaveThem(t *testing.T) {
 	}
 	for name, content := range equivalentFiles {
 		t.Run(name, func(t *testing.T) {
-			rates, err := exchangerate.ParseCSV(strings.NewReader(content), exchangerate.GetLimaDate(startTime))
+			rates, err := parseCSV(content, exchangerate.DetectOrder)
 
 			require.NoError(t, err)
 			assert.Equal(t, expected, rates)
@@ -48,7 +54,7 @@ func TestParseCSVNamesTheLineAndCauseOfAnError(t *testing.T) {
 	const header = "Rates\n\ndate,buy,sell\n"
 	for content, expectedMessage := range map[string]string{
 		header + "2027-01-09,3.7,3.72":                                         "line 4: date 2027-01-09 is in the future",
-		header + "1/13/2026,3.7,3.72":                                          `line 4: date "1/13/2026" is not a valid`,
+		header + "1/13/2026,3.7,3.72\n14/1/2026,3.7,3.72":                      `line 4: date "1/13/2026" is month-first, but "14/1/2026" on line 5 is day-first`,
 		header + "2026-02-30,3.7,3.72":                                         `line 4: date "2026-02-30" is not a valid`,
 		header + "0026-01-02,3.7,3.72":                                         `line 4: date "0026-01-02" is before 1991-07-01`,
 		header + ",3.7,3.72":                                                   `line 4: date "" is not a valid`,
@@ -64,7 +70,7 @@ func TestParseCSVNamesTheLineAndCauseOfAnError(t *testing.T) {
 		"date,buy\n2026-01-02,3.7": "the columns date, buy and sell",
 		"":                         "the columns date, buy and sell",
 	} {
-		_, err := exchangerate.ParseCSV(strings.NewReader(content), exchangerate.GetLimaDate(startTime))
+		_, err := parseCSV(content, exchangerate.DetectOrder)
 
 		assert.ErrorContains(t, err, expectedMessage)
 	}
@@ -73,7 +79,7 @@ func TestParseCSVNamesTheLineAndCauseOfAnError(t *testing.T) {
 func TestParseCSVRefusesAnOversizedFile(t *testing.T) {
 	content := strings.Repeat("2026-01-02,3.705,3.713\n", 100_000)
 
-	_, err := exchangerate.ParseCSV(strings.NewReader(content), exchangerate.GetLimaDate(startTime))
+	_, err := parseCSV(content, exchangerate.DetectOrder)
 
 	assert.ErrorContains(t, err, "exceeds 2097152 bytes")
 }
@@ -84,7 +90,7 @@ func FuzzParseCSV(f *testing.F) {
 	}
 	today := exchangerate.GetLimaDate(startTime)
 	f.Fuzz(func(t *testing.T, content string) {
-		rates, err := exchangerate.ParseCSV(strings.NewReader(content), today)
+		rates, err := parseCSV(content, exchangerate.DetectOrder)
 		if err != nil {
 			return
 		}
