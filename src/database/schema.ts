@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 
 import type { AccountRow } from './tables/account';
 import type { DraftRow } from './tables/drafts';
+import type { FormDraftRow } from './tables/formDrafts';
 import type { ProductCostRow } from './tables/productCosts';
 import type { QuoteProductRow, QuoteRow } from './tables/quotes';
 import type { RateAlertRow } from './tables/rateAlerts';
@@ -19,6 +20,7 @@ export interface DatabaseSchema {
   shipmentEvents: ShipmentEventRow;
   productCosts: ProductCostRow;
   account: AccountRow;
+  formDrafts: FormDraftRow;
 }
 
 export type Db = Kysely<DatabaseSchema>;

@@ -98,6 +98,32 @@ test('asks before leaving a form with unsaved text', async ({ app, seller, serve
   await expect(seller.getPublishToggle()).toBeVisible();
 });
 
+test('opens a blank form after its text was discarded', async ({ app, seller, serverUrl }) => {
+  await app.open((await createSeller(serverUrl)).session);
+  await seller.getTab().click();
+  await seller.pressButton('Add product');
+  await seller.getField('Name').fill('Mochila');
+  await seller.goBack();
+  await seller.pressButton('Discard changes');
+
+  await seller.pressButton('Add product');
+  await seller.getField('Name').click();
+
+  await expect(seller.getField('Name')).toHaveValue('');
+});
+
+test('asks before leaving a restored form', async ({ app, seller, serverUrl }) => {
+  const draft = { values: { name: 'Reloj deportivo' } };
+  await app.open((await createSeller(serverUrl, [{ ...WATCH, draft }])).session);
+  await seller.getTab().click();
+  await seller.pressButton(/^Reloj/);
+  await expect(seller.getField('Name')).toHaveValue('Reloj deportivo');
+
+  await seller.goBack();
+
+  await expect(seller.getButton('Keep editing')).toBeVisible();
+});
+
 test('leaves an unchanged form without asking', async ({ app, seller, serverUrl }) => {
   await app.open((await createSeller(serverUrl, [WATCH])).session);
   await seller.getTab().click();

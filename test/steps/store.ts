@@ -68,6 +68,12 @@ export async function signIn(email = SELLER_EMAIL) {
   await typeInField('6-digit code', TEST_SIGN_IN_CODE);
 }
 
+export async function signOut() {
+  await pressButton('Store settings');
+  await pressButton('Sign out');
+  await screen.findByText('Sell what you import');
+}
+
 export async function submitSetup(username = STORE_INPUT.username) {
   await typeInField('Store name', STORE_INPUT.name);
   await typeInField('Username', username);

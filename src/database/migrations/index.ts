@@ -6,6 +6,7 @@ import { rateAlertsMigration } from './004_rateAlerts';
 import { shipmentsMigration } from './005_shipments';
 import { productCostsMigration } from './006_productCosts';
 import { accountMigration } from './007_account';
+import { formDraftsMigration } from './008_formDrafts';
 
 /** A released migration never changes, and a new one goes last. */
 export const migrations: readonly Migration[] = [
@@ -16,4 +17,5 @@ export const migrations: readonly Migration[] = [
   shipmentsMigration,
   productCostsMigration,
   accountMigration,
+  formDraftsMigration,
 ];

@@ -9,6 +9,8 @@ export async function saveAccountEmail(db: Db, email: string): Promise<void> {
   await db.replaceInto('account').values({ id: 1, email }).execute();
 }
 
-export async function deleteAccountEmail(db: Db): Promise<void> {
+/** Deletes the email and the unsaved edits of the store's forms. */
+export async function deleteAccountData(db: Db): Promise<void> {
+  await db.deleteFrom('formDrafts').execute();
   await db.deleteFrom('account').execute();
 }

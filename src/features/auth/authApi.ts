@@ -1,7 +1,7 @@
 import type { Language } from '../../lib/Language';
 import { createQueryFn, queryApi } from '../../state/queryApi';
 import type { AppContext } from '../../state/thunk';
-import { deleteAccountEmail, saveAccountEmail } from './accountRepository';
+import { deleteAccountData, saveAccountEmail } from './accountRepository';
 
 interface CodeRequest {
   email: string;
@@ -21,7 +21,7 @@ async function signIn({ services, db }: AppContext, { email, code }: Credentials
 
 async function clearSession({ services, db }: AppContext): Promise<void> {
   await services.tokenStorage.clear();
-  await deleteAccountEmail(db);
+  await deleteAccountData(db);
 }
 
 async function signOut(context: AppContext): Promise<void> {

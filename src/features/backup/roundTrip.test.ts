@@ -23,7 +23,7 @@ import { countChanges } from './merge/summarizePlan';
 const OPTIONS = { ...PROPERTY_OPTIONS, numRuns: 100 };
 
 /** These belong to the session, which never leaves its device. */
-const SESSION_TABLES = ['account'];
+const SESSION_TABLES = ['account', 'formDrafts'];
 
 /** Returns the sections of a backup in a form that ignores the order of their records. */
 function indexSections({ format, version, createdAt, settings, ...sections }) {

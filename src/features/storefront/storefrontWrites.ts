@@ -4,6 +4,7 @@ import { hasErrorCode, type ApiErrorCode } from '../../api/ApiError';
 import type { ApiSchemas } from '../../api/types';
 import type { Product, StorefrontApi } from '../../services/StorefrontApi';
 import type { AppContext } from '../../state/thunk';
+import { deleteFormDrafts } from './formDraftRepository';
 import type { ProductFields } from './product';
 import { deleteProductCosts, saveProductCost } from './productCostRepository';
 
@@ -76,6 +77,7 @@ export async function deleteProduct(
   return productId;
 }
 
-export function deleteStore({ services }: AppContext): Promise<void> {
-  return awaitDeletion(services.storefrontApi.deleteStore(), 'store_not_found');
+export async function deleteStore({ services, db }: AppContext): Promise<void> {
+  await awaitDeletion(services.storefrontApi.deleteStore(), 'store_not_found');
+  await deleteFormDrafts(db);
 }

@@ -37,13 +37,17 @@ export function isRejected({ error }: FormPhoto): boolean {
   return REJECTED_FILE_CODES.includes(toFailure(error).code);
 }
 
+function toStoredPhotos(ids: string[]): FormPhoto[] {
+  return ids.map((id) => ({ key: id, id }));
+}
+
 /** The photos of a form, cover first. Each one uploads as soon as it is picked. */
-export function usePhotoList(initialIds: string[]) {
+export function usePhotoList(savedIds: string[]) {
   const { imagePicker } = useServices();
   const [uploadPhoto] = useUploadPhotoMutation();
-  const [photos, setPhotos] = useState<FormPhoto[]>(() =>
-    initialIds.map((id) => ({ key: id, id })),
-  );
+  // A refresh can change savedIds while the form is open, which is not an edit.
+  const [initialIds] = useState(savedIds);
+  const [photos, setPhotos] = useState(() => toStoredPhotos(initialIds));
   const [pickerProblem, setPickerProblem] = useState<PickerProblem | null>(null);
 
   function updatePhoto(key: string, changes: Partial<FormPhoto>): void {
@@ -96,8 +100,13 @@ export function usePhotoList(initialIds: string[]) {
     ]);
   }
 
+  function resetPhotos(ids = initialIds): void {
+    setPhotos(toStoredPhotos(ids));
+  }
+
   return {
     photos,
+    initialIds,
     storedIds: photos.flatMap(({ id }) => id ?? []),
     hasChanges: photos.map(({ key }) => key).join() !== initialIds.join(),
     failedPhoto: photos.find(({ error }) => error),
@@ -106,6 +115,7 @@ export function usePhotoList(initialIds: string[]) {
     replacePhotos,
     removePhoto,
     setCover,
+    resetPhotos,
     retryUploads,
   };
 }

@@ -13,6 +13,11 @@ export const storefront: Catalog<typeof source> = {
     discard: 'Discard changes',
     keep: 'Keep editing',
   },
+  draft: {
+    restored: 'We recovered what you left unsaved.',
+    discard: 'Discard',
+    discarded: 'Changes discarded',
+  },
   intro: {
     title: 'Sell what you import',
     message: 'Your online store, ready in two minutes. Free, with no commission.',

@@ -10,6 +10,11 @@ export const storefront = {
     discard: 'Descartar cambios',
     keep: 'Seguir editando',
   },
+  draft: {
+    restored: 'Recuperamos lo que dejaste sin guardar.',
+    discard: 'Descartar',
+    discarded: 'Cambios descartados',
+  },
   intro: {
     title: 'Vende lo que importas',
     message: 'Tu tienda en línea, lista en dos minutos. Gratis y sin comisiones.',

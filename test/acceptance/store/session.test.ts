@@ -11,6 +11,7 @@ import {
   renderStoreTab,
   SELLER_EMAIL,
   signIn,
+  signOut,
   STORE_INPUT,
 } from '../../steps/store';
 
@@ -22,12 +23,6 @@ function createOtherStore(services) {
     username: 'andes',
     name: 'Andes',
   });
-}
-
-async function signOut() {
-  await pressButton('Store settings');
-  await pressButton('Sign out');
-  await screen.findByText('Sell what you import');
 }
 
 it('starts the app when the keychain cannot be read', async () => {

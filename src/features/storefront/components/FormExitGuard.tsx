@@ -9,10 +9,11 @@ export interface FormExitGuardProps {
   hasChanges: boolean;
   /** Leaves the page without asking: the form was saved, or its subject deleted. */
   isFinished?: boolean;
+  onDiscard: () => void;
 }
 
 /** Asks before the page that renders it is left with unsaved changes. */
-export function FormExitGuard({ hasChanges, isFinished = false }: FormExitGuardProps) {
+export function FormExitGuard({ hasChanges, isFinished = false, onDiscard }: FormExitGuardProps) {
   const { t } = useTranslation('storefront');
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -28,6 +29,7 @@ export function FormExitGuard({ hasChanges, isFinished = false }: FormExitGuardP
   }, [isFinished, navigation]);
 
   function discardChanges(): void {
+    onDiscard();
     setBlockedAction(null);
     if (blockedAction) navigation.dispatch(blockedAction);
   }

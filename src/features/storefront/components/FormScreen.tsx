@@ -1,18 +1,21 @@
+import History from 'lucide-react-native/icons/history';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { Banner } from '../../../components/Banner';
 import { Box } from '../../../components/Box';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { Text } from '../../../components/Text';
 import type { Action } from '../../../components/useExclusiveAction';
+import type { FormDraftControls } from '../useFormDraft';
 import { isUploading, type PhotoList } from '../usePhotoList';
 import { FormExitGuard, type FormExitGuardProps } from './FormExitGuard';
 import { RequestFailureBanner } from './RequestFailureBanner';
 
-interface FormScreenProps extends FormExitGuardProps {
+interface FormScreenProps extends Omit<FormExitGuardProps, 'onDiscard'> {
   title: string;
   submitLabel: string;
   onSubmit: Action;
@@ -20,6 +23,7 @@ interface FormScreenProps extends FormExitGuardProps {
   saveError: unknown;
   /** The form cannot be submitted until all of these are stored. */
   photoList: PhotoList;
+  draft: FormDraftControls;
   children: ReactNode;
 }
 
@@ -30,6 +34,7 @@ export function FormScreen({
   isSaving,
   saveError,
   photoList,
+  draft,
   hasChanges,
   isFinished,
   children,
@@ -65,10 +70,22 @@ export function FormScreen({
       <Screen footer={footer}>
         {/* An edit made during the request would be lost when the form closes. */}
         <Box gap="m" style={{ pointerEvents: isSaving ? 'none' : 'auto' }}>
+          {draft.isRestored && (
+            <Banner
+              tone="info"
+              icon={History}
+              message={t('draft.restored')}
+              action={{ label: t('draft.discard'), onPress: draft.discardDraft }}
+            />
+          )}
           {children}
         </Box>
       </Screen>
-      <FormExitGuard hasChanges={hasChanges || photoList.hasChanges} isFinished={isFinished} />
+      <FormExitGuard
+        hasChanges={hasChanges || photoList.hasChanges}
+        isFinished={isFinished}
+        onDiscard={draft.closeDraft}
+      />
     </>
   );
 }

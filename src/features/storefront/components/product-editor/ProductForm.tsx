@@ -19,6 +19,7 @@ import {
 } from '../../productForm';
 import type { QuoteItemValues } from '../../quoteItems';
 import { useDeleteProductMutation, useSaveProductMutation } from '../../storefrontMutations';
+import { useFormDraft } from '../../useFormDraft';
 import { usePhotoList } from '../../usePhotoList';
 import { DeletionRow } from '../DeletionRow';
 import { FormScreen } from '../FormScreen';
@@ -32,6 +33,12 @@ interface ProductFormProps {
   initialValues: ProductFormValues;
 }
 
+/** Each product has its own draft, and so do the blank form and each item of a quote. */
+function getDraftKey({ product, initialValues }: ProductFormProps): string {
+  const { sourceQuoteId, name, unitCostPen } = initialValues;
+  return product ? `product:${product.id}` : `new-product:${sourceQuoteId}:${name}:${unitCostPen}`;
+}
+
 export function ProductForm({ product, initialValues }: ProductFormProps) {
   const { t } = useTranslation('storefront');
   const showToast = useToast();
@@ -40,11 +47,13 @@ export function ProductForm({ product, initialValues }: ProductFormProps) {
   const [prefilledValues, setPrefilledValues] = useState<QuoteItemValues>(initialValues);
   const [saveProduct, saving] = useSaveProductMutation();
   const [deleteProduct, deletion] = useDeleteProductMutation();
-  const { control, formState, getValues, handleSubmit, setValue } = useForm({
+  const form = useForm({
     mode: 'onTouched',
     defaultValues: initialValues,
     resolver: useMemo(() => createFormResolver(createProductFormSchema(t)), [t]),
   });
+  const { control, formState, getValues, handleSubmit, setValue } = form;
+  const draft = useFormDraft({ key: getDraftKey({ product, initialValues }), form, photoList });
 
   async function submitProduct({ unitCostPen, ...values }: ProductFormOutput): Promise<void> {
     const fields = { ...values, photos: photoList.storedIds };
@@ -57,6 +66,7 @@ export function ProductForm({ product, initialValues }: ProductFormProps) {
       unitCostPen,
     });
     if (error) return;
+    draft.closeDraft();
     const visibleMessage = t(product ? 'editor.saved' : 'editor.added');
     showToast({ message: fields.visible ? visibleMessage : t('editor.savedHidden') });
   }
@@ -80,6 +90,7 @@ export function ProductForm({ product, initialValues }: ProductFormProps) {
       isSaving={saving.isLoading}
       saveError={saving.error}
       photoList={photoList}
+      draft={draft}
       hasChanges={formState.isDirty}
       isFinished={saving.isSuccess || deletion.isSuccess}
     >
@@ -115,7 +126,10 @@ export function ProductForm({ product, initialValues }: ProductFormProps) {
       <CostCard control={control} onSelectQuoteItem={applyQuoteItem} />
       {product && (
         <ListCard>
-          <DeletionRow subject="product" onDelete={() => deleteProduct(product.id).unwrap()} />
+          <DeletionRow
+            subject="product"
+            onDelete={() => deleteProduct(product.id).unwrap().then(draft.closeDraft)}
+          />
         </ListCard>
       )}
     </FormScreen>

@@ -17,6 +17,7 @@ import {
   type StoreFormOutput,
 } from '../../storeForm';
 import { useSaveStoreMutation } from '../../storefrontMutations';
+import { useFormDraft } from '../../useFormDraft';
 import { usePhotoList } from '../../usePhotoList';
 import { FormScreen } from '../FormScreen';
 import { LogoCard } from '../photos/LogoCard';
@@ -41,15 +42,25 @@ export function StoreForm({ store }: { store?: Store }) {
   const showToast = useToast();
   const photoList = usePhotoList(store?.logoPhotoId ? [store.logoPhotoId] : []);
   const [saveStore, saving] = useSaveStoreMutation();
-  const { control, formState, handleSubmit, setError, setValue } = useForm({
+  const form = useForm({
     mode: 'onTouched',
     defaultValues: store ? toStoreFormValues(store) : NEW_STORE_VALUES,
     resolver: useMemo(() => createFormResolver(createStoreFormSchema(t)), [t]),
   });
+  const { control, formState, handleSubmit, setError, setValue } = form;
+  const draft = useFormDraft({
+    key: store ? `store:${store.id}` : 'new-store',
+    form,
+    photoList,
+    lockedValues: store?.usernameLocked ? { username: store.username } : undefined,
+  });
 
   async function submitStore(values: StoreFormOutput): Promise<void> {
     const { error } = await saveStore({ ...values, logoPhotoId: photoList.storedIds[0] });
-    if (!error) return showToast({ message: t(store ? 'form.saved' : 'form.created') });
+    if (!error) {
+      draft.closeDraft();
+      return showToast({ message: t(store ? 'form.saved' : 'form.created') });
+    }
     for (const { name, code } of listFieldErrors(error)) {
       setError(name, { message: translateFailure(`fields.${code}`) }, { shouldFocus: true });
     }
@@ -63,6 +74,7 @@ export function StoreForm({ store }: { store?: Store }) {
       isSaving={saving.isLoading}
       saveError={listFieldErrors(saving.error).length === 0 && saving.error}
       photoList={photoList}
+      draft={draft}
       hasChanges={formState.isDirty}
       // After a setup the page stays open and shows whatever needed the store.
       isFinished={store !== undefined && saving.isSuccess}

@@ -1,0 +1,103 @@
+import isEqual from 'fast-deep-equal';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../components/Toast';
+import { useServices } from '../../services/ServicesContext';
+import { DRAFT_WRITE_DELAY_MS } from '../calculator/draft/draftsSlice';
+import { EMPTY_DRAFT, isDraftEmpty, type FormDraft } from './formDraftRepository';
+import { useFormDraftStorage } from './useFormDraftStorage';
+import type { PhotoList } from './usePhotoList';
+
+/** The server deletes an unused upload after 24 hours. The last hour is left for saving the form. */
+export const DRAFT_PHOTO_TTL_MS = 23 * 3_600_000;
+
+interface FormDraftOptions<Values extends FieldValues> {
+  key: string;
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'reset' | 'subscribe'>;
+  photoList: PhotoList;
+  /** The values of read-only fields. They replace edits made before the fields were locked. */
+  lockedValues?: Partial<Values>;
+}
+
+export type FormDraftControls = ReturnType<typeof useFormDraft>;
+
+/** Keeps a form's unsaved edits on the device, and restores them when the form `key` opens again. */
+export function useFormDraft<Values extends FieldValues>({
+  key,
+  form: { getValues, reset, subscribe },
+  photoList,
+  lockedValues,
+}: FormDraftOptions<Values>) {
+  const { t } = useTranslation(['storefront', 'common']);
+  const showToast = useToast();
+  const { appLifecycle, clock } = useServices();
+  const { readDraft, writeDraft, closeDraft } = useFormDraftStorage(key);
+  const [initialValues] = useState(() => getValues());
+  const [openedAt] = useState(() => clock.now().getTime());
+  const [restoredDraft, setRestoredDraft] = useState(EMPTY_DRAFT);
+
+  function buildDraft(): FormDraft {
+    const values = Object.fromEntries(
+      Object.entries(getValues()).filter(([name, value]) => !isEqual(value, initialValues[name])),
+    );
+    if (isEqual(photoList.storedIds, photoList.initialIds)) return { values };
+    const expiresAt = restoredDraft.photos?.expiresAt ?? openedAt + DRAFT_PHOTO_TTL_MS;
+    return { values, photos: { ids: photoList.storedIds, expiresAt } };
+  }
+
+  function applyDraft(draft: FormDraft): void {
+    reset({ ...initialValues, ...draft.values, ...lockedValues }, { keepDefaultValues: true });
+    photoList.resetPhotos(draft.photos?.ids);
+    setRestoredDraft(draft);
+  }
+
+  function discardDraft(): void {
+    const draft = buildDraft();
+    applyDraft(EMPTY_DRAFT);
+    showToast({
+      message: t('draft.discarded'),
+      action: {
+        label: t('common:undo'),
+        onPress: () => {
+          applyDraft(draft);
+          // The toast can outlive the form.
+          writeDraft(draft);
+        },
+      },
+    });
+  }
+
+  const restoreDraft = useEffectEvent(() => {
+    void readDraft().then((draft) => {
+      if (!isDraftEmpty(draft)) applyDraft(draft);
+    });
+  });
+  const flushDraft = useEffectEvent(() => writeDraft(buildDraft()));
+
+  useEffect(() => restoreDraft(), []);
+
+  useEffect(() => flushDraft(), [photoList.photos]);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribeFromForm = subscribe({
+      formState: { values: true },
+      callback: () => {
+        clearTimeout(timer);
+        timer = setTimeout(() => flushDraft(), DRAFT_WRITE_DELAY_MS);
+      },
+    });
+    // The camera and the gallery send the app to the background, where Android can end it.
+    const unsubscribeFromLifecycle = appLifecycle.subscribe(() => flushDraft());
+    return () => {
+      clearTimeout(timer);
+      unsubscribeFromForm();
+      unsubscribeFromLifecycle();
+      flushDraft();
+    };
+  }, [appLifecycle, subscribe]);
+
+  return { isRestored: !isDraftEmpty(restoredDraft), discardDraft, closeDraft };
+}
