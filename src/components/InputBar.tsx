@@ -4,7 +4,7 @@ import { Box } from './Box';
 import { Icon, type IconComponent } from './Icon';
 import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 
-interface InputBarProps extends Omit<ThemedTextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface InputBarProps extends Omit<ThemedTextInputProps, 'style' | 'onBlur'> {
   /** The placeholder and the accessible name. */
   label: string;
   icon?: IconComponent;
@@ -20,6 +20,7 @@ export function InputBar({
   icon,
   accessory,
   hasError = false,
+  onFocus,
   ...inputProps
 }: InputBarProps) {
   const [isFocused, setIsFocused] = useState(false);
@@ -41,7 +42,10 @@ export function InputBar({
         aria-label={label}
         placeholder={label}
         autoCorrect={false}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={() => setIsFocused(false)}
         style={inputStyle}
         {...inputProps}

@@ -11,6 +11,7 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
 }
 
 export function SearchField(props: SearchFieldProps) {

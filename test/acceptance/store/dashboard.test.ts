@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createApiError } from '../../fakes/createApiError';
 import { pressButton, typeInField } from '../../steps/controls';
@@ -159,6 +159,24 @@ it('searches names ignoring case, accents and word order', async () => {
 
   expect(await screen.findByText('Lámpara LED')).toBeOnTheScreen();
   expect(screen.queryAllByText(/^Producto \d+$/)).toEqual([]);
+});
+
+it('hides the cards above the search field when it is focused', async () => {
+  await renderStore({ products: buildProducts(6) });
+
+  await fireEvent(screen.getByLabelText('Search your products'), 'focus');
+
+  expect(screen.queryByRole('switch', { name: 'Store published' })).toBeNull();
+});
+
+it('ends the search on Cancel', async () => {
+  await renderStore({ products: buildProducts(6) });
+  await typeInField('Search your products', 'bicicleta');
+
+  await pressButton('Cancel');
+
+  await findDashboard();
+  expect(screen.getByLabelText('Search your products')).toHaveDisplayValue('');
 });
 
 it('tells the owner of a suspended store', async () => {

@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import Tag from 'lucide-react-native/icons/tag';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Box } from '../../../../components/Box';
 import { EmptyState } from '../../../../components/EmptyState';
@@ -40,42 +41,54 @@ export function StoreDashboard({
   onAddProduct,
   onOpenProduct,
 }: StoreDashboardProps) {
-  const { t } = useTranslation('storefront');
+  const { t } = useTranslation(['storefront', 'common']);
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlashListRef<Product>>(null);
   const { data: costs } = useListProductCostsQuery();
-  const [search, setSearch] = useState('');
-  const matches = useMemo(() => searchProducts(products, search), [products, search]);
-  const isSearching = search !== '';
+  // The search is null until its field is focused, and again after Cancel.
+  const [search, setSearch] = useState<string | null>(null);
+  const matches = useMemo(() => searchProducts(products, search ?? ''), [products, search]);
+  const isSearching = search !== null;
 
   function changeSearch(text: string): void {
     setSearch(text);
     listRef.current?.scrollToTop();
   }
 
-  function addProduct(): void {
-    // The search would hide the new product.
-    setSearch('');
-    onAddProduct();
+  function startSearch(): void {
+    if (!isSearching) changeSearch('');
   }
+
+  function cancelSearch(): void {
+    Keyboard.dismiss();
+    setSearch(null);
+  }
+
+  const headingAction = isSearching ? (
+    <TextButton label={t('common:cancel')} onPress={cancelSearch} />
+  ) : (
+    <TextButton icon={Plus} label={t('products.add')} onPress={onAddProduct} />
+  );
 
   const header = (
     <Box gap="m" paddingTop="xs" paddingBottom="m">
       <ConnectionBanner error={refreshError} onRetry={onRefresh} />
-      {/* Without these cards, the matches fit above the keyboard. */}
+      {/* Without these cards, the search field and its matches fit above the keyboard. */}
       {!isSearching && (
         <>
           <StoreHero store={store} />
           <PublishingCard store={store} />
         </>
       )}
-      <SectionHeading
-        title={t('products.title')}
-        accessory={<TextButton icon={Plus} label={t('products.add')} onPress={addProduct} />}
-      />
+      <SectionHeading title={t('products.title')} accessory={headingAction} />
       {(isSearching || products.length >= MIN_SEARCHABLE_COUNT) && (
-        <SearchField label={t('products.search')} value={search} onChangeText={changeSearch} />
+        <SearchField
+          label={t('products.search')}
+          value={search ?? ''}
+          onChangeText={changeSearch}
+          onFocus={startSearch}
+        />
       )}
     </Box>
   );
@@ -87,7 +100,7 @@ export function StoreDashboard({
       message={t('products.noMatchMessage')}
     />
   ) : (
-    <FirstProductCard onAddProduct={addProduct} />
+    <FirstProductCard onAddProduct={onAddProduct} />
   );
 
   return (
