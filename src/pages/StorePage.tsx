@@ -13,6 +13,7 @@ import { selectSession } from '../features/auth/sessionSlice';
 import { StoreDashboard } from '../features/storefront/components/dashboard/StoreDashboard';
 import { PendingScreen } from '../features/storefront/components/PendingScreen';
 import { StoreIntro } from '../features/storefront/components/StoreIntro';
+import { useDeletedAccountCleanup } from '../features/storefront/useDeletedAccountCleanup';
 import { useStorefront } from '../features/storefront/useStorefront';
 import type { PageProps } from './routes';
 
@@ -56,6 +57,10 @@ function StorePageBody({ navigation }: Pick<PageProps<'Store'>, 'navigation'>) {
 export function StorePage({ navigation }: PageProps<'Store'>) {
   const { t } = useTranslation(['storefront', 'common']);
   const { status } = useSelector(selectSession);
+  // This page stays mounted under the settings, and a confirmation can arrive after they close.
+  useDeletedAccountCleanup(() => {
+    if (navigation.getState().index > 0) navigation.popToTop();
+  });
   const settingsButton = (
     <IconButton
       icon={Settings2}

@@ -30,11 +30,6 @@ async function signOut(context: AppContext): Promise<void> {
   await clearSession(context);
 }
 
-async function deleteAccount(context: AppContext): Promise<void> {
-  await context.services.storefrontApi.deleteAccount();
-  await clearSession(context);
-}
-
 /** A query that depends on the session's token provides the tag Session. */
 export const authApi = queryApi.enhanceEndpoints({ addTagTypes: ['Session'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -48,7 +43,10 @@ export const authApi = queryApi.enhanceEndpoints({ addTagTypes: ['Session'] }).i
       invalidatesTags: (_result, error) => (error ? [] : ['Session']),
     }),
     signOut: build.mutation({ queryFn: createQueryFn(signOut) }),
-    deleteAccount: build.mutation({ queryFn: createQueryFn(deleteAccount) }),
+    clearSession: build.mutation({ queryFn: createQueryFn(clearSession) }),
+    deleteAccount: build.mutation({
+      queryFn: createQueryFn(({ services }) => services.storefrontApi.deleteAccount()),
+    }),
   }),
 });
 
@@ -56,5 +54,6 @@ export const {
   useRequestSignInCodeMutation,
   useSignInMutation,
   useSignOutMutation,
+  useClearSessionMutation,
   useDeleteAccountMutation,
 } = authApi;

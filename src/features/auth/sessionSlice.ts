@@ -11,14 +11,24 @@ interface Session {
   email: string;
   /** How many requests the server has rejected as unauthorized since the last sign-in. */
   rejectionCount: number;
+  /**
+   * A failed request to delete the account is unconfirmed, since only its response may have been
+   * lost. A 401 then confirms the deletion, and a successful read of the store rules it out.
+   */
+  deletionStatus: 'none' | 'unconfirmed' | 'confirmed';
 }
 
 export interface SessionRootState {
   session: Session;
 }
 
-const initialState: Session = { status: 'signedOut', email: '', rejectionCount: 0 };
-const { signIn, signOut, deleteAccount } = authApi.endpoints;
+const initialState: Session = {
+  status: 'signedOut',
+  email: '',
+  rejectionCount: 0,
+  deletionStatus: 'none',
+};
+const { signIn, signOut, clearSession, deleteAccount } = authApi.endpoints;
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -30,25 +40,39 @@ export const sessionSlice = createSlice({
       // The system's backup restores the database to a new phone, but not the token.
       else if (payload.email !== null) state.status = 'expired';
     },
+    confirmAccountExists(state) {
+      if (state.deletionStatus === 'unconfirmed') state.deletionStatus = 'none';
+    },
   },
   extraReducers: (builder) =>
     builder
       .addMatcher(signIn.matchFulfilled, (_state, { meta }) => ({
+        ...initialState,
         status: 'signedIn',
         email: meta.arg.originalArgs.email,
-        rejectionCount: 0,
       }))
-      .addMatcher(isAnyOf(signOut.matchFulfilled, deleteAccount.matchFulfilled), () => initialState)
+      .addMatcher(isAnyOf(signOut.matchFulfilled, clearSession.matchFulfilled), () => initialState)
+      .addMatcher(deleteAccount.matchFulfilled, (state) => {
+        state.deletionStatus = 'confirmed';
+      })
+      .addMatcher(deleteAccount.matchRejected, (state, { payload }) => {
+        if (toFailure(payload).code !== 'unauthorized') state.deletionStatus = 'unconfirmed';
+      })
       .addMatcher(isRejectedWithValue, (state, { payload }) => {
         if (state.status === 'signedOut' || toFailure(payload).code !== 'unauthorized') return;
-        state.status = 'expired';
-        state.rejectionCount += 1;
+        if (state.deletionStatus === 'none') {
+          state.status = 'expired';
+          state.rejectionCount += 1;
+        } else {
+          state.deletionStatus = 'confirmed';
+        }
       }),
   selectors: {
     selectSession: (state) => state,
   },
 });
 
+export const { confirmAccountExists } = sessionSlice.actions;
 export const { selectSession } = sessionSlice.selectors;
 
 export function loadSession(): Thunk<Promise<void>> {

@@ -1,6 +1,7 @@
 import { createQueryFn } from '../../state/queryApi';
 import type { AppContext } from '../../state/thunk';
 import { authApi } from '../auth/authApi';
+import { confirmAccountExists } from '../auth/sessionSlice';
 import { listProductCosts } from './productCostRepository';
 import type { Storefront } from './store';
 
@@ -18,6 +19,10 @@ export const storefrontQueries = authApi
         queryFn: createQueryFn<Storefront | null, string>(fetchStorefront),
         providesTags: ['Session', 'Storefront'],
         keepUnusedDataFor: 0,
+        async onQueryStarted(_email, { dispatch, queryFulfilled }) {
+          const result = await queryFulfilled.catch(() => null);
+          if (result) dispatch(confirmAccountExists());
+        },
       }),
       getUsernameAvailability: build.query({
         queryFn: createQueryFn(({ services }, username: string) =>

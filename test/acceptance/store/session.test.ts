@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createApiError } from '../../fakes/createApiError';
 import { openTab, pressButton, typeInField } from '../../steps/controls';
@@ -138,4 +138,71 @@ it('stays signed in when the account could not be deleted', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/^We couldn’t connect/);
   expect(services.tokenStorage.value).not.toBeNull();
+});
+
+describe('after a failed request to delete the account', () => {
+  async function submitFailingDeletion() {
+    await pressButton('Store settings');
+    await pressButton('Delete account');
+    await pressButton('Yes, delete');
+    await screen.findByRole('alert');
+  }
+
+  async function renderLostResponse() {
+    const app = await renderStore();
+    const deleteAccount = app.api.deleteAccount.bind(app.api);
+    jest.spyOn(app.api, 'deleteAccount').mockImplementationOnce(async () => {
+      await deleteAccount();
+      throw createApiError('timeout');
+    });
+    await submitFailingDeletion();
+    return app;
+  }
+
+  async function returnToApp({ appLifecycle }) {
+    await act(async () => appLifecycle.setForeground(false));
+    await act(async () => appLifecycle.setForeground(true));
+  }
+
+  it('completes the deletion on a retry when only the response was lost', async () => {
+    const { services } = await renderLostResponse();
+
+    await pressButton('Yes, delete');
+
+    await screen.findByText('Sell what you import');
+    expect(screen.getByText('Account deleted')).toBeOnTheScreen();
+    expect(services.tokenStorage.value).toBeNull();
+  });
+
+  it('completes the deletion on a refresh when only the response was lost', async () => {
+    const { services } = await renderLostResponse();
+
+    await returnToApp(services);
+
+    expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
+  });
+
+  it('reports a later expiry of an account that was not deleted', async () => {
+    const { api, services } = await renderStore();
+    jest.spyOn(api, 'deleteAccount').mockRejectedValue(createApiError('timeout'));
+    await submitFailingDeletion();
+    await returnToApp(services);
+    await api.deleteSession();
+
+    await returnToApp(services);
+
+    expect(await screen.findByText('Your session has expired')).toBeOnTheScreen();
+  });
+
+  it('reports an expiry that came before an offline attempt', async () => {
+    const { api } = await renderStore();
+    await api.deleteSession();
+    jest.spyOn(api, 'getStore').mockRejectedValueOnce(createApiError('network'));
+    jest.spyOn(api, 'deleteAccount').mockRejectedValueOnce(createApiError('network'));
+    await submitFailingDeletion();
+
+    await pressButton('Yes, delete');
+
+    expect(await screen.findByText('Your session has expired')).toBeOnTheScreen();
+  });
 });

@@ -6,6 +6,7 @@ import { toFailure } from '../../../api/Failure';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ListRow } from '../../../components/ListRow';
 import { useToast } from '../../../components/Toast';
+import { useSessionRejection } from '../../auth/useSessionRejection';
 
 interface DeletionRowProps {
   subject: 'product' | 'store' | 'account';
@@ -24,13 +25,15 @@ export function DeletionRow({ subject, onDelete }: DeletionRowProps) {
     setDeletionError(null);
   }
 
+  // The sheet would cover the sign-in page that an expired session opens.
+  useSessionRejection(closeSheet);
+
   async function confirmDeletion(): Promise<void> {
     try {
       await onDelete();
       closeSheet();
       showToast({ message: t(`deletion.${subject}.done`) });
     } catch (error) {
-      // The sheet would cover the sign-in page that an expired session opens.
       if (toFailure(error).code === 'unauthorized') closeSheet();
       else setDeletionError(error);
     }

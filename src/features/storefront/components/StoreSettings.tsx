@@ -18,7 +18,7 @@ import { DeletionRow } from './DeletionRow';
 
 interface StoreSettingsProps {
   onEditDetails: () => void;
-  /** Called after a sign-out or a deletion. */
+  /** Called after a sign-out or the store's deletion. */
   onClose: () => void;
 }
 
@@ -27,15 +27,22 @@ export function StoreSettings({ onEditDetails, onClose }: StoreSettingsProps) {
   const showToast = useToast();
   const showFailure = useFailureToast();
   const { email } = useSelector(selectSession);
-  const { storefront } = useStorefront();
+  const { storefront, refetch } = useStorefront();
   const [signOut, { isLoading: isSigningOut }] = useSignOutMutation();
   const [deleteStore] = useDeleteStoreMutation();
   const [deleteAccount] = useDeleteAccountMutation();
   const [deleteProductCosts] = useDeleteProductCostsMutation();
 
-  async function finishDeletion(): Promise<void> {
+  async function removeStore(): Promise<void> {
+    await deleteStore().unwrap();
     await deleteProductCosts(storefront?.products.map(({ id }) => id) ?? []);
     onClose();
+  }
+
+  async function removeAccount(): Promise<void> {
+    // This proves the session valid, so that a later 401 can only mean that the account is gone.
+    await refetch().unwrap();
+    await deleteAccount().unwrap();
   }
 
   async function endSession(): Promise<void> {
@@ -57,10 +64,7 @@ export function StoreSettings({ onEditDetails, onClose }: StoreSettingsProps) {
               subtitle={t('settings.detailsHint')}
               onPress={onEditDetails}
             />
-            <DeletionRow
-              subject="store"
-              onDelete={() => deleteStore().unwrap().then(finishDeletion)}
-            />
+            <DeletionRow subject="store" onDelete={removeStore} />
           </ListCard>
         </>
       )}
@@ -73,10 +77,7 @@ export function StoreSettings({ onEditDetails, onClose }: StoreSettingsProps) {
           title={t(isSigningOut ? 'settings.signingOut' : 'settings.signOut')}
           onPress={endSession}
         />
-        <DeletionRow
-          subject="account"
-          onDelete={() => deleteAccount().unwrap().then(finishDeletion)}
-        />
+        <DeletionRow subject="account" onDelete={removeAccount} />
       </ListCard>
     </Screen>
   );
