@@ -28,6 +28,11 @@ function SavedQuote({ family, navigation }: SavedQuoteProps) {
     navigation.popTo('Scenarios', { quoteId: baseQuote.id });
   }
 
+  function closePage(): void {
+    // The user can leave during a slow deletion.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   function openComparison(productName: string | undefined): void {
     if (productName === undefined) navigation.navigate('ComparisonProducts');
     else navigation.navigate('ComparisonQuotes', { productName, originQuoteId: quoteId });
@@ -87,7 +92,7 @@ function SavedQuote({ family, navigation }: SavedQuoteProps) {
             onQuoteAnotherSupplier={() =>
               navigation.navigate('QuoteCopy', { quoteId, kind: 'anotherSupplier' })
             }
-            onDeleted={() => navigation.goBack()}
+            onDeleted={closePage}
           />
         </>
       }

@@ -10,6 +10,7 @@ export class FakeDatabase implements Database {
   failingStatement: RegExp | null = null;
   readonly executedStatements: string[] = [];
 
+  private pendingRelease: Promise<void> | null = null;
   // Foreign keys start disabled, as they do on the phone.
   private readonly connection = new DatabaseSync(':memory:', {
     enableForeignKeyConstraints: false,
@@ -20,6 +21,7 @@ export class FakeDatabase implements Database {
   }
 
   async execute(sql: string, parameters: readonly SqlValue[] = []) {
+    if (this.pendingRelease) await this.pendingRelease;
     if (this.failingStatement?.test(sql)) throw new Error('SQLITE_FULL: injected failure');
     this.executedStatements.push(sql);
 
@@ -30,6 +32,13 @@ export class FakeDatabase implements Database {
     // node:sqlite returns objects of another realm, which Jest's strict equality rejects.
     const rows = Array.from(statement.all(...parameters), (row) => ({ ...row }));
     return { rows, rowsAffected: /\breturning\b/i.test(sql) ? rows.length : 0 };
+  }
+
+  /** Blocks every statement until the returned function is called. */
+  holdStatements() {
+    const { promise, resolve } = Promise.withResolvers<void>();
+    this.pendingRelease = promise;
+    return resolve;
   }
 
   async countRows(table: string) {

@@ -4,7 +4,12 @@ import { buildOffer, buildQuote } from '../../../../../test/builders/quote';
 import { EXEMPT_ORDER, fillFields, openCalculator } from '../../../../../test/steps/calculator';
 import { pressButton, typeInField } from '../../../../../test/steps/controls';
 import { goBack } from '../../../../../test/steps/navigation';
-import { openQuote, renderWithQuotes, saveQuote } from '../../../../../test/steps/quotes';
+import {
+  openHistory,
+  openQuote,
+  renderWithQuotes,
+  saveQuote,
+} from '../../../../../test/steps/quotes';
 
 const quoteAtOldRate = buildOffer('Yiwu Time', {}, { rateUsed: '3.2' });
 
@@ -18,19 +23,26 @@ async function renderTypedOrder(quotes = []) {
 describe('saving', () => {
   it('makes one quote when Save is pressed again during the write', async () => {
     const { services, readQuotes } = await renderTypedOrder();
-    const write = Promise.withResolvers();
-    const execute = services.database.execute.bind(services.database);
-    jest.spyOn(services.database, 'execute').mockImplementation(async (...args) => {
-      await write.promise;
-      return execute(...args);
-    });
+    const releaseStatements = services.database.holdStatements();
 
     await userEvent.press(screen.getByRole('button', { name: 'Save' }));
     await userEvent.press(screen.getByRole('button', { name: 'Save' }));
-    await act(async () => write.resolve());
+    await act(async () => releaseStatements());
 
     await screen.findByText('Saved');
     expect(await readQuotes()).toHaveLength(1);
+  });
+
+  it('stays on the page to which the user went back during the write', async () => {
+    const { services } = await renderTypedOrder();
+    const releaseStatements = services.database.holdStatements();
+    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    await goBack();
+    await act(async () => releaseStatements());
+
+    await screen.findByText('Quote saved');
+    expect(screen.getByRole('heading', { name: 'Calculate' })).toBeOnTheScreen();
   });
 
   it('reports a failed write and keeps the input', async () => {
@@ -89,6 +101,19 @@ describe('reopening', () => {
     await openQuote(/^Reloj/);
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('7');
   });
+});
+
+it('stays on the page to which the user went back during a deletion', async () => {
+  const { services } = await renderWithQuotes([buildQuote()]);
+  await openHistory();
+  await openQuote(/^Reloj/);
+  const releaseStatements = services.database.holdStatements();
+  await userEvent.press(screen.getByRole('button', { name: 'Delete quote' }));
+
+  await goBack();
+  await act(async () => releaseStatements());
+
+  expect(await screen.findByText('No saved quotes yet')).toBeOnTheScreen();
 });
 
 it.each([

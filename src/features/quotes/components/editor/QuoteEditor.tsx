@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,6 +39,7 @@ export function QuoteEditor({
 }: QuoteEditorProps) {
   const { t } = useTranslation('quotes');
   const { clock } = useServices();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [chosenRoute, setChosenRoute] = useState<QuoteRoute | null>(null);
@@ -57,14 +59,15 @@ export function QuoteEditor({
     setChosenRoute(null);
     dispatch(discardDraft(calculatorProps.draftKey));
     showToast({ message: t(`saved.${getQuoteKind(quote)}`) });
-    onSaved?.(quote.id);
+    // The user can leave during the write, and the callback would then replace another page.
+    if (navigation.isFocused()) onSaved?.(quote.id);
   }
 
   function openScenario(created: CreatedScenario): void {
     setScenarioContent(null);
     setChosenRoute(null);
     dispatch(discardDraft(calculatorProps.draftKey));
-    onScenarioCreated(created);
+    if (navigation.isFocused()) onScenarioCreated(created);
   }
 
   return (
