@@ -6,6 +6,7 @@ import {
   PROPERTY_OPTIONS,
   quoteInputArbitrary,
 } from '../../../test/builders/quoteInput';
+import { saveShipment } from '../../../test/builders/shipment';
 import { createTestDatabase } from '../../../test/createTestDatabase';
 import type { Quote } from './quote';
 import {
@@ -14,6 +15,7 @@ import {
   findQuoteFamily,
   listProductQuotes,
   listQuotes,
+  restoreQuotes,
   saveQuotes,
 } from './quoteRepository';
 import { findQuoteSummary, listHistoryEntries, listQuoteSummaries } from './quoteSummaryRepository';
@@ -96,6 +98,27 @@ describe('deleteQuote', () => {
 
     expect(await deleteQuote(db, quote.id)).toEqual([quote, scenario]);
     expect(await listQuotes(db, FIRST_PAGE)).toEqual([]);
+  });
+});
+
+describe('restoreQuotes', () => {
+  it('restores the link to a shipment', async () => {
+    const db = await createTestDatabase();
+    const quote = buildQuote({ shipmentId: await saveShipment(db) });
+
+    await restoreQuotes(db, [quote]);
+
+    expect(await findQuote(db, quote.id)).toEqual(quote);
+  });
+
+  it('drops the link to a shipment that another quote has taken', async () => {
+    const db = await createTestDatabase();
+    const quote = buildQuote({ shipmentId: await saveShipment(db) });
+    await saveQuotes(db, [buildQuote({ shipmentId: quote.shipmentId })]);
+
+    await restoreQuotes(db, [quote]);
+
+    expect(await findQuote(db, quote.id)).toEqual({ ...quote, shipmentId: null });
   });
 });
 

@@ -128,7 +128,7 @@ export function saveQuotes(db: Db, quotes: readonly Quote[]): Promise<void> {
   return db.transaction().execute((transaction) => upsertQuotes(transaction, quotes));
 }
 
-/** Deletes a quote with its scenarios and returns them all, for `saveQuotes` to undo it. */
+/** Deletes a quote with its scenarios and returns them all, for `restoreQuotes` to undo it. */
 export function deleteQuote(db: Db, id: string): Promise<Quote[]> {
   return db.transaction().execute(async (transaction) => {
     const quote = await findQuote(transaction, id);
@@ -136,5 +136,18 @@ export function deleteQuote(db: Db, id: string): Promise<Quote[]> {
     const scenarios = await listScenarios(transaction, id);
     await transaction.deleteFrom('quotes').where('id', '=', id).execute();
     return [quote, ...scenarios];
+  });
+}
+
+/** A shipment has one quote, so a restored quote loses a link that another has taken meanwhile. */
+export function restoreQuotes(db: Db, quotes: readonly Quote[]): Promise<void> {
+  const shipmentIds = quotes.flatMap((quote) => quote.shipmentId ?? []);
+  return db.transaction().execute(async (transaction) => {
+    const rows = await selectQuotes(transaction).where('shipmentId', 'in', shipmentIds).execute();
+    const linkedShipmentIds = new Set(rows.map((row) => row.shipmentId));
+    const restoredQuotes = quotes.map((quote) =>
+      linkedShipmentIds.has(quote.shipmentId) ? { ...quote, shipmentId: null } : quote,
+    );
+    await upsertQuotes(transaction, restoredQuotes);
   });
 }

@@ -3,7 +3,7 @@ import { discardDraft, setDraft, type DraftsRootState } from '../calculator/draf
 import type { QuoteContent } from '../calculator/quoteInput';
 import { COPY_KINDS, getCopyDraftKey } from './copyQuote';
 import { findSaveRejection, type Quote, type SaveRejection } from './quote';
-import { deleteQuote, listScenarios, saveQuotes } from './quoteRepository';
+import { deleteQuote, listScenarios, restoreQuotes, saveQuotes } from './quoteRepository';
 import { quotesApi } from './quotesApi';
 import {
   createScenario,
@@ -65,8 +65,9 @@ export function removeQuote(id: string): Thunk<Promise<RestoreQuote | null>, Dra
     dispatch(quotesApi.util.invalidateTags(['Quote']));
 
     return async () => {
-      await dispatch(writeQuotes(deletedQuotes, id));
+      await restoreQuotes(db, deletedQuotes);
       for (const deletedDraft of deletedDrafts) dispatch(setDraft(deletedDraft));
+      dispatch(quotesApi.util.invalidateTags(['Quote']));
     };
   };
 }
