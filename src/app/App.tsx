@@ -33,8 +33,8 @@ function StartedApp() {
 
 export function App({ services }: { services: Services }) {
   const [startup, setStartup] = useState<Startup | null>(null);
-  const start = useCallback(() => startApp(services).then(setStartup), [services]);
-  useEffect(() => void start(), [start]);
+  const runStartup = useCallback(() => startApp(services).then(setStartup), [services]);
+  useEffect(() => void runStartup(), [runStartup]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -48,7 +48,7 @@ export function App({ services }: { services: Services }) {
             )}
             {startup?.status === 'failed' && (
               <AppearanceProvider settings={startup.settings}>
-                <FatalErrorPage cause="startupFailed" onRetry={start} />
+                <FatalErrorPage cause="startupFailed" onRetry={runStartup} />
               </AppearanceProvider>
             )}
           </ServicesContext>

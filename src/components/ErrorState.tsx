@@ -6,7 +6,7 @@ import { EmptyState } from './EmptyState';
 import type { Action } from './useExclusiveAction';
 
 interface ErrorStateProps {
-  title?: string;
+  title: string;
   message: string;
   onRetry: Action;
 }
@@ -18,7 +18,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
     <EmptyState
       icons={[CircleAlert, RefreshCw]}
       tone="negative"
-      title={title ?? t('loadFailed')}
+      title={title}
       message={message}
       action={{ label: t('retry'), onPress: onRetry }}
     />

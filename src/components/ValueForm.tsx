@@ -37,7 +37,7 @@ export function ValueForm({
   const value = parseValue(text);
   const fieldError = value === null ? invalidMessage : validateValue?.(value);
 
-  const { runAction: submit, isRunning } = useExclusiveAction(async () => {
+  const { runAction: submitForm, isRunning } = useExclusiveAction(async () => {
     const isValid = value !== null && fieldError === undefined;
     setIsTouched(!isValid);
     setSubmitError(null);
@@ -52,7 +52,7 @@ export function ValueForm({
         value={text}
         onChangeText={setText}
         onBlur={() => setIsTouched((wasTouched) => wasTouched || text !== '')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         error={isTouched ? fieldError : undefined}
         hint={getHint?.(value)}
         returnKeyType="done"
@@ -60,7 +60,7 @@ export function ValueForm({
         selectTextOnFocus={fieldProps.autoFocus}
       />
       <FailureBanner error={submitError} />
-      <Button label={submitLabel} onPress={submit} isLoading={isRunning} />
+      <Button label={submitLabel} onPress={submitForm} isLoading={isRunning} />
     </>
   );
 }

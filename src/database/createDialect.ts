@@ -20,19 +20,19 @@ function createDriver(database: Database): Driver {
       throw new Error('streamQuery: the Database interface does not stream rows');
     },
   };
-  const execute = async (sql: string) => {
+  const executeSql = async (sql: string) => {
     await connection.executeQuery(CompiledQuery.raw(sql));
   };
 
   return {
     async init() {
       await database.open();
-      await execute('pragma foreign_keys = on');
+      await executeSql('pragma foreign_keys = on');
     },
     acquireConnection: () => Promise.resolve(connection),
-    beginTransaction: () => execute('begin immediate'),
-    commitTransaction: () => execute('commit'),
-    rollbackTransaction: () => execute('rollback'),
+    beginTransaction: () => executeSql('begin immediate'),
+    commitTransaction: () => executeSql('commit'),
+    rollbackTransaction: () => executeSql('rollback'),
     releaseConnection: () => Promise.resolve(),
     destroy: () => Promise.resolve(),
   };

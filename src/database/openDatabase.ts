@@ -8,7 +8,7 @@ import type { DatabaseSchema, Db } from './schema';
 
 const connections = new WeakMap<Database, Promise<Db>>();
 
-async function connect(database: Database): Promise<Db> {
+async function connectAndMigrate(database: Database): Promise<Db> {
   const db = new Kysely<DatabaseSchema>({ dialect: createDialect(database) });
   try {
     await applyMigrations(db, migrations);
@@ -21,10 +21,10 @@ async function connect(database: Database): Promise<Db> {
 
 /**
  * Opens and migrates database. The app and the background task get the same Kysely instance, since
- * its lock is what keeps their transactions apart. A call after a failure tries again.
+ * its lock is what keeps their transactions apart. A call after a failure retries.
  */
 export function openDatabase(database: Database): Promise<Db> {
-  const connection = connections.get(database) ?? connect(database);
+  const connection = connections.get(database) ?? connectAndMigrate(database);
   connections.set(database, connection);
   return connection;
 }

@@ -3,17 +3,15 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../components/EmptyState';
-import { ErrorState } from '../components/ErrorState';
+import { FailureState } from '../components/FailureState';
 import { Screen } from '../components/Screen';
 import { ListSkeleton } from '../components/Skeleton';
 import { ShipmentDetail } from '../features/tracking/components/ShipmentDetail';
 import { useGetShipmentQuery } from '../features/tracking/trackingApi';
-import { useFailureMessage } from '../i18n/useFailureMessage';
 import type { PageProps } from './routes';
 
 export function ShipmentDetailPage({ navigation, route }: PageProps<'ShipmentDetail'>) {
   const { t } = useTranslation(['tracking', 'common']);
-  const getFailureMessage = useFailureMessage();
   const { shipmentId } = route.params;
   const { currentData: saved, error, refetch } = useGetShipmentQuery(shipmentId);
   const closePage = () => navigation.goBack();
@@ -38,9 +36,5 @@ export function ShipmentDetailPage({ navigation, route }: PageProps<'ShipmentDet
     />
   );
   const placeholder = saved === null ? missingState : <ListSkeleton />;
-  return (
-    <Screen>
-      {error ? <ErrorState message={getFailureMessage(error)} onRetry={refetch} /> : placeholder}
-    </Screen>
-  );
+  return <Screen>{error ? <FailureState error={error} onRetry={refetch} /> : placeholder}</Screen>;
 }

@@ -1,6 +1,6 @@
 import type { FileChooser, Locator } from '@playwright/test';
 
-/** Presses `button` and answers the file picker that it opens with a path or a file's content. */
+/** Presses `button` and selects `file`, a path or a file's content, in the picker that it opens. */
 export async function chooseFile(button: Locator, file: Parameters<FileChooser['setFiles']>[0]) {
   const fileChooser = button.page().waitForEvent('filechooser');
   await button.click();

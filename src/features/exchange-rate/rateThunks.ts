@@ -41,7 +41,7 @@ function refreshHistory(): Thunk<Promise<void>> {
     try {
       await dispatch(storeRecords(await services.rateSource.fetchHistory()));
     } catch {
-      // The chart keeps the stored days, and the next refresh tries again.
+      // The chart keeps the stored days, and the next refresh retries.
     }
   };
 }

@@ -1,10 +1,11 @@
+import type { Language } from '../../lib/Language';
 import type { CategoryId } from './categories';
 
 /**
  * Comma-separated product nouns, in the singular and without accents. `es` also holds the brand
  * names and loanwords that start a product name in Peru.
  */
-const CATEGORY_KEYWORDS: Record<CategoryId, { es: string; en: string }> = {
+const CATEGORY_KEYWORDS: Record<CategoryId, Record<Language, string>> = {
   phones: {
     es: 'celular, telefono celular, telefono movil, smartphone, iphone, redmi note',
     en: 'phone, cellphone, smartphone',
@@ -117,6 +118,6 @@ const CATEGORY_KEYWORDS: Record<CategoryId, { es: string; en: string }> = {
   foreignPisco: { es: 'pisco', en: 'pisco' },
 };
 
-export function listKeywords(categoryId: CategoryId, language: 'es' | 'en'): string[] {
+export function listKeywords(categoryId: CategoryId, language: Language): string[] {
   return CATEGORY_KEYWORDS[categoryId][language].split(', ');
 }

@@ -1,3 +1,4 @@
+import type { Language } from '../../lib/Language';
 import { CATEGORY_IDS, type CategoryId } from './categories';
 import { listKeywords } from './categoryKeywords';
 import { splitIntoStems } from './splitIntoStems';
@@ -8,7 +9,7 @@ function createStemSet(words: string): ReadonlySet<string> {
   return new Set(splitIntoStems(words));
 }
 
-function createKeywordIndex(language: 'es' | 'en'): KeywordIndex {
+function createKeywordIndex(language: Language): KeywordIndex {
   return new Map(
     CATEGORY_IDS.flatMap((categoryId) =>
       listKeywords(categoryId, language).map(

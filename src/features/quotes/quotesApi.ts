@@ -2,7 +2,6 @@ import { createQueryFn, queryApi } from '../../state/queryApi';
 import type { Quote, QuoteCursor } from './quote';
 import { findQuote, findQuoteFamily, listProductQuotes, listQuotesById } from './quoteRepository';
 import {
-  findQuoteSummary,
   listHistoryEntries,
   listQuoteSummaries,
   type HistoryEntry,
@@ -38,10 +37,6 @@ export const quotesApi = queryApi.enhanceEndpoints({ addTagTypes: ['Quote'] }).i
     }),
     getQuoteFamily: build.query({
       queryFn: createQueryFn(({ db }, id: string) => findQuoteFamily(db, id)),
-      providesTags: ['Quote'],
-    }),
-    getQuoteSummary: build.query({
-      queryFn: createQueryFn(({ db }, id: string) => findQuoteSummary(db, id)),
       providesTags: ['Quote'],
     }),
     listQuotesById: build.query({
@@ -92,7 +87,6 @@ export const quotesApi = queryApi.enhanceEndpoints({ addTagTypes: ['Quote'] }).i
 export const {
   useGetQuoteQuery,
   useGetQuoteFamilyQuery,
-  useGetQuoteSummaryQuery,
   useListQuotesByIdQuery,
   useListRecentQuotesQuery,
   useSuggestNamesQuery,

@@ -4,7 +4,7 @@ import { z } from 'zod/v3';
 import {
   formatAmountInput,
   hasConflictingCurrency,
-  parseAmount,
+  parseMoney,
   parseQuantity,
 } from '../../lib/money';
 import type { Product } from '../../services/StorefrontApi';
@@ -13,7 +13,7 @@ import { hasPrice } from './product';
 
 /** Returns an amount in soles with at least two decimal places, or null if `text` is invalid. */
 export function parsePenAmount(text: string): string | null {
-  const amount = hasConflictingCurrency(text, 'PEN') ? null : parseAmount(text);
+  const amount = parseMoney(text, 'PEN');
   return amount === null ? null : formatAmountInput(amount);
 }
 

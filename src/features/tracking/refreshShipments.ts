@@ -11,7 +11,7 @@ import { listActiveShipments } from './shipmentQueries';
 import { applyTrackedShipment, updateShipment } from './shipmentRepository';
 
 const MIN_REFRESH_INTERVAL_SECONDS = 120;
-/** The server answers from its cache for this long, so an earlier lookup brings nothing new. */
+/** The server responds from its cache for this long, so an earlier lookup brings nothing new. */
 const CACHE_TTL_MINUTES = 30;
 const MAX_NOT_FOUND_DAYS = 30;
 /** The system ends a background task after 30 s. No lookup starts after this time. */

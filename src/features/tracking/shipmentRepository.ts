@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import type { Db } from '../../database/schema';
+import { splitIntoBatches } from '../../database/splitIntoBatches';
 import type { TrackedShipment } from '../../services/Tracker';
 import { findLinkedQuote, writeQuoteLink } from './quoteLinkRepository';
 import {
@@ -47,13 +48,23 @@ function toEventRows(shipmentId: string, { events }: TrackedShipment): ShipmentE
   }));
 }
 
-async function insertEvents(db: Db, events: ShipmentEvent[]): Promise<void> {
-  if (events.length > 0) await db.insertInto('shipmentEvents').values(events).execute();
+export async function replaceEvents(
+  db: Db,
+  shipmentId: string,
+  events: readonly ShipmentEvent[],
+): Promise<void> {
+  await db.deleteFrom('shipmentEvents').where('shipmentId', '=', shipmentId).execute();
+  for (const batch of splitIntoBatches(events)) {
+    await db.insertInto('shipmentEvents').values(batch).execute();
+  }
 }
 
-async function insertShipment(db: Db, { shipment, events }: ShipmentWithEvents): Promise<void> {
+export async function insertShipment(
+  db: Db,
+  { shipment, events }: ShipmentWithEvents,
+): Promise<void> {
   await db.insertInto('shipments').values(shipment).execute();
-  await insertEvents(db, events);
+  await replaceEvents(db, shipment.id, events);
 }
 
 export async function updateShipment(
@@ -100,8 +111,7 @@ export function applyTrackedShipment(db: Db, tracked: TrackedShipment): Promise<
       staleReason: tracked.staleReason ? saved.staleReason : null,
       hasUnseenChange: hasChanged ? 1 : saved.hasUnseenChange,
     });
-    await transaction.deleteFrom('shipmentEvents').where('shipmentId', '=', saved.id).execute();
-    await insertEvents(transaction, toEventRows(saved.id, tracked));
+    await replaceEvents(transaction, saved.id, toEventRows(saved.id, tracked));
   });
 }
 

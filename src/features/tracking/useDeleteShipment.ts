@@ -18,10 +18,10 @@ export function useDeleteShipment(): (id: string) => Promise<void> {
       const { data: deleted, error } = await deleteShipment(id);
       if (error) showFailure(error);
       if (!deleted) return;
-      const undo = () => restoreShipment(deleted).unwrap().catch(showFailure);
+      const undoDeletion = () => restoreShipment(deleted).unwrap().catch(showFailure);
       showToast({
         message: t('detail.deleted'),
-        action: { label: t('common:undo'), onPress: undo },
+        action: { label: t('common:undo'), onPress: undoDeletion },
       });
     },
     [t, showToast, showFailure, deleteShipment, restoreShipment],

@@ -11,7 +11,7 @@ export {
   formatUsd,
 } from './format';
 export { formatAmountInput, formatExchangeRateInput } from './formatInput';
-export { AMOUNT_RANGE, parseAmount } from './parseAmount';
+export { AMOUNT_RANGE, parseAmount, parseMoney } from './parseAmount';
 export { MAX_DECIMAL_LENGTH, type DecimalRange } from './parseDecimal';
 export { EXCHANGE_RATE_RANGE, parseExchangeRate } from './parseExchangeRate';
 export { parseLength } from './parseLength';

@@ -1,4 +1,4 @@
-import { stripCurrencySymbol } from './currency';
+import { hasConflictingCurrency, stripCurrencySymbol, type Currency } from './currency';
 import { parseDecimal, type DecimalRange } from './parseDecimal';
 
 export const AMOUNT_RANGE: DecimalRange = { min: 0, max: 10_000_000 };
@@ -18,4 +18,9 @@ function removeGroupSeparators(text: string): string {
 /** Parses a typed or pasted amount of money to a decimal string, or null if `text` is invalid. */
 export function parseAmount(text: string): string | null {
   return parseDecimal(removeGroupSeparators(stripCurrencySymbol(text)), AMOUNT_RANGE);
+}
+
+/** Like parseAmount, but a symbol of another currency than `currency` makes `text` invalid. */
+export function parseMoney(text: string, currency: Currency): string | null {
+  return hasConflictingCurrency(text, currency) ? null : parseAmount(text);
 }

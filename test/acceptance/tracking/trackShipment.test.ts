@@ -69,7 +69,7 @@ it('opens a saved number while offline', async () => {
   expect(await screen.findAllByRole('listitem')).toHaveLength(3);
 });
 
-it('opens the shipment after the wait that the server asks for', async () => {
+it('opens the shipment after retryAfterSeconds', async () => {
   const { services } = await renderTrackTab();
   jest
     .spyOn(services.tracker, 'lookup')

@@ -58,7 +58,7 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (sentCode: SentCode) => 
     setRequestError(error);
   }
 
-  const { runAction: submit, isRunning } = useExclusiveAction(handleSubmit(sendCode));
+  const { runAction: submitForm, isRunning } = useExclusiveAction(handleSubmit(sendCode));
   const heading = session.status === 'expired' ? 'expired' : 'email';
 
   return (
@@ -79,10 +79,10 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (sentCode: SentCode) => 
           autoCorrect={false}
           autoFocus={session.email === ''}
           returnKeyType="send"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
         <SignInFailureBanner error={requestError} />
-        <Button label={t('email.submit')} onPress={submit} isLoading={isRunning} />
+        <Button label={t('email.submit')} onPress={submitForm} isLoading={isRunning} />
         {heading === 'email' && <Text variant="caption">{t('email.privacy')}</Text>}
       </Box>
     </Screen>

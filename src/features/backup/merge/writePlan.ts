@@ -2,9 +2,9 @@ import type { Insertable, Transaction } from 'kysely';
 
 import type { DatabaseSchema, Db } from '../../../database/schema';
 import { splitIntoBatches } from '../../../database/splitIntoBatches';
-import type { ShipmentRow } from '../../../database/tables/shipments';
+import type { ShipmentEventRow, ShipmentRow } from '../../../database/tables/shipments';
 import { upsertQuotes } from '../../quotes/quoteRepository';
-import { updateShipment } from '../../tracking/shipmentRepository';
+import { insertShipment, replaceEvents, updateShipment } from '../../tracking/shipmentRepository';
 import type { ShipmentRecord } from '../backupFormat';
 import type { ReportProgress } from '../progress';
 import { listRecordsToWrite } from './mergePlan';
@@ -27,22 +27,17 @@ function buildShipmentRow({ events, ...columns }: ShipmentRecord): ShipmentRow {
   return { ...columns, lastRefreshedAt: null, staleReason: null, hasUnseenChange: 0 };
 }
 
-async function insertEvents(db: Db, { id, events }: ShipmentRecord): Promise<void> {
-  const rows = events.map((event, position) => ({ ...event, shipmentId: id, position }));
-  for (const batch of splitIntoBatches(rows)) {
-    await db.insertInto('shipmentEvents').values(batch).execute();
-  }
+function buildEventRows({ id, events }: ShipmentRecord): ShipmentEventRow[] {
+  return events.map((event, position) => ({ ...event, shipmentId: id, position }));
 }
 
-async function insertShipmentRecord(db: Db, shipment: ShipmentRecord): Promise<void> {
-  await db.insertInto('shipments').values(buildShipmentRow(shipment)).execute();
-  await insertEvents(db, shipment);
+function insertShipmentRecord(db: Db, record: ShipmentRecord): Promise<void> {
+  return insertShipment(db, { shipment: buildShipmentRow(record), events: buildEventRows(record) });
 }
 
-async function updateShipmentRecord(db: Db, shipment: ShipmentRecord): Promise<void> {
-  await updateShipment(db, shipment.id, buildShipmentRow(shipment));
-  await db.deleteFrom('shipmentEvents').where('shipmentId', '=', shipment.id).execute();
-  await insertEvents(db, shipment);
+async function updateShipmentRecord(db: Db, record: ShipmentRecord): Promise<void> {
+  await updateShipment(db, record.id, buildShipmentRow(record));
+  await replaceEvents(db, record.id, buildEventRows(record));
 }
 
 /** Writes all of `plan` except the settings, which are not in the database. */

@@ -14,7 +14,7 @@ import {
   formatAmountInput,
   formatExchangeRate,
   hasConflictingCurrency,
-  parseAmount,
+  parseMoney,
   type Currency,
 } from '../../../lib/money';
 import { convertAmount } from '../convertAmount';
@@ -42,7 +42,7 @@ export function ConverterCard() {
   if (!snapshot) return null;
 
   const isWrongCurrency = hasConflictingCurrency(entry.text, entry.currency);
-  const amount = isWrongCurrency ? null : parseAmount(entry.text);
+  const amount = parseMoney(entry.text, entry.currency);
   const convertedText =
     amount === null ? '' : formatAmount(convertAmount(amount, entry.currency, snapshot.rate));
   const hasError = amount === null && entry.text.trim() !== '' && !entry.isEditing;

@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { selectIsOnline } from '../../../state/deviceStatusSlice';
 import { selectRefreshStatus } from '../exchangeRateSlice';
 
-/** Holds the position of the rate's card during the first fetch. RateStatusBanner follows a failure. */
+/** The rate card's placeholder during the first fetch. RateStatusBanner follows a failure. */
 export function PendingRateCard() {
   const { t } = useTranslation('exchangeRate');
   const isOnline = useSelector(selectIsOnline);

@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Divider } from '../../../components/Divider';
+import { PagedList } from '../../../components/PagedList';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
 import { useListHistoryInfiniteQuery } from '../quotesApi';
 import type { QuoteSummary } from '../quoteSummary';
 import { NoMatchState } from './NoMatchState';
 import { NoQuotesState } from './NoQuotesState';
-import { PagedList } from './PagedList';
 import { QuoteRow } from './QuoteRow';
 
 interface QuotePickerProps {

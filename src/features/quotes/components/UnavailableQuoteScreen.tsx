@@ -3,10 +3,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
+import { FailureState } from '../../../components/FailureState';
 import { Screen } from '../../../components/Screen';
 import { ListSkeleton } from '../../../components/Skeleton';
-import { useFailureMessage } from '../../../i18n/useFailureMessage';
 
 interface UnavailableQuoteScreenProps {
   query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
@@ -16,12 +15,11 @@ interface UnavailableQuoteScreenProps {
 /** Shows why `query` has no quote: it is loading, it failed, or the quote was deleted. */
 export function UnavailableQuoteScreen({ query, onBack }: UnavailableQuoteScreenProps) {
   const { t } = useTranslation(['quotes', 'common']);
-  const getFailureMessage = useFailureMessage();
 
   function renderState() {
     if (query.isFetching) return <ListSkeleton />;
     if (query.error) {
-      return <ErrorState message={getFailureMessage(query.error)} onRetry={query.refetch} />;
+      return <FailureState error={query.error} onRetry={query.refetch} />;
     }
     return (
       <EmptyState

@@ -1,16 +1,14 @@
-import { ErrorState } from '../../../components/ErrorState';
+import { FailureState } from '../../../components/FailureState';
 import { Screen } from '../../../components/Screen';
 import { ListSkeleton, Skeleton } from '../../../components/Skeleton';
 import type { Action } from '../../../components/useExclusiveAction';
-import { useFailureMessage } from '../../../i18n/useFailureMessage';
 
 /** Stands in for a screen whose data is loading or, with an error, failed to load. */
 export function PendingScreen({ error, onRetry }: { error: unknown; onRetry: Action }) {
-  const getFailureMessage = useFailureMessage();
   return (
     <Screen>
       {error ? (
-        <ErrorState message={getFailureMessage(error)} onRetry={onRetry} />
+        <FailureState error={error} onRetry={onRetry} />
       ) : (
         <>
           <Skeleton height={144} borderRadius="hero" />

@@ -15,7 +15,7 @@ interface RefreshStatusProps {
   onRefresh: (() => Promise<void>) | undefined;
 }
 
-/** Says when DHL was last asked. Its button is the accessible equivalent of pull-to-refresh. */
+/** Shows the age of lastCheckedAt. Its button is the accessible equivalent of pull-to-refresh. */
 export function RefreshStatus({ lastCheckedAt, now, isRefreshing, onRefresh }: RefreshStatusProps) {
   const { t } = useTranslation(['tracking', 'common']);
   const { colors } = useTheme();

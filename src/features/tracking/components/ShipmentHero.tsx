@@ -8,12 +8,9 @@ import { SplitRow } from '../../../components/SplitRow';
 import { Stat } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import { useDateFormat } from '../../../i18n/useDateFormat';
+import { capitalizeText } from '../../../lib/text/capitalizeText';
 import { getShipmentStage, getUpcomingDelivery, type Shipment } from '../shipment';
 import { StageProgress } from './StageProgress';
-
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 /** Leads with the delivery date when there is one, and otherwise with the stage. */
 export function ShipmentHero({ shipment, now }: { shipment: Shipment; now: Date }) {
@@ -38,7 +35,7 @@ export function ShipmentHero({ shipment, now }: { shipment: Shipment; now: Date 
           {date !== null && <Badge label={stageLabel} tone="accent" />}
         </SplitRow>
         <Text variant="title" color="onHero">
-          {date ? capitalize(formatDate(date, 'shortWithWeekday')) : stageLabel}
+          {date ? capitalizeText(formatDate(date, 'shortWithWeekday')) : stageLabel}
         </Text>
       </Box>
       <StageProgress

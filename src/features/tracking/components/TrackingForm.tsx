@@ -40,7 +40,7 @@ export function TrackingForm({ onTracked }: { onTracked: (shipmentId: string) =>
     if (pastedText === '') setFieldError('emptyClipboard');
   }
 
-  const { runAction: submit, isRunning } = useExclusiveAction(async () => {
+  const { runAction: submitForm, isRunning } = useExclusiveAction(async () => {
     const trackingNumber = parseTrackingNumber(text);
     if (trackingNumber === null) {
       setFieldError('invalid');
@@ -66,7 +66,7 @@ export function TrackingForm({ onTracked }: { onTracked: (shipmentId: string) =>
             label={t('form.label')}
             value={text}
             onChangeText={changeText}
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
             readOnly={isRunning}
             hasError={fieldError !== null}
             autoCapitalize="characters"
@@ -81,7 +81,7 @@ export function TrackingForm({ onTracked }: { onTracked: (shipmentId: string) =>
           )}
         </Box>
         <Box flexGrow={1}>
-          <Button label={t('form.submit')} onPress={submit} isLoading={isRunning} />
+          <Button label={t('form.submit')} onPress={submitForm} isLoading={isRunning} />
         </Box>
       </Box>
       {error && originalArgs && (

@@ -9,11 +9,11 @@ import { Card } from '../../../../components/Card';
 import { EmptyState } from '../../../../components/EmptyState';
 import { SectionHeading } from '../../../../components/Heading';
 import { ListRow } from '../../../../components/ListRow';
+import { PagedList } from '../../../../components/PagedList';
 import { SearchField } from '../../../../components/SearchField';
 import { MIN_COMPARED_COUNT } from '../../comparison/compareSuppliers';
 import { useListSavedNamesInfiniteQuery } from '../../quotesApi';
 import { NoMatchState } from '../NoMatchState';
-import { PagedList } from '../PagedList';
 import { useListContentStyle } from '../useListContentStyle';
 
 interface ProductChooserProps {

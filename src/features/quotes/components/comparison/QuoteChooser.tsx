@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Box } from '../../../../components/Box';
 import { Button } from '../../../../components/Button';
 import { OptionRow } from '../../../../components/OptionRow';
+import { PagedList } from '../../../../components/PagedList';
 import { Text } from '../../../../components/Text';
 import { useDateFormat } from '../../../../i18n/useDateFormat';
 import { normalizeSearchText } from '../../../../lib/text/normalizeSearchText';
@@ -20,7 +21,6 @@ import { selectDefaultQuotes } from '../../comparison/selectDefaultQuotes';
 import type { Quote } from '../../quote';
 import { useGetQuoteQuery, useListProductQuotesInfiniteQuery } from '../../quotesApi';
 import { NoMatchState } from '../NoMatchState';
-import { PagedList } from '../PagedList';
 import { useListContentStyle } from '../useListContentStyle';
 
 interface QuoteChooserProps {

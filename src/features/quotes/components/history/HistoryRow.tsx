@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Box } from '../../../../components/Box';
 import { SectionHeading } from '../../../../components/Heading';
 import { useDateFormat } from '../../../../i18n/useDateFormat';
+import { capitalizeText } from '../../../../lib/text/capitalizeText';
 import type { HeadingItem, HistoryItem } from '../../historyItems';
 import { DeletableQuoteRow } from '../DeletableQuoteRow';
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 function PeriodHeading({ id, period }: HeadingItem) {
   const { t } = useTranslation('quotes');

@@ -2,11 +2,11 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useCallback, useMemo, useState } from 'react';
 
 import { Box } from '../../../../components/Box';
+import { PagedList } from '../../../../components/PagedList';
 import { useNow } from '../../../../services/useNow';
 import { buildHistoryItems, type HistoryItem } from '../../historyItems';
 import { useListHistoryInfiniteQuery } from '../../quotesApi';
 import { NoMatchState } from '../NoMatchState';
-import { PagedList } from '../PagedList';
 import { useListContentStyle } from '../useListContentStyle';
 import { HistoryFilters, type HistoryFilter } from './HistoryFilters';
 import { HistoryRow } from './HistoryRow';

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Divider } from '../../../../components/Divider';
 import { ListRow } from '../../../../components/ListRow';
+import { PagedList } from '../../../../components/PagedList';
 import { SearchField } from '../../../../components/SearchField';
 import { Sheet, type SheetProps } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
 import { useListSavedNamesInfiniteQuery } from '../../quotesApi';
 import type { SavedName } from '../../savedNameRepository';
 import { NoMatchState } from '../NoMatchState';
-import { PagedList } from '../PagedList';
 
 interface SupplierListProps {
   onSelect: (supplier: SavedName) => void;

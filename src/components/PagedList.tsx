@@ -2,9 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ErrorState } from '../../../components/ErrorState';
-import { ListSkeleton } from '../../../components/Skeleton';
-import { useFailureMessage } from '../../../i18n/useFailureMessage';
+import { FailureState } from './FailureState';
+import { ListSkeleton } from './Skeleton';
 
 /** The part of an infinite query's result that a list needs. */
 interface PagedQuery {
@@ -38,7 +37,6 @@ const SCROLL_ANCHORING = { disabled: true };
 
 /** A virtualized list that loads `query` page by page, with its loading, error and empty states. */
 export function PagedList<Item>({ query, items, emptyState, ...listProps }: PagedListProps<Item>) {
-  const getFailureMessage = useFailureMessage();
   const listRef = useRef<FlashListRef<Item>>(null);
   const filterKey = JSON.stringify(query.originalArgs);
 
@@ -48,7 +46,7 @@ export function PagedList<Item>({ query, items, emptyState, ...listProps }: Page
 
   function renderPlaceholder(): ReactNode {
     if (query.error) {
-      return <ErrorState message={getFailureMessage(query.error)} onRetry={query.refetch} />;
+      return <FailureState error={query.error} onRetry={query.refetch} />;
     }
     return query.isLoading ? <ListSkeleton /> : emptyState;
   }
