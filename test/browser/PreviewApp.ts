@@ -57,6 +57,11 @@ export class PreviewApp {
     await this.page.evaluate(() => window.deviceControls.isCameraAllowed.set(false));
   }
 
+  /** Leaves every later query pending until the app restarts. */
+  async blockDatabase() {
+    await this.page.evaluate(() => window.deviceControls.isDatabaseBlocked.set(true));
+  }
+
   async runBackgroundTask() {
     await this.page.waitForFunction(() => window.deviceControls.backgroundTask.get() !== null);
     await this.page.evaluate(() => window.deviceControls.backgroundTask.get()());

@@ -105,3 +105,11 @@ test('progress', async ({
   await page.getByRole('button', { name: catalog.overview.csv }).click({ timeout: 110_000 });
   await takeScreenshot('exporting', { fullPage: false });
 });
+
+test('loading', async ({ app, page, catalog, takeScreenshot }) => {
+  await app.open();
+  await page.getByRole('tab').last().click();
+  await app.blockDatabase();
+  await page.getByRole('button', { name: catalog.title }).click();
+  await takeScreenshot('loading');
+});

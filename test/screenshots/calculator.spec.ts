@@ -1,7 +1,7 @@
 import { en } from '../../src/i18n/en';
 import { es } from '../../src/i18n/es';
 import { CalculatorScreen, THREE_PRODUCTS } from '../browser/CalculatorScreen';
-import { test as base } from './fixtures';
+import { test as base, expect } from './fixtures';
 
 const VIEWPORT_ONLY = { fullPage: false };
 
@@ -49,6 +49,7 @@ test('simplified calculator', async ({ app, page, calculator, takeScreenshot }) 
   await calculator.press(/^IGV 16/);
   await takeScreenshot('simplified-results');
   await calculator.press(new RegExp(`${text.figures.margin}:`));
+  await expect(page.getByText(text.options.heading)).not.toBeInViewport();
   await takeScreenshot('simplified-breakdown', VIEWPORT_ONLY);
   await calculator.press(text.summary.title);
   await takeScreenshot('share-summary', VIEWPORT_ONLY);
@@ -148,4 +149,68 @@ test('resumed draft without an exchange rate', async ({
   await page.getByLabel(/back/i).click();
   await calculator.open('exempt');
   await takeScreenshot('resumed-without-rate');
+});
+
+test('sheets without a result', async ({ app, page, calculator, takeScreenshot }) => {
+  const { solver, freight, options } = calculator.text;
+  await app.open();
+  await calculator.open('exempt');
+  await calculator.press(solver.title);
+  await takeScreenshot('price-solver-no-order', VIEWPORT_ONLY);
+  await page.keyboard.press('Escape');
+  await calculator.fill(EXEMPT_ORDER);
+  await calculator.press(solver.title);
+  await page.getByRole('textbox', { name: solver.target }).fill('100');
+  await takeScreenshot('price-solver-unreachable', VIEWPORT_ONLY);
+  await page.keyboard.press('Escape');
+  await calculator.press(freight.title);
+  await page.getByRole('textbox', { name: freight.lengthCm }).fill('5000');
+  await page.keyboard.press('Tab');
+  await takeScreenshot('freight-estimator-invalid', VIEWPORT_ONLY);
+  await page.keyboard.press('Escape');
+  await calculator.press(options.heading);
+  await calculator.press(/^Categor/);
+  await page.getByRole('dialog').getByRole('textbox').fill('bicicleta');
+  await takeScreenshot('category-picker-no-match', VIEWPORT_ONLY);
+});
+
+test('formulas of an uninsured order at a custom rate', async ({
+  app,
+  page,
+  calculator,
+  takeScreenshot,
+}) => {
+  const { adValorem, options, taxes, figures } = calculator.text;
+  await app.open();
+  await calculator.open('simplified');
+  await calculator.select(adValorem.custom);
+  await calculator.fill({
+    quantity: '1',
+    unitPrice: '1173.93',
+    freightUsd: '35',
+    adValoremPct: '9.5',
+  });
+  await calculator.press(options.heading);
+  await page.getByRole('switch', { name: options.uninsured }).click();
+  await calculator.press(options.heading);
+  for (const label of [
+    taxes.cif,
+    'Ad valorem',
+    'IPM',
+    'IGV',
+    taxes.total,
+    figures.customsPayment,
+  ]) {
+    await calculator.press(new RegExp(`^${label}.*:`));
+  }
+  await takeScreenshot('formulas');
+});
+
+test('prohibited and incomplete products', async ({ app, calculator, takeScreenshot }) => {
+  await app.open();
+  await calculator.open('exempt');
+  await calculator.fill({ productName: 'Ropa usada', quantity: '10' });
+  await calculator.press(/restric/);
+  await calculator.press(calculator.text.items.add);
+  await takeScreenshot('prohibited-and-incomplete');
 });

@@ -16,6 +16,8 @@ test('search', async ({ page, text, takeScreenshot }) => {
   await takeScreenshot('guide');
   await page.getByRole('textbox', { name: text.search }).fill('ropa');
   await takeScreenshot('search');
+  await page.getByRole('textbox', { name: text.search }).fill('cif');
+  await takeScreenshot('search-term');
   await page.getByRole('textbox', { name: text.search }).fill('bicicleta');
   await takeScreenshot('no-match');
 });
@@ -29,7 +31,7 @@ for (const categoryId of ['phones', 'earphones', 'usedClothing']) {
 
 for (const articleId of ['routes', 'terms', 'withoutRuc']) {
   test(`article ${articleId}`, async ({ page, text, takeScreenshot }) => {
-    await page.getByText(text.articles[articleId].title).click();
+    await page.getByText(text.articles[articleId].title, { exact: true }).click();
     await takeScreenshot(`article-${articleId}`);
   });
 }

@@ -8,7 +8,7 @@ import { createDatabaseFile } from '../browser/createDatabaseFile';
 import { createQuoteDatabase, QuoteScreens } from '../browser/QuoteScreens';
 import { buildOffer, buildScenario } from '../builders/quote';
 import { buildItem } from '../builders/quoteInput';
-import { test as base } from './fixtures';
+import { test } from './quoteFixtures';
 
 const PRODUCT_NAME = 'Audífonos Bluetooth';
 const LONG_SUPPLIER_NAMES = [
@@ -66,16 +66,6 @@ const history = [
   setAge(buildEarphonesQuote('Miami Deals', { unitPrice: '12' }), 41),
 ];
 
-const test = base.extend<{
-  openQuotes: (quotes: Quote[], width?: number) => Promise<QuoteScreens>;
-}>({
-  openQuotes: ({ app, page, language }, use) =>
-    use(async (quotes, width) => {
-      await app.open({ databasePath: await createQuoteDatabase(quotes), width });
-      return new QuoteScreens(page, language);
-    }),
-});
-
 test('first quote', async ({ page, language, openQuotes, takeScreenshot }) => {
   const screens = await openQuotes([]);
   const calculator = new CalculatorScreen(page, language);
@@ -107,6 +97,8 @@ test('failing database', async ({ app, page, language, takeScreenshot }) => {
   const calculator = new CalculatorScreen(page, language);
   const databasePath = await createDatabaseFile((db) => db.schema.dropTable('quotes').execute());
   await app.open({ databasePath });
+  await takeScreenshot('home-error');
+
   await screens.press(screens.text.history.open);
   await takeScreenshot('history-error');
 
@@ -232,4 +224,71 @@ test('five long supplier names at 320 pt', async ({ openQuotes, takeScreenshot }
 
   await screens.getCompareButton(5).click();
   await takeScreenshot('narrow-comparison');
+});
+
+test('home without a rate', async ({ app, page, takeScreenshot }) => {
+  await page.route('**/rates/latest', () => undefined);
+  await page.routeWebSocket(/./, () => undefined);
+  await app.open();
+  await takeScreenshot('home-loading');
+
+  await app.setOnline(false);
+  await app.restart();
+  await takeScreenshot('home-no-rate');
+});
+
+test('loading', async ({ app, openQuotes, takeScreenshot }) => {
+  const screens = await openQuotes(history);
+  await screens.getButton(PRODUCT_NAME).waitFor();
+  await app.blockDatabase();
+  await screens.press(PRODUCT_NAME);
+  await takeScreenshot('quote-loading');
+
+  await screens.goBack();
+  await screens.press(screens.text.history.open);
+  await takeScreenshot('history-loading');
+
+  await screens.press(screens.text.savedQuote.compare);
+  await takeScreenshot('comparison-loading');
+});
+
+test('deleted scenario that is still open', async ({ openQuotes, takeScreenshot }) => {
+  const screens = await openQuotes([baseQuote, scenarios[0]]);
+  const { text } = screens;
+  const { scenarioName } = scenarios[0];
+  await screens.press(text.history.open, scenarioName);
+  await screens.press(text.scenarios.duplicate, text.scenarios.create);
+  await screens.page.getByRole('dialog').waitFor({ state: 'detached' });
+  await screens.press(text.savedQuote.scenarios);
+  await screens.swipeLeft(scenarioName);
+  await screens.pressRevealedDelete(scenarioName);
+  await screens.goBack();
+  await takeScreenshot('quote-deleted');
+});
+
+test('unnamed quote', async ({ page, language, openQuotes, takeScreenshot }) => {
+  const screens = await openQuotes([buildOffer('', { productName: '' })]);
+  const { text } = screens;
+  await screens.press(text.untitled);
+  await new CalculatorScreen(page, language).fill({ quantity: '12' });
+  await screens.goBack();
+  await screens.press(text.untitled);
+  await takeScreenshot('quote-unsaved-changes', { fullPage: false });
+
+  await screens.press(text.copy.repeatOrder);
+  await takeScreenshot('repeat-order', { fullPage: false });
+
+  await screens.goBack();
+  await screens.goBack();
+  await screens.press(text.history.open, text.history.supplier);
+  await takeScreenshot('history-no-suppliers', { fullPage: false });
+});
+
+test('scenario name in use', async ({ page, openQuotes, takeScreenshot }) => {
+  const screens = await openQuotes(history);
+  const { text } = screens;
+  await screens.press(text.history.open, scenarios[0].scenarioName, text.scenarios.rename);
+  await page.getByRole('dialog').getByRole('textbox').fill(scenarios[1].scenarioName);
+  await screens.press(text.scenarios.saveName);
+  await takeScreenshot('scenario-name-taken', { fullPage: false });
 });

@@ -20,6 +20,8 @@ export const deviceControls = {
     'notificationPermission',
     'undetermined',
   ),
+  /** While it is set, no new SQL statement settles, which keeps loading states on screen. */
+  isDatabaseBlocked: new ObservableValue(false),
   /** The task that the app scheduled, or null before it does. */
   backgroundTask: new ObservableValue<(() => Promise<void>) | null>(null),
   async eraseData(): Promise<void> {

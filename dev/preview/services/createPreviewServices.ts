@@ -1,4 +1,5 @@
 import { systemClock } from '../../../src/services/Clock';
+import type { Database } from '../../../src/services/Database';
 import type { Services } from '../../../src/services/Services';
 import { deviceControls } from '../device/deviceControls';
 import { createAppLifecycle } from './createAppLifecycle';
@@ -11,10 +12,21 @@ import { fileSystem, imagePicker } from './pickers';
 import { share } from './share';
 import { SqlJsDatabase } from './SqlJsDatabase';
 
+function createDatabase(): Database {
+  const databaseUrl = new URLSearchParams(location.search).get('database');
+  const database = new SqlJsDatabase(databaseUrl ? createPreparedFile(databaseUrl) : indexedDbFile);
+  return {
+    open: () => database.open(),
+    execute: (sql, parameters) =>
+      deviceControls.isDatabaseBlocked.get()
+        ? new Promise(() => undefined)
+        : database.execute(sql, parameters),
+  };
+}
+
 /** Returns the real server's clients and a browser stand-in for each device service. */
 export function createPreviewServices(apiBaseUrl: string): Services {
   const tokenStorage = createTextStorage('token');
-  const databaseUrl = new URLSearchParams(location.search).get('database');
   return {
     ...createServerServices(apiBaseUrl, tokenStorage),
     appLifecycle: createAppLifecycle(),
@@ -24,7 +36,7 @@ export function createPreviewServices(apiBaseUrl: string): Services {
       writeText: (text) => void navigator.clipboard.writeText(text),
     },
     clock: systemClock,
-    database: new SqlJsDatabase(databaseUrl ? createPreparedFile(databaseUrl) : indexedDbFile),
+    database: createDatabase(),
     device,
     fileSystem,
     imagePicker,
