@@ -1,7 +1,10 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../components/IconButton';
+import { ListCard } from '../components/ListCard';
+import { ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
 import { TabHeader } from '../components/TabHeader';
 import { RouteCards } from '../features/calculator/components/RouteCards';
@@ -13,7 +16,7 @@ import { useAppDispatch } from '../state/thunk';
 import type { PageProps } from './routes';
 
 export function CalculateHomePage({ navigation }: PageProps<'CalculateHome'>) {
-  const { t } = useTranslation(['common', 'quotes']);
+  const { t } = useTranslation(['common', 'quotes', 'importGuide']);
   const dispatch = useAppDispatch();
   const openHistory = () => navigation.navigate('QuoteHistory');
   return (
@@ -32,6 +35,15 @@ export function CalculateHomePage({ navigation }: PageProps<'CalculateHome'>) {
           onOpenQuote={(quoteId) => navigation.navigate('Quote', { quoteId })}
           onShowAll={openHistory}
         />
+        <ListCard>
+          <ListRow
+            icon={BookOpen}
+            tone="info"
+            title={t('importGuide:shortcut.title')}
+            subtitle={t('importGuide:shortcut.summary')}
+            onPress={() => navigation.navigate('ImportGuide')}
+          />
+        </ListCard>
       </Screen>
     </>
   );

@@ -14,6 +14,12 @@ it("opens from the calculator's ad valorem card with the courier rate", async ()
   expect(await screen.findByText('Ad valorem by courier or post')).toBeOnTheScreen();
 });
 
+it('opens from Calculate home', async () => {
+  await pressButton(/^Before you buy/);
+
+  expect(await screen.findByText('The basics')).toBeOnTheScreen();
+});
+
 describe('opened from More', () => {
   beforeEach(async () => {
     await fireEvent.press(screen.getByRole('tab', { name: 'More' }));
@@ -25,7 +31,7 @@ describe('opened from More', () => {
   });
 
   it('lists only the categories that match the search', async () => {
-    await fillFields({ 'Search for a product': 'LABIAL' });
+    await fillFields({ 'Search for a product or term': 'LABIAL' });
 
     expect(
       screen.getByRole('button', { name: 'Cosmetics, Needs a permit from DIGEMID' }),
@@ -33,8 +39,14 @@ describe('opened from More', () => {
     expect(screen.queryByText('Phones')).not.toBeOnTheScreen();
   });
 
+  it('explains a customs term that matches the search', async () => {
+    await fillFields({ 'Search for a product or term': 'cif' });
+
+    expect(screen.getByRole('heading', { name: 'CIF value' })).toBeOnTheScreen();
+  });
+
   it('says that an unlisted product may still need a permit', async () => {
-    await fillFields({ 'Search for a product': 'bicycle' });
+    await fillFields({ 'Search for a product or term': 'bicycle' });
 
     expect(screen.getByText(/may still need a permit/)).toBeOnTheScreen();
   });

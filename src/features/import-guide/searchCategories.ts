@@ -2,6 +2,7 @@ import { importGuide as englishCatalog } from '../../i18n/en/importGuide';
 import { importGuide as spanishCatalog } from '../../i18n/es/importGuide';
 import { CATEGORY_IDS, getPermitAgency, type CategoryId } from './categories';
 import { listKeywords } from './categoryKeywords';
+import { matchStems } from './matchStems';
 import { splitIntoStems } from './splitIntoStems';
 import { suggestCategory } from './suggestCategory';
 
@@ -24,9 +25,9 @@ const SEARCH_INDEX = CATEGORY_IDS.map((categoryId) => ({
  */
 export function searchCategories(query: string): CategoryId[] {
   const queryStems = splitIntoStems(query);
-  const matchingIds = SEARCH_INDEX.filter(({ stems }) =>
-    queryStems.every((queryStem) => stems.some((stem) => stem.startsWith(queryStem))),
-  ).map(({ categoryId }) => categoryId);
+  const matchingIds = SEARCH_INDEX.filter(({ stems }) => matchStems(stems, queryStems)).map(
+    ({ categoryId }) => categoryId,
+  );
   return prependSuggestion(matchingIds, query);
 }
 

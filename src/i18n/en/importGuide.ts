@@ -3,7 +3,8 @@ import type { importGuide as source } from '../es/importGuide';
 
 export const importGuide: Catalog<typeof source> = {
   title: 'Import guide',
-  search: 'Search for a product',
+  shortcut: { title: 'Before you buy', summary: 'Check taxes, permits and customs terms.' },
+  search: 'Search for a product or term',
   courierRate: {
     label: 'Ad valorem by courier or post',
     message:
@@ -12,7 +13,7 @@ export const importGuide: Catalog<typeof source> = {
   articlesHeading: 'The basics',
   categoriesHeading: 'Permits and duty by product',
   noMatch: {
-    title: 'We don’t list that product',
+    title: 'That isn’t in the guide',
     message:
       'Try a broader word, such as “clothing”. A product that isn’t listed may still need a permit: ask your courier or SUNAT.',
   },
@@ -82,7 +83,7 @@ export const importGuide: Catalog<typeof source> = {
       'From the 2022 tariff. It applies to cargo, to orders over US$ 2,000, to goods with excise tax (ISC), antidumping duty or a trade preference, and to restricted goods sent by post.',
     unknownRate: 'Ask SUNAT',
   },
-  picker: { title: 'Category', none: 'No category' },
+  picker: { title: 'Category', search: 'Search for a product', none: 'No category' },
   categories: {
     phones: 'Phones',
     radioDevices: 'Routers and radio devices',

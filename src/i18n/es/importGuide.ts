@@ -1,6 +1,10 @@
 export const importGuide = {
   title: 'Guía de importación',
-  search: 'Busca un producto',
+  shortcut: {
+    title: 'Antes de comprar',
+    summary: 'Revisa impuestos, permisos y términos de aduana.',
+  },
+  search: 'Busca un producto o término',
   courierRate: {
     label: 'Ad valorem por courier o correo',
     message:
@@ -9,19 +13,19 @@ export const importGuide = {
   articlesHeading: 'Lo básico',
   categoriesHeading: 'Permisos y aranceles por producto',
   noMatch: {
-    title: 'No tenemos ese producto',
+    title: 'No está en la guía',
     message:
-      'Prueba con una palabra más general, como “ropa”. Que no aparezca aquí no significa que esté libre de permisos: consúltalo con tu courier o con SUNAT.',
+      'Prueba con una palabra más general, como «ropa». Que no aparezca aquí no significa que esté libre de permisos: consúltalo con tu courier o con SUNAT.',
   },
   reviewNote:
     'Revisado el {{date}}. Es una orientación: confírmala con SUNAT o con la entidad indicada antes de comprar.',
   status: {
-    permit: 'Necesita permiso de {{agency}}',
+    permit: 'Necesita permiso {{agency}}',
     prohibited: 'Importación prohibida',
     unrestricted: 'Sin restricciones conocidas',
   },
   warning: {
-    permit: '{{category}}: necesitas permiso de {{agency}}',
+    permit: '{{category}}: necesitas permiso {{agency}}',
     prohibited: '{{category}}: importación prohibida',
     open: 'Ver en la guía',
   },
@@ -75,12 +79,12 @@ export const importGuide = {
     courier: 'Por courier',
     courierMessage:
       'Tasa única sobre el valor CIF, si tu pedido pasa de US$ 200 y llega hasta US$ 2,000. Se suma el 18 % de IGV e IPM.',
-    ownRate: 'Tasa propia del producto',
+    ownRate: 'Tasa del producto',
     ownRateMessage:
       'Según el arancel de 2022. Se aplica a la carga, a pedidos de más de US$ 2,000, a productos con ISC, derechos antidumping o una preferencia comercial, y a productos restringidos enviados por correo.',
     unknownRate: 'Consulta a SUNAT',
   },
-  picker: { title: 'Categoría', none: 'Sin categoría' },
+  picker: { title: 'Categoría', search: 'Busca un producto', none: 'Ninguna' },
   categories: {
     phones: 'Celulares',
     radioDevices: 'Routers y equipos de radio',

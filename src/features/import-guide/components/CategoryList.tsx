@@ -1,8 +1,3 @@
-import Package from 'lucide-react-native/icons/package';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useTranslation } from 'react-i18next';
-
-import { EmptyState } from '../../../components/EmptyState';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { getCategoryStatus, type CategoryId } from '../categories';
@@ -30,22 +25,11 @@ function CategoryRow({ categoryId, onPress }: { categoryId: CategoryId; onPress:
 }
 
 interface CategoryListProps {
-  query: string;
+  categoryIds: readonly CategoryId[];
   onSelect: (categoryId: CategoryId) => void;
 }
 
-export function CategoryList({ query, onSelect }: CategoryListProps) {
-  const { t } = useTranslation('importGuide');
-  const categoryIds = searchCategories(query);
-  if (categoryIds.length === 0) {
-    return (
-      <EmptyState
-        icons={[Package, SearchX]}
-        title={t('noMatch.title')}
-        message={t('noMatch.message')}
-      />
-    );
-  }
+export function CategoryList({ categoryIds, onSelect }: CategoryListProps) {
   return (
     <ListCard>
       {categoryIds.map((categoryId) => (

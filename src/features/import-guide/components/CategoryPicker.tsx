@@ -40,7 +40,7 @@ function CategoryOptions({ productName, value, onChange }: CategoryPickerProps) 
     : prependSuggestion(CATEGORY_IDS, productName);
   return (
     <>
-      <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+      <SearchField label={t('picker.search')} value={query} onChangeText={setQuery} />
       <ScrollView keyboardShouldPersistTaps="handled">
         <Box role="radiogroup" aria-label={t('picker.title')} gap="s">
           {!query && (
