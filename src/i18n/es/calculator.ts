@@ -96,14 +96,14 @@ export const calculator = {
   },
   sale: {
     heading: 'Venta',
-    price: 'Precio de venta por unidad (opcional)',
+    price: 'Precio de venta unit. (opcional)',
     pricedCount:
       'Con precio de venta: {{pricedCount}} de {{itemCount}} productos. Toca un producto para cambiarlo.',
   },
   options: {
     heading: 'Más opciones',
     inUse: '{{optionCount}} en uso',
-    originChargesHint: 'Sales tax y envío interno. Suman al valor FOB.',
+    originChargesHint: 'Impuesto de venta y envío interno que pagas allá. Suman al valor FOB.',
     localCostsHint: 'Desaduanaje, almacenaje y reparto.',
     sellingFeeHint: 'Lo que cobra el marketplace o la pasarela.',
     paymentRateHint: 'Para todo pago en dólares, menos los impuestos.',
@@ -155,7 +155,7 @@ export const calculator = {
   },
   bar: {
     incomplete: 'Completa cantidad y precio para ver tu costo.',
-    invalid: 'Revisa “{{field}}” para ver tu costo.',
+    invalid: 'Revisa «{{field}}» para ver tu costo.',
     perUnit: 'Costo unit.',
     noRate: 'Falta el tipo de cambio para calcular.',
     showBreakdown: 'Muestra el detalle',

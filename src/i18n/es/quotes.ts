@@ -74,7 +74,7 @@ export const quotes = {
     paymentRate: 'Cambio del banco',
     sellingFee: 'Comisión por venta',
     salePrice: 'Venta S/',
-    route: 'Régimen',
+    route: 'Ruta',
     fob: 'FOB US$',
     taxes: 'Impuestos S/',
     unitCost: 'Costo unit. S/',

@@ -20,7 +20,7 @@ function RouteCard({ route, onPress }: { route: QuoteRoute; onPress: () => void 
   const { t } = useTranslation('calculator');
   return (
     <Touchable label={null} onPress={onPress} style={styles.card}>
-      <Card flexGrow={1}>
+      <Card flexGrow={1} paddingRight="xs">
         <IconTile {...ROUTE_TILES[route]} />
         <Box>
           <Text variant="heading">{t(`routes.${route}`)}</Text>

@@ -12,8 +12,8 @@ import { isLoss } from '../../calculator/quoteResult';
 import type { QuoteSummary } from '../quoteSummary';
 import { useQuoteLabels } from '../useQuoteLabels';
 
-/** With less room than this for the name, the figures wrap under it. */
-const MIN_NAME_WIDTH = 110;
+/** With less room than this for a line's text, its figure wraps under it. */
+const MIN_TEXT_WIDTH = 110;
 
 interface QuoteRowContentProps {
   quote: QuoteSummary;
@@ -25,29 +25,29 @@ export function QuoteRowContent({ quote, isNested = false }: QuoteRowContentProp
   const { formatName, formatDetails, formatMargin } = useQuoteLabels();
   const fontScale = useFontScale();
   const isLargeText = useIsLargeText();
-  const Figures = isLargeText ? SplitRow : Box;
+  const leadingTextStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale };
   const textVariant = isNested ? undefined : 'bodyStrong';
   return (
     <Box flexDirection="row" alignItems="center" gap="s" paddingVertical={isNested ? 's' : 'm'}>
       {isNested && <Icon icon={CornerDownRight} color="textMuted" size={16} />}
-      <SplitRow flex={1} alignItems="flex-start">
-        <Box flexGrow={1} flexShrink={1} flexBasis={MIN_NAME_WIDTH * fontScale}>
-          <Text variant={textVariant} numberOfLines={2}>
+      <Box flex={1}>
+        <SplitRow alignItems="flex-start" rowGap="none">
+          <Text variant={textVariant} numberOfLines={2} style={leadingTextStyle}>
             {formatName(quote)}
           </Text>
-          <Text variant="caption" numberOfLines={isLargeText ? 2 : 1}>
+          <NumericText variant={textVariant}>{formatPen(quote.totalCostPen)}</NumericText>
+        </SplitRow>
+        <SplitRow columnGap="s" rowGap="none">
+          <Text variant="caption" numberOfLines={isLargeText ? 2 : 1} style={leadingTextStyle}>
             {formatDetails(quote)}
           </Text>
-        </Box>
-        <Figures alignItems="flex-end" width={isLargeText ? '100%' : undefined}>
-          <NumericText variant={textVariant}>{formatPen(quote.totalCostPen)}</NumericText>
           {quote.marginPct !== null && (
             <NumericText variant="label" color={isLoss(quote.marginPct) ? 'negative' : 'positive'}>
               {formatMargin(quote)}
             </NumericText>
           )}
-        </Figures>
-      </SplitRow>
+        </SplitRow>
+      </Box>
     </Box>
   );
 }

@@ -30,14 +30,18 @@ export function CostCompositionCard({ input, result }: CalculatedQuote) {
         title={t('figures.totalCost')}
         accessory={
           <Box
-            flexDirection="row"
+            flexDirection="row-reverse"
             flexWrap="wrap"
+            flexGrow={1}
             flexShrink={1}
+            flexBasis={isLargeText ? '100%' : 0}
             alignItems="baseline"
             columnGap="s"
           >
+            <NumericText variant="heading" flexShrink={1} textAlign="right">
+              {formatPen(result.totalCostPen)}
+            </NumericText>
             <NumericText variant="caption">{formatUsd(result.totalCostUsd)}</NumericText>
-            <NumericText variant="heading">{formatPen(result.totalCostPen)}</NumericText>
           </Box>
         }
       />

@@ -39,7 +39,8 @@ function MoneyStat({ label, amountPen, rateUsed }: MoneyStatProps) {
 function Headline({ label, amountPen, rateUsed, badge }: MoneyStatProps & { badge?: ReactNode }) {
   return (
     <Box>
-      <SplitRow>
+      {/* A badge that does not fit wraps upward, so that the label stays next to its amount. */}
+      <SplitRow flexWrap="wrap-reverse">
         <NumericText variant="caption" color="onHeroMuted" flexShrink={1}>
           {`${label} · ${formatUsd(convertToUsd(amountPen, rateUsed))}`}
         </NumericText>

@@ -39,7 +39,9 @@ function TaxRow({ label, value, formula, termId, isTotal = false }: TaxRowProps)
             <Text variant={variant} flexShrink={1}>
               {label}
             </Text>
-            <NumericText variant={variant}>{value}</NumericText>
+            <NumericText variant={variant} flexGrow={1} flexShrink={1} textAlign="right">
+              {value}
+            </NumericText>
           </SplitRow>
           <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={16} />
         </Box>

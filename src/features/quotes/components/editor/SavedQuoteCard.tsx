@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Box } from '../../../../components/Box';
 import { Card } from '../../../../components/Card';
+import { CardHeading } from '../../../../components/Heading';
 import { ListRow } from '../../../../components/ListRow';
 import { Sheet } from '../../../../components/Sheet';
 import { Stat } from '../../../../components/Stat';
@@ -16,6 +17,7 @@ import { formatPen } from '../../../../lib/money';
 import { useNow } from '../../../../services/useNow';
 import { getProductNamesByKey, type QuoteFamily } from '../../quote';
 import type { QuoteSummary } from '../../quoteSummary';
+import { useQuoteLabels } from '../../useQuoteLabels';
 import { ShortcutRow } from './ShortcutRow';
 
 interface SavedQuoteCardProps {
@@ -36,6 +38,7 @@ export function SavedQuoteCard({
 }: SavedQuoteCardProps) {
   const { t } = useTranslation('quotes');
   const { formatDayAndTime } = useDateFormat();
+  const { formatName } = useQuoteLabels();
   const now = useNow();
   const [isChoosingProduct, setIsChoosingProduct] = useState(false);
   const productNames = [...getProductNamesByKey(quote.input).values()];
@@ -51,6 +54,7 @@ export function SavedQuoteCard({
 
   return (
     <Card>
+      <CardHeading title={formatName(summary)} />
       <Stat
         label={t('savedQuote.savedAt', { date: formatDayAndTime(quote.createdAt, now) })}
         value={formatPen(summary.totalCostPen)}

@@ -85,7 +85,7 @@ export function GroupedBars({ groups, groupWidth }: { groups: BarGroups; groupWi
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisLabelsHeight={0}
-        xAxisThickness={0}
+        xAxisColor={colors.border}
         hideYAxisText
         hideRules
         disablePress
