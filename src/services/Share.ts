@@ -4,6 +4,7 @@ export interface SharedFile {
   mimeType: string;
 }
 
+/** On Android, cancelled also follows a share whose receiving app sets no activity result. */
 export type ShareResult = 'shared' | 'cancelled';
 
 /** The system's share sheet. */

@@ -48,7 +48,7 @@ export const settings: Catalog<typeof source> = {
     },
     privacy: {
       title: 'Your data is yours',
-      body: 'Your quotes, costs and alerts are stored on your phone and in its backups. Our server receives only the numbers that you track and, if you open a store, your email, products and photos.',
+      body: 'Your quotes, costs and alerts are stored on your phone and in its backups. Our server receives only the numbers that you track and, if you open a store, your email, WhatsApp number, products and photos.',
     },
     price: { title: 'Free', body: 'No ads, no payments and no analytics.' },
     credits: {
