@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../renderApp';
 import { EXEMPT_ORDER, fillFields, openCalculator } from '../steps/calculator';
-import { pressButton } from '../steps/controls';
+import { deleteRow, pressButton } from '../steps/controls';
 import { goBack } from '../steps/navigation';
-import { deleteRow, openHistory, saveQuote } from '../steps/quotes';
+import { openHistory, saveQuote } from '../steps/quotes';
 
 it('acceptance check 5: deleting the saved quote returns the history to its empty state', async () => {
   const { services } = await renderApp();

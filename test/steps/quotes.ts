@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Quote } from '../../src/features/quotes/quote';
 import { listQuotes, saveQuotes } from '../../src/features/quotes/quoteRepository';
@@ -28,15 +28,4 @@ export async function openQuote(name: RegExp) {
 
 export async function openHistory() {
   await pressButton('Quote history');
-}
-
-export async function toggleCheckbox(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('checkbox', { name }));
-}
-
-/** Uses the accessibility action that stands for the swipe. */
-export async function deleteRow(name: RegExp) {
-  await fireEvent(await screen.findByRole('button', { name }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'delete' },
-  });
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { InMemoryStorefrontApi } from '../../dev/storefront/InMemoryStorefrontApi';
 import { TEST_SIGN_IN_CODE } from '../../dev/storefront/testLogin';
@@ -54,10 +54,6 @@ export function findDashboard() {
   return screen.findByRole('switch', { name: 'Store published' });
 }
 
-export async function pressSwitch(name: string) {
-  await fireEvent.press(await screen.findByRole('switch', { name }));
-}
-
 export async function requestCode(email = SELLER_EMAIL) {
   await typeInField('Email', email);
   await pressButton('Send code');
@@ -79,10 +75,6 @@ export async function submitSetup(username = STORE_INPUT.username) {
   await typeInField('Username', username);
   await typeInField('WhatsApp', '987 654 321');
   await pressButton('Create store');
-}
-
-export async function advanceTimers(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Lets the next call of api[method] reach the server, and holds its response until released. */

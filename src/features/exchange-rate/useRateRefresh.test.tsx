@@ -5,9 +5,10 @@ import { createApiError } from '../../../test/fakes/createApiError';
 import { createRateRecord } from '../../../test/fakes/FakeRateSource';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, typeInField } from '../../../test/steps/controls';
+import { advanceTimers } from '../../../test/steps/timers';
 
 function advanceMinutes(minuteCount) {
-  return act(() => jest.advanceTimersByTimeAsync(minuteCount * 60_000));
+  return advanceTimers(minuteCount * 60_000);
 }
 
 /** Renders the app at 3.500, after which the server's rate becomes 3.600. */

@@ -1,18 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createApiError } from '../../fakes/createApiError';
-import { pressButton, typeInField } from '../../steps/controls';
+import { pressButton, pressSwitch, typeInField } from '../../steps/controls';
 import {
-  advanceTimers,
   createSellerServices,
   findDashboard,
   holdNextResponse,
-  pressSwitch,
   renderStore,
   renderStoreTab,
   STORE_INPUT,
   WATCH,
 } from '../../steps/store';
+import { advanceTimers } from '../../steps/timers';
 
 const STORE_URL = 'https://arribo.test/@tecno-sur';
 

@@ -4,7 +4,6 @@ import { DRAFT_WRITE_DELAY_MS } from '../../../src/features/calculator/draft/dra
 import { DRAFT_PHOTO_TTL_MS } from '../../../src/features/storefront/useFormDraft';
 import { openTab, pressButton, typeInField } from '../../steps/controls';
 import {
-  advanceTimers,
   createSignedInServices,
   findDashboard,
   renderStore,
@@ -14,6 +13,7 @@ import {
   STORE_INPUT,
   submitSetup,
 } from '../../steps/store';
+import { advanceTimers } from '../../steps/timers';
 
 const RESTORED_MESSAGE = 'We recovered what you left unsaved.';
 

@@ -1,12 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createApiError } from '../../fakes/createApiError';
-import { openTab, pressButton, typeInField } from '../../steps/controls';
+import { openTab, pressButton, pressSwitch, typeInField } from '../../steps/controls';
 import {
   createSellerServices,
   findDashboard,
   holdNextResponse,
-  pressSwitch,
   renderStore,
   renderStoreTab,
   WATCH,

@@ -1,12 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createApiError } from '../../fakes/createApiError';
-import { pressButton, typeInField } from '../../steps/controls';
+import { pressButton, pressSwitch, toggleCheckbox, typeInField } from '../../steps/controls';
 import {
   createOtherSeller,
   createSignedInServices,
   findDashboard,
-  pressSwitch,
   renderStore,
   renderStoreTab,
   STORE_INPUT,
@@ -114,7 +113,7 @@ it('saves the optional details of the page', async () => {
 
   await typeInField('Short description', 'Envíos a todo el Perú');
   await typeInField('Libro de Reclamaciones', 'example.com/libro');
-  await fireEvent.press(screen.getByRole('checkbox', { name: 'Yape' }));
+  await toggleCheckbox('Yape');
   await pressButton('Save changes');
 
   await screen.findByRole('button', { name: 'Sign out' });

@@ -4,13 +4,13 @@ import { TEST_SIGN_IN_CODE } from '../../../dev/storefront/testLogin';
 import { createApiError } from '../../fakes/createApiError';
 import { pressButton, typeInField } from '../../steps/controls';
 import {
-  advanceTimers,
   holdNextResponse,
   renderStoreTab,
   requestCode,
   SELLER_EMAIL,
   signIn,
 } from '../../steps/store';
+import { advanceTimers } from '../../steps/timers';
 
 async function renderEmailForm() {
   const app = await renderStoreTab();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { KNOWN_TRACKING_NUMBER } from '../../fakes/FakeTracker';
-import { pressButton } from '../../steps/controls';
+import { deleteRow, pressButton } from '../../steps/controls';
 import {
   createServicesWithShipment,
   openTrackTab,
@@ -100,8 +100,7 @@ it('returns to the empty list after deleting the only shipment', async () => {
 
 it('restores a shipment deleted from the list with Undo', async () => {
   await renderTrackTab(await createServicesWithShipment());
-  const card = await screen.findByRole('button', { name: /^Earphones/ });
-  await fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await deleteRow(/^Earphones/);
   await screen.findByText('No shipments yet');
 
   await pressButton('Undo');

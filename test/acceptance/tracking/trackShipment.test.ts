@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createApiError } from '../../fakes/createApiError';
 import { KNOWN_TRACKING_NUMBER } from '../../fakes/FakeTracker';
 import { pressButton } from '../../steps/controls';
+import { advanceTimers } from '../../steps/timers';
 import {
   createServicesWithShipment,
   openTrackTab,
@@ -76,7 +77,7 @@ it('opens the shipment after retryAfterSeconds', async () => {
     .mockRejectedValueOnce(createApiError('tracking_busy', { retryAfterSeconds: 4 }));
   await submitTrackingNumber(KNOWN_TRACKING_NUMBER);
 
-  await act(() => jest.advanceTimersByTimeAsync(4000));
+  await advanceTimers(4000);
 
   expect(await screen.findAllByRole('listitem')).toHaveLength(3);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../../test/renderApp';
 import {
@@ -7,7 +7,7 @@ import {
   openCalculator,
   typeWithoutBlur,
 } from '../../../../test/steps/calculator';
-import { pressButton } from '../../../../test/steps/controls';
+import { pressButton, pressSwitch } from '../../../../test/steps/controls';
 
 async function openPreview() {
   const { services } = await renderApp();
@@ -39,7 +39,7 @@ it.each([
 ])('shares more when "%s" is switched on', async (name, expectedText) => {
   const share = await openPreview();
 
-  await fireEvent.press(screen.getByRole('switch', { name }));
+  await pressSwitch(name);
   await pressButton('Share');
 
   expect(share.sharedTexts).toEqual([expect.stringContaining(expectedText)]);

@@ -7,7 +7,7 @@ import {
   openCalculator,
   SIMPLIFIED_ORDER,
 } from '../../../../../test/steps/calculator';
-import { chooseOption, pressButton } from '../../../../../test/steps/controls';
+import { chooseOption, pressButton, pressSwitch } from '../../../../../test/steps/controls';
 
 beforeEach(() => renderApp());
 
@@ -107,7 +107,7 @@ describe('simplified calculator', () => {
     await fillFields({ ...SIMPLIFIED_ORDER, Insurance: '50' });
     await pressButton('More options');
 
-    await fireEvent.press(screen.getByRole('switch', { name: 'Uninsured shipment' }));
+    await pressSwitch('Uninsured shipment');
 
     expect(screen.getByLabelText('CIF value: US$ 557.50')).toBeOnTheScreen();
   });

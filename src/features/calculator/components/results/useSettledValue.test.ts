@@ -1,5 +1,6 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { renderHook } from '@testing-library/react-native';
 
+import { advanceTimers } from '../../../../../test/steps/timers';
 import { SETTLE_DELAY_MS, useSettledValue } from './useSettledValue';
 
 async function renderChangedValue(options: { isDebounced: boolean }) {
@@ -23,7 +24,7 @@ it.each([
 ])('returns %d ms after a debounced change the %s value', async (elapsedMs, expected) => {
   const result = await renderChangedValue({ isDebounced: true });
 
-  await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
+  await advanceTimers(elapsedMs);
 
   expect(result.current).toBe(expected);
 });

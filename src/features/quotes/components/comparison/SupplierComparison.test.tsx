@@ -3,13 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildOffer } from '../../../../../test/builders/quote';
 import { buildItem } from '../../../../../test/builders/quoteInput';
 import { createFakeServices } from '../../../../../test/createFakeServices';
-import { pressButton } from '../../../../../test/steps/controls';
-import {
-  openHistory,
-  openQuote,
-  renderWithQuotes,
-  toggleCheckbox,
-} from '../../../../../test/steps/quotes';
+import { pressButton, toggleCheckbox } from '../../../../../test/steps/controls';
+import { openHistory, openQuote, renderWithQuotes } from '../../../../../test/steps/quotes';
 
 const twoOffers = [
   buildOffer('Yiwu Time', {}, { rateUsed: '3.9' }),

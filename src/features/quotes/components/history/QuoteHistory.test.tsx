@@ -1,17 +1,21 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildOffer, buildScenario } from '../../../../../test/builders/quote';
 import { fillFields } from '../../../../../test/steps/calculator';
-import { pressButton, typeInField } from '../../../../../test/steps/controls';
-import { goBack } from '../../../../../test/steps/navigation';
 import {
   deleteRow,
+  pressButton,
+  toggleCheckbox,
+  typeInField,
+} from '../../../../../test/steps/controls';
+import { goBack } from '../../../../../test/steps/navigation';
+import {
   openHistory,
   openQuote,
   renderWithQuotes,
   saveQuote,
-  toggleCheckbox,
 } from '../../../../../test/steps/quotes';
+import { advanceTimers } from '../../../../../test/steps/timers';
 
 const SEARCH_LABEL = 'Search product or supplier';
 const exemptQuote = buildOffer('Yiwu Time', { productName: 'Reloj' });
@@ -50,7 +54,7 @@ it('lists quotes newest first under their months, with scenarios after their quo
 it('reads its first page from SQL each time it opens', async () => {
   const { services } = await renderHistory();
   await goBack();
-  await act(() => jest.advanceTimersByTimeAsync(1));
+  await advanceTimers(1);
   const execute = jest.spyOn(services.database, 'execute');
 
   await openHistory();

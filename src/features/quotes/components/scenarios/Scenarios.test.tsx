@@ -7,8 +7,8 @@ import {
   openCalculator,
   SIMPLIFIED_ORDER,
 } from '../../../../../test/steps/calculator';
-import { pressButton, typeInField } from '../../../../../test/steps/controls';
-import { deleteRow, openQuote, renderWithQuotes } from '../../../../../test/steps/quotes';
+import { deleteRow, pressButton, typeInField } from '../../../../../test/steps/controls';
+import { openQuote, renderWithQuotes } from '../../../../../test/steps/quotes';
 import type { Quote } from '../../quote';
 import { applyPreset } from '../../scenarios/presets';
 import { MAX_SCENARIO_COUNT } from '../../scenarios/scenario';
