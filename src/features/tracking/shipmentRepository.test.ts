@@ -31,12 +31,20 @@ describe('applyTrackedShipment', () => {
     expect((await findShipmentWithEvents(db, id)).events).toMatchObject([event, event]);
   });
 
-  it('keeps the label and clears a detail that DHL no longer reports', async () => {
+  it('keeps the label', async () => {
+    const { db, id } = await createFixture();
+
+    await applyTrackedShipment(db, createTrackedShipment());
+
+    expect((await findShipmentById(db, id)).label).toBe('Earphones');
+  });
+
+  it('clears a detail that DHL no longer reports', async () => {
     const { db, id } = await createFixture();
 
     await applyTrackedShipment(db, createTrackedShipment({ weightKg: undefined }));
 
-    expect(await findShipmentById(db, id)).toMatchObject({ label: 'Earphones', weightKg: null });
+    expect((await findShipmentById(db, id)).weightKg).toBeNull();
   });
 
   it('ignores data older than the saved data', async () => {
