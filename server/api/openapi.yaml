@@ -561,7 +561,7 @@ components:
           items: { $ref: '#/components/schemas/Product' }
     PhotoSize:
       type: string
-      enum: [thumbnail, large, preview]
+      enum: [thumbnail, medium, large, preview]
     Photo:
       type: object
       required: [id, url]

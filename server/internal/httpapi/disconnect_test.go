@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"context"
+	"io"
 	"net/http"
 	"net/http/httptest"
 	"regexp"
@@ -24,17 +25,37 @@ func waitForLoggedStatus(t *testing.T, server *testserver.Server, route string) 
 	return pattern.FindStringSubmatch(server.ReadLogs())[1]
 }
 
-func TestCanceledPhotoDownloadIsNotLoggedAsAServerFailure(t *testing.T) {
+// startWithCancelingStorage returns a context that ends when the server calls S3 with method.
+func startWithCancelingStorage(t *testing.T, method string) (context.Context, *testserver.Server) {
+	t.Helper()
 	ctx, cancelRequest := context.WithCancel(t.Context())
 	storage := httptest.NewServer(http.HandlerFunc(func(_ http.ResponseWriter, request *http.Request) {
-		if request.Method == http.MethodGet {
+		// net/http detects a disconnection only after the body has been read.
+		_, _ = io.Copy(io.Discard, request.Body)
+		if request.Method == method {
 			cancelRequest()
 			<-request.Context().Done()
 		}
 	}))
-	defer storage.Close()
-	server := testserver.Start(t, testserver.WithVariable("S3_ENDPOINT", storage.URL))
-	owner := server.SignIn(t, "owner@example.com")
+	t.Cleanup(storage.Close)
+	return ctx, testserver.Start(t, testserver.WithVariable("S3_ENDPOINT", storage.URL))
+}
+
+func TestCanceledUploadDoesNotCountTowardQuota(t *testing.T) {
+	ctx, server := startWithCancelingStorage(t, http.MethodPut)
+
+	_, err := server.Do(ctx, server.SignIn(t, ownerEmail).NewUploadRequest(t, encodeSmallJPEG(t)))
+
+	require.ErrorIs(t, err, context.Canceled)
+	waitForLoggedStatus(t, server, "/photos")
+	var record photo.Photo
+	require.NoError(t, server.DB.Take(&record).Error)
+	assert.Nil(t, record.OwnerID)
+}
+
+func TestCanceledPhotoDownloadIsNotLoggedAsAServerFailure(t *testing.T) {
+	ctx, server := startWithCancelingStorage(t, http.MethodGet)
+	owner := server.SignIn(t, ownerEmail)
 	path := photo.BuildPath(owner.UploadPhoto(t).ID, photo.SizeLarge)
 
 	_, err := server.Do(ctx, owner.NewRequest(http.MethodGet, path, nil))

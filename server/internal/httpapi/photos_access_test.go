@@ -10,6 +10,7 @@ import (
 	"arribo/server/api"
 	"arribo/server/internal/photo"
 	"arribo/server/internal/storefront"
+	"arribo/server/test/testimage"
 	"arribo/server/test/testserver"
 )
 
@@ -121,4 +122,15 @@ func TestHeadOfPublicPhotoReturnsItsHeaders(t *testing.T) {
 
 	assert.Equal(t, http.StatusOK, response.Status)
 	assert.Equal(t, photo.ContentType, response.Header.Get("Content-Type"))
+}
+
+func TestPhotoStoredWithoutTheMediumSizeServesTheLargeOne(t *testing.T) {
+	server, owner := startWithOwner(t)
+	upload := owner.NewUploadRequest(t, testimage.EncodeJPEG(t, testimage.DrawMarked(1000, 100)))
+	photoID := testserver.DecodeJSON[api.Photo](t, server.Send(t, upload)).ID
+	require.NoError(t, server.DB.Exec("UPDATE photos SET has_medium_size = false").Error)
+
+	response := owner.Send(t, http.MethodGet, photo.BuildPath(photoID, photo.SizeMedium), nil)
+
+	assert.Equal(t, 1000, testimage.DecodeJPEG(t, response.Body).Bounds().Dx())
 }

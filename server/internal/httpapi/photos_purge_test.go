@@ -28,9 +28,8 @@ func purgePhotosAfter(t *testing.T, server *testserver.Server, delay time.Durati
 
 func assertStoredPhotoCount(t *testing.T, server *testserver.Server, expectedCount int) {
 	t.Helper()
-	const sizeCount = 3
 	assert.Equal(t, expectedCount, countTableRows(t, server, "photos"))
-	assert.Equal(t, expectedCount*sizeCount, countBucketObjects(t, server))
+	assert.Equal(t, expectedCount*len(photo.Sizes), countBucketObjects(t, server))
 }
 
 func TestPurgeKeepsUnattachedPhotoForOneDay(t *testing.T) {

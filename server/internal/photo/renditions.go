@@ -11,8 +11,9 @@ import (
 )
 
 const (
-	// A phone shows a photo at two or three times its layout size, which hides the artifacts.
-	jpegQuality = 75
+	largeJPEGQuality = 75
+	// A phone shows the smaller sizes at two pixels a point, which hides the artifacts.
+	phoneJPEGQuality = 65
 	// At this quality even random noise stays under the 300 KB that WhatsApp allows a preview.
 	previewJPEGQuality = 70
 	// From this side on, averaging is enough against aliasing, and reads a quarter as many samples.
@@ -33,7 +34,8 @@ func createRenditions(source image.Image, orientation uint16) (Renditions, error
 	shortSide := min(large.Rect.Dx(), large.Rect.Dy())
 	square := imaging.CropCenter(large, shortSide, shortSide)
 	thumbnail := imaging.Resize(square, ThumbnailSide, ThumbnailSide, imaging.CatmullRom)
-	preview := imaging.Fit(large, PreviewSide, PreviewSide, imaging.CatmullRom)
+	medium := imaging.Fit(large, MediumMaxSide, MediumMaxSide, imaging.CatmullRom)
+	preview := imaging.Fit(medium, PreviewSide, PreviewSide, imaging.CatmullRom)
 
 	renditions := Renditions{Width: large.Rect.Dx(), Height: large.Rect.Dy(), ContentBySize: map[Size][]byte{}}
 	for _, rendition := range []struct {
@@ -41,8 +43,9 @@ func createRenditions(source image.Image, orientation uint16) (Renditions, error
 		canvas  *image.RGBA
 		quality int
 	}{
-		{SizeLarge, centerOnWhite(large, large.Rect), jpegQuality},
-		{SizeThumbnail, centerOnWhite(thumbnail, thumbnail.Rect), jpegQuality},
+		{SizeLarge, centerOnWhite(large, large.Rect), largeJPEGQuality},
+		{SizeMedium, centerOnWhite(medium, medium.Rect), phoneJPEGQuality},
+		{SizeThumbnail, centerOnWhite(thumbnail, thumbnail.Rect), phoneJPEGQuality},
 		{SizePreview, centerOnWhite(preview, image.Rect(0, 0, PreviewSide, PreviewSide)), previewJPEGQuality},
 	} {
 		var content bytes.Buffer

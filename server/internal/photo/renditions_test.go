@@ -28,8 +28,9 @@ func TestRenditionDimensions(t *testing.T) {
 		{photo.SizeLarge, image.Pt(1600, 1200), image.Pt(1280, 960)},
 		{photo.SizeLarge, image.Pt(80, 60), image.Pt(80, 60)},
 		{photo.SizeLarge, image.Pt(1, 20_000), image.Pt(1, 1280)},
-		{photo.SizeThumbnail, image.Pt(1600, 1200), image.Pt(480, 480)},
-		{photo.SizeThumbnail, image.Pt(20_000, 1), image.Pt(480, 480)},
+		{photo.SizeMedium, image.Pt(1200, 1600), image.Pt(540, 720)},
+		{photo.SizeThumbnail, image.Pt(1600, 1200), image.Pt(400, 400)},
+		{photo.SizeThumbnail, image.Pt(20_000, 1), image.Pt(400, 400)},
 		{photo.SizePreview, image.Pt(1, 1), image.Pt(600, 600)},
 		{photo.SizePreview, image.Pt(200, 1600), image.Pt(600, 600)},
 	} {
@@ -69,7 +70,7 @@ func TestRenditionAppliesEXIFOrientation(t *testing.T) {
 func TestRenditionFlattensTransparencyOnWhite(t *testing.T) {
 	file := testimage.EncodePNG(t, image.NewNRGBA(image.Rect(0, 0, 700, 700)))
 
-	for _, size := range []photo.Size{photo.SizeThumbnail, photo.SizeLarge, photo.SizePreview} {
+	for _, size := range photo.Sizes {
 		t.Run(string(size), func(t *testing.T) {
 			assert.Equal(t, color.Gray{Y: 255}, color.GrayModel.Convert(decodeRendition(t, file, size).At(300, 300)))
 		})

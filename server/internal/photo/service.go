@@ -3,6 +3,7 @@ package photo
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -30,6 +31,8 @@ type Photo struct {
 	OwnerID *uuid.UUID
 	// Width and Height are the dimensions of SizeLarge.
 	Width, Height int
+	// HasMediumSize is false for a photo stored without SizeMedium, which serves SizeLarge instead.
+	HasMediumSize bool
 	// RetainUntil is the time until which the photo is kept even if nothing uses it.
 	RetainUntil time.Time
 	CreatedAt   time.Time
@@ -59,15 +62,18 @@ func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, stor
 // ReadContent returns one size of a photo that a public page shows or that viewerID owns. Any
 // other photo is ErrNotFound. An anonymous viewer has the id uuid.Nil.
 func (s *Service) ReadContent(ctx context.Context, viewerID, photoID uuid.UUID, size Size) ([]byte, error) {
-	var matchCount int64
-	err := s.db.WithContext(ctx).Model(&Photo{}).Where("id = ?", photoID).
+	var record Photo
+	err := s.db.WithContext(ctx).Select("has_medium_size").Where("id = ?", photoID).
 		Where("owner_id = ? OR EXISTS (SELECT FROM photo_attachments WHERE photo_id = ? AND is_public)", viewerID, photoID).
-		Count(&matchCount).Error
+		Take(&record).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil, ErrNotFound
+	}
 	if err != nil {
 		return nil, fmt.Errorf("check access to photo %s: %w", photoID, err)
 	}
-	if matchCount == 0 {
-		return nil, ErrNotFound
+	if size == SizeMedium && !record.HasMediumSize {
+		size = SizeLarge
 	}
 
 	ctx, cancel := context.WithTimeout(ctx, storageTimeout)
@@ -88,7 +94,7 @@ func runForEachSize(ctx context.Context, operation func(context.Context, Size) e
 	ctx, cancel := context.WithTimeout(ctx, storageTimeout)
 	defer cancel()
 	var group errgroup.Group
-	for _, size := range []Size{SizeThumbnail, SizeLarge, SizePreview} {
+	for _, size := range Sizes {
 		group.Go(func() error { return operation(ctx, size) })
 	}
 	if err := group.Wait(); err != nil {

@@ -8,15 +8,21 @@ type Size string
 const (
 	// SizeThumbnail is a centered square crop for a two-column phone grid at 2x.
 	SizeThumbnail Size = "thumbnail"
+	// SizeMedium is the whole photo, for the width of a phone at 2x.
+	SizeMedium Size = "medium"
 	// SizeLarge is the whole photo, never enlarged.
 	SizeLarge Size = "large"
 	// SizePreview is the whole photo on a white square, for link previews.
 	SizePreview Size = "preview"
 )
 
+// Sizes lists every Size.
+var Sizes = []Size{SizeThumbnail, SizeMedium, SizeLarge, SizePreview}
+
 // The dimensions of the sizes, in pixels.
 const (
-	ThumbnailSide = 480
+	ThumbnailSide = 400
+	MediumMaxSide = 720
 	LargeMaxSide  = 1280
 	PreviewSide   = 600
 )

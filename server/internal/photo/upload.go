@@ -43,8 +43,8 @@ func (s *Service) UploadPhoto(ctx context.Context, ownerID uuid.UUID, upload io.
 		return s.storage.PutObject(ctx, buildObjectKey(record.ID, size), ContentType, renditions.ContentBySize[size])
 	})
 	if err != nil {
-		// Without an owner, the row stops counting toward the quota.
-		return uuid.Nil, errors.Join(err, s.db.WithContext(ctx).Model(&record).Update("owner_id", nil).Error)
+		// Without an owner, the row stops counting toward the quota, also after its client has disconnected.
+		return uuid.Nil, errors.Join(err, s.db.WithContext(context.WithoutCancel(ctx)).Model(&record).Update("owner_id", nil).Error)
 	}
 	return record.ID, nil
 }
@@ -78,7 +78,7 @@ func (s *Service) processUpload(ctx context.Context, upload io.Reader) (Renditio
 func (s *Service) createRecord(ctx context.Context, ownerID uuid.UUID, renditions Renditions) (Photo, error) {
 	now := s.clock.Now()
 	record := Photo{
-		ID: uuid.New(), OwnerID: &ownerID, Width: renditions.Width, Height: renditions.Height,
+		ID: uuid.New(), OwnerID: &ownerID, Width: renditions.Width, Height: renditions.Height, HasMediumSize: true,
 		RetainUntil: now.Add(UploadRetention), CreatedAt: now,
 	}
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
