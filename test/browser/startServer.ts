@@ -10,7 +10,7 @@ const EXECUTABLE_PATH = path.join(BUILD_DIRECTORY, 'test-server');
 const LOG_PATH = path.join(BUILD_DIRECTORY, 'test-server.log');
 
 /** Starts the server's development entry point on a free port and a throwaway database. */
-export async function startServer() {
+export async function startServer(databaseUrl = process.env.DATABASE_URL) {
   // `go run` would not forward the signal on which the server drops its database.
   // CI sets -race in GOFLAGS for the Go tests. It would slow each photo upload here.
   execFileSync('go', ['build', '-race=false', '-buildvcs=false', '-o', EXECUTABLE_PATH, './dev'], {
@@ -19,7 +19,7 @@ export async function startServer() {
   });
   const server = spawn(EXECUTABLE_PATH, ['-temporary'], {
     // No other variable is inherited, since one could replace a stand-in with a real service.
-    env: { HTTP_ADDRESS: '127.0.0.1:0', DATABASE_URL: process.env.DATABASE_URL },
+    env: { HTTP_ADDRESS: '127.0.0.1:0', DATABASE_URL: databaseUrl },
     stdio: ['ignore', 'pipe', openSync(LOG_PATH, 'w')],
   });
   const exit = once(server, 'exit');

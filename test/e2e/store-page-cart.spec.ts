@@ -151,14 +151,16 @@ test.describe('with 3 of 5 watches in the cart', () => {
     });
   }
 
-  test('restores a cleared cart with Undo', async ({ page }) => {
-    const dialog = await openCart(page);
-    await dialog.getByRole('button', { name: 'Clear' }).click();
+  for (const buttonName of ['Clear', 'Remove from order']) {
+    test(`restores the cart with Undo after "${buttonName}"`, async ({ page }) => {
+      const dialog = await openCart(page);
+      await dialog.getByRole('button', { name: buttonName }).click();
 
-    await dialog.getByRole('button', { name: 'Undo' }).click();
+      await dialog.getByRole('button', { name: 'Undo' }).click();
 
-    await expect(dialog.getByText('Total S/ 300.00')).toBeVisible();
-  });
+      await expect(dialog.getByText('Total S/ 300.00')).toBeVisible();
+    });
+  }
 
   test('follows a change made in another tab', async ({ page, context, store }) => {
     const otherTab = await context.newPage();

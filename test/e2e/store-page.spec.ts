@@ -42,7 +42,7 @@ test('keeps the chosen language through a search and a product', async ({ page, 
 
 test('selects a gallery photo without a history entry', async ({ page, sampleStore }) => {
   await page.goto(sampleStore.productUrl);
-  const thumbnail = page.getByRole('link', { name: 'Photo 3 of 4' });
+  const thumbnail = page.getByRole('link', { name: 'Photo 3 of 4', exact: true });
 
   await thumbnail.click();
 
@@ -51,6 +51,33 @@ test('selects a gallery photo without a history entry', async ({ page, sampleSto
   });
   await expect(thumbnail).toHaveAttribute('aria-current', 'true');
   await expect(page).toHaveURL(sampleStore.productUrl);
+});
+
+test('opens the large size of a gallery photo', async ({ page, sampleStore }) => {
+  await page.goto(sampleStore.productUrl);
+
+  await page.getByAltText('Audífonos Bluetooth. Photo 1 of 4').click();
+
+  await expect(page).toHaveURL(/\/large$/);
+});
+
+test('returns from a product to the search that found it', async ({ page, sampleStore }) => {
+  const searchUrl = `${sampleStore.url}?q=plegable`;
+  await page.goto(searchUrl);
+  await page.getByRole('link', { name: 'Paraguas plegable' }).click();
+  await page.waitForURL('**/products/*');
+
+  await page.getByRole('link', { name: 'Back to Tecno Sur' }).click();
+
+  await expect(page).toHaveURL(searchUrl);
+});
+
+test('goes from a shared product link to its store', async ({ page, sampleStore }) => {
+  await page.goto(sampleStore.productUrl);
+
+  await page.getByRole('link', { name: 'Back to Tecno Sur' }).click();
+
+  await expect(page).toHaveURL(sampleStore.url);
 });
 
 test('fits the longest text at 320 px and 200 % font size', async ({ page, context, store }) => {
@@ -98,7 +125,7 @@ test.describe('without JavaScript', () => {
   test('selects a gallery photo', async ({ page, sampleStore }) => {
     await page.goto(sampleStore.productUrl);
 
-    await page.getByRole('link', { name: 'Photo 3 of 4' }).click();
+    await page.getByRole('link', { name: 'Photo 3 of 4', exact: true }).click();
 
     await expect(page.getByAltText('Audífonos Bluetooth. Photo 3 of 4')).toBeInViewport({
       ratio: 0.9,

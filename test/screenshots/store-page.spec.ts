@@ -1,6 +1,7 @@
 import { mergeTests, type Page } from '@playwright/test';
 
 import { expect, test as storePageTest } from '../browser/store-page/fixtures';
+import { runDuringDatabaseOutage } from '../browser/store-page/runDuringDatabaseOutage';
 import { test as screenshotTest } from './fixtures';
 
 const test = mergeTests(screenshotTest, storePageTest);
@@ -24,6 +25,8 @@ for (const [prefix, options] of [
       await takeScreenshot(`${prefix}-listing`, VIEWPORT_ONLY);
       await page.locator('#cart-open').click();
       await takeScreenshot(`${prefix}-cart`, VIEWPORT_ONLY);
+      await page.locator('.cart-line-remove').first().click();
+      await takeScreenshot(`${prefix}-cart-line-removed`, VIEWPORT_ONLY);
       await page.locator('#cart-clear').click();
       await takeScreenshot(`${prefix}-cart-empty`, VIEWPORT_ONLY);
     });
@@ -60,6 +63,32 @@ for (const [prefix, options] of [
       await page.locator('#cart-open').click();
       await takeScreenshot(`${prefix}-long-cart`, VIEWPORT_ONLY);
     });
+
+    test('search', async ({ page, sampleStore, takeScreenshot }) => {
+      await page.goto(`${sampleStore.url}?q=plegable`);
+      await takeScreenshot(`${prefix}-search`, VIEWPORT_ONLY);
+      await page.goto(`${sampleStore.url}?q=drone`);
+      await takeScreenshot(`${prefix}-search-no-results`, VIEWPORT_ONLY);
+    });
+
+    test('empty store', async ({ page, store, takeScreenshot }) => {
+      await page.goto(store.url);
+      await takeScreenshot(`${prefix}-empty-store`);
+    });
+
+    test('unavailable', async ({ page, store, takeScreenshot }) => {
+      await page.goto(`${store.url}/products/${crypto.randomUUID()}`);
+      await takeScreenshot(`${prefix}-product-unavailable`);
+      await store.updateSettings({ published: false });
+      await page.goto(store.url);
+      await takeScreenshot(`${prefix}-store-unavailable`);
+    });
+
+    test('PostgreSQL down', ({ page, takeScreenshot }) =>
+      runDuringDatabaseOutage(async (serverUrl) => {
+        await page.goto(`${serverUrl}/@tecno-sur`);
+        await takeScreenshot(`${prefix}-database-down`);
+      }));
   });
 }
 
@@ -79,18 +108,6 @@ test('200 % text', async ({ page, context, sampleStore, takeScreenshot }) => {
   await takeScreenshot('large-text-cart', VIEWPORT_ONLY);
 });
 
-test('search', async ({ page, sampleStore, takeScreenshot }) => {
-  await page.goto(`${sampleStore.url}?q=plegable`);
-  await takeScreenshot('search', VIEWPORT_ONLY);
-  await page.goto(`${sampleStore.url}?q=drone`);
-  await takeScreenshot('search-no-results', VIEWPORT_ONLY);
-});
-
-test('empty store', async ({ page, store, takeScreenshot }) => {
-  await page.goto(store.url);
-  await takeScreenshot('empty-store');
-});
-
 test('cart notices', async ({ page, store, takeScreenshot }) => {
   const watch = await store.addProduct('Reloj deportivo');
   const backpack = await store.addProduct('Mochila urbana');
@@ -108,12 +125,4 @@ test('cart notices', async ({ page, store, takeScreenshot }) => {
   await page.locator('dialog .order-button').click();
   await expect(page.locator('#cart-error')).toBeVisible();
   await takeScreenshot('cart-offline', VIEWPORT_ONLY);
-});
-
-test('unavailable', async ({ page, store, takeScreenshot }) => {
-  await page.goto(`${store.url}/products/${crypto.randomUUID()}`);
-  await takeScreenshot('product-unavailable');
-  await store.updateSettings({ published: false });
-  await page.goto(store.url);
-  await takeScreenshot('store-unavailable');
 });

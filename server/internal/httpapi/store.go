@@ -72,7 +72,7 @@ func (h storeHandler) convertStore(store storefront.Store) api.StoreJSONResponse
 		Published:      store.Published,
 		UsernameLocked: store.UsernameLocked,
 		Suspended:      store.Suspended,
-		URL:            h.publicBaseURL + "/@" + store.Username,
+		URL:            h.publicBaseURL + storefront.BuildPath(store.Username),
 	}
 	if store.ComplaintsBookURL != "" {
 		response.ComplaintsBookURL = &store.ComplaintsBookURL

@@ -68,6 +68,24 @@ func (p Product) PhotoIDs() []uuid.UUID {
 	return photoIDs
 }
 
+// ProductSummary is what a product grid or a cart shows of a product.
+type ProductSummary struct {
+	ID           uuid.UUID
+	Name         string
+	PricePen     decimal.Decimal
+	Stock        int
+	CoverPhotoID uuid.NullUUID
+}
+
+// Summarize returns the product's ProductSummary.
+func (p Product) Summarize() ProductSummary {
+	summary := ProductSummary{ID: p.ID, Name: p.Name, PricePen: p.PricePen, Stock: p.Stock}
+	if len(p.Photos) > 0 {
+		summary.CoverPhotoID = uuid.NullUUID{UUID: p.Photos[0].PhotoID, Valid: true}
+	}
+	return summary
+}
+
 // ProductPhoto attaches a photo to a product. Position 0 is the cover.
 type ProductPhoto struct {
 	ProductID uuid.UUID `gorm:"primaryKey"`

@@ -17,6 +17,8 @@ const (
 	publicStoreCondition = "published AND NOT suspended"
 	// publicProductOrder lists products in stock before sold-out ones, each group newest first.
 	publicProductOrder = "stock = 0, created_at DESC, id DESC"
+	summaryColumns     = "id, name, price_pen, stock, " +
+		"(SELECT photo_id FROM product_photos WHERE product_id = products.id AND position = 0) AS cover_photo_id"
 )
 
 // PublicCatalog reads what a visitor may see: stores that are published and not suspended, and
@@ -33,7 +35,7 @@ type StoreVersion struct {
 
 // PublicListing is one page of the visible products that match a search.
 type PublicListing struct {
-	Products []Product
+	Products []ProductSummary
 	// MatchCount is the number of matching products in all pages.
 	MatchCount int
 	// PageNumber starts at 1.
@@ -81,52 +83,52 @@ func (c *PublicCatalog) FindStore(ctx context.Context, storeID uuid.UUID) (Store
 
 // FindProduct returns ErrProductNotFound when the product is unknown, hidden or in another store.
 func (c *PublicCatalog) FindProduct(ctx context.Context, storeID, productID uuid.UUID) (Product, error) {
-	return findProduct(c.queryVisibleProducts(ctx, storeID).Where("id = ?", productID))
+	return findProduct(queryProducts(c.db.WithContext(ctx), storeID).Where("visible AND id = ?", productID))
 }
 
 // FindProducts returns those of productIDs that are visible products of the store.
-func (c *PublicCatalog) FindProducts(ctx context.Context, storeID uuid.UUID, productIDs []uuid.UUID) ([]Product, error) {
-	return loadPublicProducts(c.queryVisibleProducts(ctx, storeID).Where("id IN ?", productIDs))
+func (c *PublicCatalog) FindProducts(ctx context.Context, storeID uuid.UUID, productIDs []uuid.UUID) ([]ProductSummary, error) {
+	return loadSummaries(c.queryVisibleProducts(ctx, storeID).Where("id IN ?", productIDs))
 }
 
 // ListOtherProducts returns at most limit products in stock from the store of product.
-func (c *PublicCatalog) ListOtherProducts(ctx context.Context, product Product, limit int) ([]Product, error) {
-	return loadPublicProducts(
-		c.queryVisibleProducts(ctx, product.StoreID).Where("id <> ? AND stock > 0", product.ID).Limit(limit))
+func (c *PublicCatalog) ListOtherProducts(ctx context.Context, product Product, limit int) ([]ProductSummary, error) {
+	return loadSummaries(c.queryVisibleProducts(ctx, product.StoreID).Where("id <> ? AND stock > 0", product.ID).Limit(limit))
 }
 
-// SearchProducts returns a page of the products whose name or description contains every term of
-// searchText, ignoring case and accents. A pageNumber out of range selects the nearest page.
+// SearchProducts returns a page of the products whose name or description contains every word of
+// searchText, ignoring case, accents and plurals. A pageNumber past the end selects the last page.
 func (c *PublicCatalog) SearchProducts(ctx context.Context, storeID uuid.UUID, searchText string, pageNumber int) (PublicListing, error) {
-	query := c.queryVisibleProducts(ctx, storeID)
-	for _, term := range listSearchTerms(searchText) {
-		// Unlike LIKE, strpos has no wildcard characters.
-		query = query.Where("strpos(search_text, normalize_search_text(?)) > 0", term)
-	}
 	// A new session lets the count and the page reuse the conditions.
-	query = query.Session(&gorm.Session{})
+	query := filterBySearchText(c.queryVisibleProducts(ctx, storeID), searchText).Session(&gorm.Session{})
+
+	// Most stores fit in one page, which then needs no count.
+	products, err := loadSummaries(query.Limit(PublicPageSize + 1))
+	if err != nil || len(products) <= PublicPageSize {
+		return PublicListing{Products: products, MatchCount: len(products), PageNumber: 1, PageCount: 1}, err
+	}
 
 	var matchCount int64
 	if err := query.Count(&matchCount).Error; err != nil {
 		return PublicListing{}, fmt.Errorf("count public products of store %s: %w", storeID, err)
 	}
 	pageCount := max(1, (int(matchCount)+PublicPageSize-1)/PublicPageSize)
-	pageNumber = min(max(1, pageNumber), pageCount)
-
-	products, err := loadPublicProducts(query.Offset((pageNumber - 1) * PublicPageSize).Limit(PublicPageSize))
-	if err != nil {
-		return PublicListing{}, err
+	listing := PublicListing{
+		Products: products[:PublicPageSize], MatchCount: int(matchCount), PageNumber: min(pageNumber, pageCount), PageCount: pageCount,
 	}
-	return PublicListing{Products: products, MatchCount: int(matchCount), PageNumber: pageNumber, PageCount: pageCount}, nil
+	if listing.PageNumber > 1 {
+		listing.Products, err = loadSummaries(query.Offset((listing.PageNumber - 1) * PublicPageSize).Limit(PublicPageSize))
+	}
+	return listing, err
 }
 
 func (c *PublicCatalog) queryVisibleProducts(ctx context.Context, storeID uuid.UUID) *gorm.DB {
-	return queryProducts(c.db.WithContext(ctx), storeID).Model(&Product{}).Where("visible")
+	return c.db.WithContext(ctx).Table("products").Where("store_id = ? AND visible", storeID)
 }
 
-func loadPublicProducts(query *gorm.DB) ([]Product, error) {
-	var products []Product
-	if err := query.Order(publicProductOrder).Find(&products).Error; err != nil {
+func loadSummaries(query *gorm.DB) ([]ProductSummary, error) {
+	var products []ProductSummary
+	if err := query.Select(summaryColumns).Order(publicProductOrder).Find(&products).Error; err != nil {
 		return nil, fmt.Errorf("load public products: %w", err)
 	}
 	return products, nil

@@ -36,6 +36,11 @@ func NormalizeUsername(text string) string {
 	return strings.ToLower(strings.TrimPrefix(strings.TrimSpace(removeInvisibleCharacters(text)), "@"))
 }
 
+// BuildPath returns the path of a store's public page.
+func BuildPath(username string) string {
+	return "/@" + username
+}
+
 // validateUsername returns why a normalized username is refused, or an empty code.
 func validateUsername(username string) validation.Code {
 	switch {

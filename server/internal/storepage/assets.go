@@ -1,6 +1,7 @@
 package storepage
 
 import (
+	"compress/gzip"
 	"embed"
 	"fmt"
 	"maps"
@@ -50,12 +51,13 @@ func loadAssetBundle() (*assetBundle, error) {
 		return nil, fmt.Errorf("read store page assets: %w", err)
 	}
 	bundle := &assetBundle{documents: map[string]*document{}, compressedDocuments: map[string]*document{}}
+	compressor := newCompressor(gzip.BestCompression)
 	var manifest []byte
 	for _, name := range slices.Sorted(maps.Keys(bodies)) {
 		asset := newDocument(assetContentTypes[path.Ext(name)], bodies[name])
 		bundle.documents[name] = asset
 		if strings.HasPrefix(asset.contentType, "text/") {
-			if bundle.compressedDocuments[name], err = asset.compress(); err != nil {
+			if bundle.compressedDocuments[name], err = compressor.compress(asset); err != nil {
 				return nil, err
 			}
 		}

@@ -92,14 +92,24 @@ func TestCachedPageCostsOneQuery(t *testing.T) {
 	f := newFixture(t)
 	f.createProduct("Reloj")
 	f.get(storePath)
-	queryCount := 0
+
+	assert.Equal(t, 1, f.countQueries(storePath+"?utm_source=instagram"))
+}
+
+func TestUncachedListingOfOnePageCostsThreeQueries(t *testing.T) {
+	f := newFixture(t)
+	f.createProducts(storefront.PublicPageSize)
+
+	assert.Equal(t, 3, f.countQueries(storePath))
+}
+
+func (f *fixture) countQueries(target string) (queryCount int) {
+	f.t.Helper()
 	countQuery := func(*gorm.DB) { queryCount++ }
-	require.NoError(t, f.db.Callback().Query().Register("count_query", countQuery))
-	require.NoError(t, f.db.Callback().Row().Register("count_query", countQuery))
-
-	f.get(storePath + "?utm_source=instagram")
-
-	assert.Equal(t, 1, queryCount)
+	require.NoError(f.t, f.db.Callback().Query().Register("count_query", countQuery))
+	require.NoError(f.t, f.db.Callback().Row().Register("count_query", countQuery))
+	f.get(target)
+	return queryCount
 }
 
 func TestDatabaseFailureShowsAnErrorPageInsteadOfTheCachedPage(t *testing.T) {

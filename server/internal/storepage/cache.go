@@ -1,6 +1,7 @@
 package storepage
 
 import (
+	"compress/gzip"
 	"context"
 
 	"github.com/google/uuid"
@@ -33,16 +34,19 @@ type renderFunc func(ctx context.Context, key pageKey) (*document, error)
 
 // pageCache holds rendered pages, up to a total size.
 type pageCache struct {
-	entries *otter.Cache[pageKey, *document]
+	entries    *otter.Cache[pageKey, *document]
+	compressor *compressor
 }
 
 func newPageCache(maxBytes uint64) *pageCache {
-	return &pageCache{entries: otter.Must(&otter.Options[pageKey, *document]{
+	entries := otter.Must(&otter.Options[pageKey, *document]{
 		MaximumWeight: maxBytes,
 		Weigher: func(_ pageKey, page *document) uint32 {
 			return uint32(cap(page.body))
 		},
-	})}
+	})
+	// The default level takes three times as long, to save less than 1 KB of a page.
+	return &pageCache{entries: entries, compressor: newCompressor(gzip.BestSpeed)}
 }
 
 // getOrRender calls render once for all concurrent misses of key. It does not cache errors.
@@ -52,7 +56,7 @@ func (c *pageCache) getOrRender(ctx context.Context, key pageKey, render renderF
 		if err != nil || !key.isCompressed {
 			return page, err
 		}
-		return page.compress()
+		return c.compressor.compress(page)
 	}
 	return c.entries.Get(ctx, key, otter.LoaderFunc[pageKey, *document](load))
 }

@@ -27,6 +27,8 @@ type cartConfig struct {
 	CheckURL     string             `json:"checkUrl"`
 	MaxLineCount int                `json:"maxLineCount"`
 	Messages     cartScriptMessages `json:"messages"`
+	// Products holds those that the page shows.
+	Products []cartProduct `json:"products"`
 }
 
 // cartProduct is what the cart script knows of a product.
@@ -48,14 +50,28 @@ type cartCheck struct {
 	OrderURL string `json:"orderUrl"`
 }
 
-func newCartProduct(product storefront.Product) cartProduct {
-	return cartProduct{
-		ID:           product.ID,
-		Name:         product.Name,
-		PriceCents:   convertToCents(product.PricePen),
-		MaxQuantity:  min(product.Stock, maxCartLineQuantity),
-		ThumbnailURL: buildCoverPath(product, photo.SizeThumbnail),
+func newCartConfig(locale locale, store storefront.Store, products []storefront.ProductSummary) cartConfig {
+	return cartConfig{
+		StoreID:      store.ID,
+		CheckURL:     locale.buildURL(storefront.BuildPath(store.Username)+"/cart.json", nil),
+		MaxLineCount: maxCartLineCount,
+		Messages:     locale.text.CartScript,
+		Products:     newCartProducts(products),
 	}
+}
+
+func newCartProducts(products []storefront.ProductSummary) []cartProduct {
+	cartProducts := make([]cartProduct, len(products))
+	for index, product := range products {
+		cartProducts[index] = cartProduct{
+			ID:           product.ID,
+			Name:         product.Name,
+			PriceCents:   convertToCents(product.PricePen),
+			MaxQuantity:  min(product.Stock, maxCartLineQuantity),
+			ThumbnailURL: buildCoverPath(product, photo.SizeThumbnail),
+		}
+	}
+	return cartProducts
 }
 
 // serveCartCheck takes only ids and quantities from the browser. Names and prices in the order come
@@ -73,20 +89,19 @@ func (h *Handler) serveCartCheck(c echo.Context, version storefront.StoreVersion
 	if err != nil {
 		return err
 	}
-	slices.SortFunc(products, func(a, b storefront.Product) int {
+	slices.SortFunc(products, func(a, b storefront.ProductSummary) int {
 		return slices.Index(productIDs, a.ID) - slices.Index(productIDs, b.ID)
 	})
 
-	check := cartCheck{Products: make([]cartProduct, len(products))}
+	check := cartCheck{Products: newCartProducts(products)}
 	var lines []orderLine
-	for index, product := range products {
-		check.Products[index] = newCartProduct(product)
+	for _, product := range products {
 		if product.Stock > 0 {
 			lines = append(lines, orderLine{product: product, quantity: min(quantities[product.ID], product.Stock)})
 		}
 	}
 	if len(lines) > 0 {
-		message := formatOrderMessage(negotiateLocale(c).text, lines, h.renderer.baseURL+buildStorePath(store.Username))
+		message := formatOrderMessage(negotiateLocale(c).text, lines, h.renderer.baseURL+storefront.BuildPath(store.Username))
 		check.OrderURL = buildMessageURL(store.ContactNumber, message)
 	}
 	c.Response().Header().Set(echo.HeaderCacheControl, "no-store")

@@ -1,22 +1,14 @@
 package storepage
 
 import (
-	"bytes"
-	"compress/gzip"
 	"crypto/sha256"
 	"encoding/hex"
-	"errors"
-	"fmt"
 	"net/http"
 	"strconv"
 	"strings"
-	"sync"
 
 	"github.com/labstack/echo/v4"
 )
-
-// gzipWriters reuses compressors, each of which allocates about 800 KB.
-var gzipWriters = sync.Pool{New: func() any { return gzip.NewWriter(nil) }}
 
 // document is an immutable response body, encoded and hashed once for all the requests it serves.
 type document struct {
@@ -29,21 +21,6 @@ type document struct {
 func newDocument(contentType string, body []byte) *document {
 	// The tag is weak because the compressed document shares it.
 	return &document{contentType: contentType, body: body, entityTag: `W/"` + computeFingerprint(body) + `"`}
-}
-
-// compress returns a gzip-encoded copy of the document.
-func (d *document) compress() (*document, error) {
-	writer := gzipWriters.Get().(*gzip.Writer)
-	defer gzipWriters.Put(writer)
-
-	var body bytes.Buffer
-	writer.Reset(&body)
-	_, writeErr := writer.Write(d.body)
-	if err := errors.Join(writeErr, writer.Close()); err != nil {
-		return nil, fmt.Errorf("compress %s body: %w", d.contentType, err)
-	}
-	// The clone drops the buffer's spare capacity, which the page cache would otherwise retain.
-	return &document{contentType: d.contentType, body: bytes.Clone(body.Bytes()), isCompressed: true, entityTag: d.entityTag}, nil
 }
 
 // send writes the document with status, or 304 when the client's copy of a 200 response is current.

@@ -3,7 +3,6 @@ package storepage
 
 import (
 	"context"
-	"errors"
 	"net/http"
 
 	"github.com/google/uuid"
@@ -127,28 +126,5 @@ func redirectToListing(c echo.Context, _ storefront.StoreVersion) error {
 }
 
 func redirectToStore(c echo.Context, username string) error {
-	return c.Redirect(http.StatusFound, negotiateLocale(c).buildURL(buildStorePath(username), nil))
-}
-
-// renderErrors answers a failed request with a page instead of the API's JSON error.
-func (h *Handler) renderErrors(next echo.HandlerFunc) echo.HandlerFunc {
-	return func(c echo.Context) error {
-		cause := next(c)
-		// A visitor who has left needs no page, and a 503 would be logged as the server's failure.
-		if cause == nil || c.Response().Committed || errors.Is(cause, context.Canceled) {
-			return cause
-		}
-		status := http.StatusServiceUnavailable
-		if errors.Is(cause, storefront.ErrStoreNotFound) || errors.Is(cause, storefront.ErrProductNotFound) {
-			status = http.StatusNotFound
-		}
-
-		page, err := h.renderer.renderError(negotiateLocale(c), c.Request().URL, c.Param("username"), cause)
-		if err != nil {
-			return err
-		}
-		c.Response().Header().Set(echo.HeaderCacheControl, "no-store")
-		// The response is committed, so the returned cause only reaches the request log.
-		return errors.Join(cause, page.send(c, status))
-	}
+	return c.Redirect(http.StatusFound, negotiateLocale(c).buildURL(storefront.BuildPath(username), nil))
 }

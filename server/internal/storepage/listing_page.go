@@ -10,8 +10,8 @@ import (
 )
 
 const (
-	// aboveFoldCardCount is two rows of the grid on a phone, and one on a desktop.
-	aboveFoldCardCount = 4
+	// priorityCardCount is the grid's first row on a phone, whose photos get the bandwidth first.
+	priorityCardCount = 2
 	// maxTaglineLength is the number of characters that fit on two lines beside the logo of a phone page.
 	maxTaglineLength = 48
 )
@@ -19,11 +19,14 @@ const (
 type listingView struct {
 	pageView
 	Store   storeView
+	Cart    cartConfig
 	Preview linkPreview
 	// HasTagline is true when the store's description is short enough to go beside the logo.
 	HasTagline      bool
 	SearchText      string
 	MaxSearchLength int
+	// SearchMessageURL asks the seller for SearchText on WhatsApp.
+	SearchMessageURL string
 	// IsLanguageExplicit makes the search form submit the language.
 	IsLanguageExplicit bool
 	Heading            string
@@ -36,10 +39,11 @@ type listingView struct {
 }
 
 func (r *renderer) renderListing(locale locale, store storefront.Store, listing storefront.PublicListing, searchText string) (*document, error) {
-	path := buildStorePath(store.Username)
+	path := storefront.BuildPath(store.Username)
 	view := listingView{
 		pageView:           newPageView(locale, path, buildListingQuery(searchText, listing.PageNumber)),
-		Store:              r.newStoreView(locale, store),
+		Store:              newStoreView(locale, store),
+		Cart:               newCartConfig(locale, store, listing.Products),
 		Preview:            r.newListingPreview(locale.text, store, listing),
 		HasTagline:         store.Description != "" && utf8.RuneCountInString(store.Description) <= maxTaglineLength,
 		SearchText:         searchText,
@@ -53,11 +57,12 @@ func (r *renderer) renderListing(locale locale, store storefront.Store, listing 
 	if searchText != "" {
 		view.Heading = fmt.Sprintf(locale.text.SearchTitleFormat, searchText)
 		view.Title = view.Heading + " · " + store.Name
+		view.SearchMessageURL = buildMessageURL(store.ContactNumber, fmt.Sprintf(locale.text.SearchMessageFormat, searchText))
 	}
 
 	for index, product := range listing.Products {
 		card := newProductCard(locale, store.Username, product)
-		card.IsAboveFold = index < aboveFoldCardCount
+		card.HasPriority = index < priorityCardCount
 		view.Cards = append(view.Cards, card)
 	}
 
@@ -83,7 +88,7 @@ func (r *renderer) newListingPreview(text *messages, store storefront.Store, lis
 		Type:        "website",
 		Title:       store.Name,
 		Description: cmp.Or(store.Description, fmt.Sprintf(text.StoreSummaryFormat, store.Name)),
-		URL:         r.baseURL + appendQuery(buildStorePath(store.Username), buildListingQuery("", listing.PageNumber)),
+		URL:         r.baseURL + appendQuery(storefront.BuildPath(store.Username), buildListingQuery("", listing.PageNumber)),
 		ImageURL:    r.selectPreviewImageURL(imagePaths...),
 	}
 }

@@ -133,6 +133,8 @@ func TestSearch(t *testing.T) {
 	f.createProduct("Audífonos Bluetooth")
 	f.createProduct("Polo 100% algodon", storefront.ProductChanges{Description: new("Para NIÑOS")})
 	f.createProduct(`Cable USB_C 1\2`)
+	f.createProduct("Luces LED")
+	f.createProduct("Lápiz táctil")
 	f.createProduct("Audífonos ocultos", storefront.ProductChanges{Visible: new(false)})
 	for _, testCase := range []struct {
 		name, searchText string
@@ -144,6 +146,9 @@ func TestSearch(t *testing.T) {
 		{"matches words in any order", "  blue\u00a0audí ", []string{"Audífonos Bluetooth"}},
 		{"matches the description", "ninos", []string{"Polo 100% algodon"}},
 		{"matches the singular of a plural", "cables, usb", []string{`Cable USB_C 1\2`}},
+		{"matches the plural of a word in z", "luz", []string{"Luces LED"}},
+		{"matches the singular of a word in ces", "LAPICES", []string{"Lápiz táctil"}},
+		{"ignores surrounding punctuation", "¿“polo”?", []string{"Polo 100% algodon"}},
 		{"requires every word", "polo bluetooth", nil},
 		{"treats percent as text", "%", []string{"Polo 100% algodon"}},
 		{"treats underscore as text", "_", []string{`Cable USB_C 1\2`}},
@@ -166,6 +171,12 @@ func TestSearchWithoutMatchesLinksToAllProducts(t *testing.T) {
 
 	assert.Equal(t, "No encontramos ese producto", page.getText("main .state h3"))
 	assert.Equal(t, storePath, page.getAttribute("main .state a", "href"))
+}
+
+func TestSearchWithoutMatchesLinksToAMessageWithTheSearch(t *testing.T) {
+	link := newFixture(t).get(storePath+"?q=drone").getAttribute("main .state a.secondary", "href")
+
+	assert.Contains(t, decodeWhatsAppMessage(t, link), "busqué “drone” en tu tienda")
 }
 
 func TestSearchIsTruncatedTo80Characters(t *testing.T) {

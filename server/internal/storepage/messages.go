@@ -38,7 +38,7 @@ type messages struct {
 	LowStock           pluralMessage
 	AddToOrder         string
 	OrderOne           string
-	AskAboutStock      string
+	AskOnWhatsApp      string
 	BackToStore        string
 	Description        string
 	Photos             string
@@ -48,6 +48,7 @@ type messages struct {
 	ContactMessageFormat string
 	OrderMessageFormat   string
 	StockMessageFormat   string
+	SearchMessageFormat  string
 
 	EmptyStore         stateMessage
 	NoResults          stateMessage
@@ -78,7 +79,7 @@ type cartMessages struct {
 	Decrease   string
 	Remove     string
 	Clear      string
-	UndoClear  string
+	Undo       string
 	Changed    string
 	CheckError string
 	Empty      stateMessage

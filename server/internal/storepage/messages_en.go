@@ -38,7 +38,7 @@ var englishMessages = messages{
 	LowStock:           pluralMessage{One: "Last one", OtherFormat: "%d left"},
 	AddToOrder:         "Add to order",
 	OrderOne:           "Order one on WhatsApp",
-	AskAboutStock:      "Ask on WhatsApp",
+	AskOnWhatsApp:      "Ask on WhatsApp",
 	BackToStore:        "Back to",
 	Description:        "Description",
 	Photos:             "Photos",
@@ -47,6 +47,7 @@ var englishMessages = messages{
 
 	ContactMessageFormat: "Hi, I saw your store %s and have a question.",
 	OrderMessageFormat:   "Hi, I'd like to place this order:\n\n%s\n\nTotal: %s\n\n%s",
+	SearchMessageFormat:  "Hi, I searched your store for “%s”. Do you have it, or can you get it?",
 	StockMessageFormat:   "Hi, will you have %s again?\n\n%s",
 
 	EmptyStore: stateMessage{
@@ -87,7 +88,7 @@ var englishMessages = messages{
 		Decrease:   "Remove one unit",
 		Remove:     "Remove from order",
 		Clear:      "Clear",
-		UndoClear:  "Undo",
+		Undo:       "Undo",
 		Changed:    "Your order changed. Review it before sending.",
 		CheckError: "We couldn't confirm prices and stock. Check your connection and try again.",
 		Empty: stateMessage{

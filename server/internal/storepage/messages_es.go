@@ -38,7 +38,7 @@ var spanishMessages = messages{
 	LowStock:           pluralMessage{One: "Última unidad", OtherFormat: "Quedan %d"},
 	AddToOrder:         "Agregar al pedido",
 	OrderOne:           "Pedir uno por WhatsApp",
-	AskAboutStock:      "Preguntar por WhatsApp",
+	AskOnWhatsApp:      "Preguntar por WhatsApp",
 	BackToStore:        "Volver a",
 	Description:        "Descripción",
 	Photos:             "Fotos",
@@ -47,6 +47,7 @@ var spanishMessages = messages{
 
 	ContactMessageFormat: "Hola, vi tu tienda %s y tengo una consulta.",
 	OrderMessageFormat:   "Hola, quiero hacer este pedido:\n\n%s\n\nTotal: %s\n\n%s",
+	SearchMessageFormat:  "Hola, busqué “%s” en tu tienda. ¿Lo tienes o lo puedes traer?",
 	StockMessageFormat:   "Hola, ¿volverás a tener %s?\n\n%s",
 
 	EmptyStore: stateMessage{
@@ -87,7 +88,7 @@ var spanishMessages = messages{
 		Decrease:   "Quitar una unidad",
 		Remove:     "Quitar del pedido",
 		Clear:      "Vaciar",
-		UndoClear:  "Deshacer",
+		Undo:       "Deshacer",
 		Changed:    "Tu pedido cambió. Revísalo antes de enviarlo.",
 		CheckError: "No pudimos confirmar los precios y el stock. Revisa tu conexión e inténtalo de nuevo.",
 		Empty: stateMessage{

@@ -14,27 +14,32 @@ const (
 
 // productCard is the data of a product in a grid.
 type productCard struct {
-	cartProduct
+	ID        string
+	Name      string
 	Text      *messages
 	URL       string
 	Price     string
 	IsSoldOut bool
+	// ThumbnailURL is empty when the product has no photo.
+	ThumbnailURL string
 	// LowStockLabel is empty unless few units are left.
 	LowStockLabel string
 	// TintIndex selects the color that stands in for a missing photo.
 	TintIndex int
-	// IsAboveFold makes the photo load at once instead of lazily.
-	IsAboveFold bool
+	// HasPriority makes the photo load at once instead of lazily.
+	HasPriority bool
 }
 
-func newProductCard(locale locale, username string, product storefront.Product) productCard {
+func newProductCard(locale locale, username string, product storefront.ProductSummary) productCard {
 	card := productCard{
-		cartProduct: newCartProduct(product),
-		Text:        locale.text,
-		URL:         locale.buildURL(buildProductPath(username, product.ID), nil),
-		Price:       formatPen(product.PricePen),
-		IsSoldOut:   product.Stock == 0,
-		TintIndex:   int(product.ID[len(product.ID)-1]) % placeholderTintCount,
+		ID:           product.ID.String(),
+		Name:         product.Name,
+		ThumbnailURL: buildCoverPath(product, photo.SizeThumbnail),
+		Text:         locale.text,
+		URL:          locale.buildURL(buildProductPath(username, product.ID), nil),
+		Price:        formatPen(product.PricePen),
+		IsSoldOut:    product.Stock == 0,
+		TintIndex:    int(product.ID[len(product.ID)-1]) % placeholderTintCount,
 	}
 	if !card.IsSoldOut && product.Stock <= maxLowStock {
 		card.LowStockLabel = locale.text.LowStock.FormatCount(product.Stock)
@@ -43,9 +48,9 @@ func newProductCard(locale locale, username string, product storefront.Product) 
 }
 
 // buildCoverPath returns "" when the product has no photo.
-func buildCoverPath(product storefront.Product, size photo.Size) string {
-	if len(product.Photos) == 0 {
+func buildCoverPath(product storefront.ProductSummary, size photo.Size) string {
+	if !product.CoverPhotoID.Valid {
 		return ""
 	}
-	return photo.BuildPath(product.Photos[0].PhotoID, size)
+	return photo.BuildPath(product.CoverPhotoID.UUID, size)
 }

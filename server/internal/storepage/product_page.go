@@ -13,6 +13,7 @@ const maxPreviewDescriptionLength = 160
 type productView struct {
 	pageView
 	Store       storeView
+	Cart        cartConfig
 	Preview     linkPreview
 	Product     productCard
 	Description string
@@ -28,27 +29,30 @@ type photoView struct {
 	Number       int
 	Label        string
 	ThumbnailURL string
+	MediumURL    string
 	LargeURL     string
 }
 
-func (r *renderer) renderProduct(locale locale, store storefront.Store, product storefront.Product, otherProducts []storefront.Product) (*document, error) {
+func (r *renderer) renderProduct(locale locale, store storefront.Store, product storefront.Product, otherProducts []storefront.ProductSummary) (*document, error) {
 	path := buildProductPath(store.Username, product.ID)
-	card := newProductCard(locale, store.Username, product)
+	summary := product.Summarize()
+	card := newProductCard(locale, store.Username, summary)
 	preview := linkPreview{
 		Type:        "product",
 		Title:       product.Name,
 		Description: summarizeText(card.Price+" · "+cmp.Or(product.Description, store.Name), maxPreviewDescriptionLength),
 		URL:         r.baseURL + path,
-		ImageURL:    r.selectPreviewImageURL(buildCoverPath(product, photo.SizePreview), buildLogoPath(store, photo.SizePreview)),
+		ImageURL:    r.selectPreviewImageURL(buildCoverPath(summary, photo.SizePreview), buildLogoPath(store, photo.SizePreview)),
 	}
-	message := formatOrderMessage(locale.text, []orderLine{{product: product, quantity: 1}}, preview.URL)
+	message := formatOrderMessage(locale.text, []orderLine{{product: summary, quantity: 1}}, preview.URL)
 	if card.IsSoldOut {
 		message = fmt.Sprintf(locale.text.StockMessageFormat, product.Name, preview.URL)
 	}
 
 	view := productView{
 		pageView:       newPageView(locale, path, nil),
-		Store:          r.newStoreView(locale, store),
+		Store:          newStoreView(locale, store),
+		Cart:           newCartConfig(locale, store, append(otherProducts, summary)),
 		Preview:        preview,
 		Product:        card,
 		Description:    product.Description,
@@ -71,6 +75,7 @@ func newPhotoViews(text *messages, photos []storefront.ProductPhoto) []photoView
 			Number:       index + 1,
 			Label:        fmt.Sprintf(text.PhotoFormat, index+1, len(photos)),
 			ThumbnailURL: photo.BuildPath(productPhoto.PhotoID, photo.SizeThumbnail),
+			MediumURL:    photo.BuildPath(productPhoto.PhotoID, photo.SizeMedium),
 			LargeURL:     photo.BuildPath(productPhoto.PhotoID, photo.SizeLarge),
 		}
 	}

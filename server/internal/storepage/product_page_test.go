@@ -18,8 +18,8 @@ func TestProductPageShowsPhotosInOrder(t *testing.T) {
 
 	page := f.get(buildProductPath(product))
 
-	assert.Equal(t, "/photos/"+coverID.String()+"/large", page.getAttribute("#photo-1", "src"))
-	assert.Equal(t, "/photos/"+secondPhotoID.String()+"/large", page.getAttribute("#photo-2", "src"))
+	assert.Equal(t, "/photos/"+coverID.String()+"/large", page.getAttribute("#photo-1", "href"))
+	assert.Equal(t, "/photos/"+secondPhotoID.String()+"/large", page.getAttribute("#photo-2", "href"))
 }
 
 func TestProductPageLinksToAnOrderOfOneUnit(t *testing.T) {

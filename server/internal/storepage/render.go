@@ -2,7 +2,6 @@ package storepage
 
 import (
 	"bytes"
-	"cmp"
 	"embed"
 	"fmt"
 	"html/template"
@@ -11,10 +10,13 @@ import (
 	"github.com/labstack/echo/v4"
 
 	"arribo/server/internal/photo"
-	"arribo/server/internal/storefront"
 )
 
-const layoutTemplateName = "layout.gohtml"
+const (
+	layoutTemplateName = "layout.gohtml"
+	// fullListingBytes is about the size of the largest page.
+	fullListingBytes = 32 << 10
+)
 
 //go:embed templates
 var templateFiles embed.FS
@@ -36,30 +38,6 @@ type pageView struct {
 	AlternateText *messages
 	AlternateURL  string
 	IsIndexable   bool
-}
-
-// linkPreview is the Open Graph data of a page. Its URLs are absolute.
-type linkPreview struct {
-	Type        string
-	Title       string
-	Description string
-	URL         string
-	ImageURL    string
-}
-
-// storeView is the data that the listing and the product page show of their store.
-type storeView struct {
-	Username          string
-	Name              string
-	Description       string
-	URL               string
-	LogoURL           string
-	Initials          string
-	ContactNumber     string
-	ContactURL        string
-	PaymentMethods    []storefront.PaymentMethod
-	ComplaintsBookURL string
-	Cart              cartConfig
 }
 
 func newRenderer(baseURL string, assets *assetBundle) *renderer {
@@ -85,44 +63,9 @@ func newPageView(locale locale, path string, query url.Values) pageView {
 	return pageView{Text: locale.text, AlternateText: alternate.text, AlternateURL: alternate.buildURL(path, query)}
 }
 
-func (r *renderer) newStoreView(locale locale, store storefront.Store) storeView {
-	path := buildStorePath(store.Username)
-	return storeView{
-		Username:          store.Username,
-		Name:              store.Name,
-		Description:       store.Description,
-		URL:               locale.buildURL(path, nil),
-		LogoURL:           buildLogoPath(store, photo.SizeThumbnail),
-		Initials:          extractInitials(store.Name),
-		ContactNumber:     formatPhoneNumber(store.ContactNumber),
-		ContactURL:        buildMessageURL(store.ContactNumber, fmt.Sprintf(locale.text.ContactMessageFormat, store.Name)),
-		PaymentMethods:    store.PaymentMethods,
-		ComplaintsBookURL: store.ComplaintsBookURL,
-		Cart: cartConfig{
-			StoreID:      store.ID,
-			CheckURL:     locale.buildURL(path+"/cart.json", nil),
-			MaxLineCount: maxCartLineCount,
-			Messages:     locale.text.CartScript,
-		},
-	}
-}
-
-// selectPreviewImageURL returns the URL of the first path that is not empty, or of the default image.
-func (r *renderer) selectPreviewImageURL(paths ...string) string {
-	return r.baseURL + cmp.Or(cmp.Or(paths...), r.assets.buildPath("link-preview.jpg"))
-}
-
-// buildLogoPath returns "" when the store has no logo.
-func buildLogoPath(store storefront.Store, size photo.Size) string {
-	if store.LogoPhotoID == nil {
-		return ""
-	}
-	return photo.BuildPath(*store.LogoPhotoID, size)
-}
-
 func executeTemplate(page *template.Template, view any) (*document, error) {
-	var body bytes.Buffer
-	if err := page.Execute(&body, view); err != nil {
+	body := bytes.NewBuffer(make([]byte, 0, fullListingBytes))
+	if err := page.Execute(body, view); err != nil {
 		return nil, fmt.Errorf("render %T: %w", view, err)
 	}
 	return newDocument(echo.MIMETextHTMLCharsetUTF8, body.Bytes()), nil

@@ -8,6 +8,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/labstack/echo/v4"
+
+	"arribo/server/internal/storefront"
 )
 
 const (
@@ -18,12 +20,8 @@ const (
 	maxSearchLength = 80
 )
 
-func buildStorePath(username string) string {
-	return "/@" + username
-}
-
 func buildProductPath(username string, productID uuid.UUID) string {
-	return buildStorePath(username) + "/products/" + productID.String()
+	return storefront.BuildPath(username) + "/products/" + productID.String()
 }
 
 // buildListingQuery omits default values, so that each listing has one URL.

@@ -11,7 +11,7 @@ import (
 )
 
 type orderLine struct {
-	product  storefront.Product
+	product  storefront.ProductSummary
 	quantity int
 }
 

@@ -8,6 +8,8 @@ interface TestFixtures {
 }
 
 interface WorkerFixtures {
+  /** Makes the sample store's photos as heavy as a camera's. */
+  hasPhotoGrain: boolean;
   /** A full store that tests share and only read. */
   sampleStore: SampleStore;
 }
@@ -15,8 +17,11 @@ interface WorkerFixtures {
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   store: async ({ serverUrl }, use) => use(await publishStore(serverUrl)),
 
+  hasPhotoGrain: [false, { scope: 'worker', option: true }],
+
   sampleStore: [
-    async ({ serverUrl, browser }, use) => use(await publishSampleStore(serverUrl, browser)),
+    async ({ serverUrl, browser, hasPhotoGrain }, use) =>
+      use(await publishSampleStore(serverUrl, browser, { hasGrain: hasPhotoGrain })),
     { scope: 'worker', timeout: 300_000 },
   ],
 

@@ -1,5 +1,6 @@
 import type { Browser } from '@playwright/test';
 
+import { drawPhoto } from './drawPhoto';
 import { publishStore } from './publishStore';
 
 /** Emoji for the photo, name, price and stock, in the order of the listing: more than one page. */
@@ -36,24 +37,12 @@ const DESCRIPTION =
   'Producto importado, nuevo y sellado. Incluye accesorios y manual en español.\n\n' +
   'Garantía de 6 meses. Entrega en Lima en 24 horas.';
 
-/** Runs in the browser. Returns a 1280 px JPEG as a data URL. */
-function drawPhoto({ emoji, hue }: { emoji: string; hue: number }) {
-  const side = 1280;
-  const canvas = Object.assign(document.createElement('canvas'), { width: side, height: side });
-  const context = canvas.getContext('2d');
-  const backdrop = context.createLinearGradient(0, 0, side / 2, side);
-  backdrop.addColorStop(0, `hsl(${hue} 60% 93%)`);
-  backdrop.addColorStop(1, `hsl(${hue} 45% 82%)`);
-  context.fillStyle = backdrop;
-  context.fillRect(0, 0, side, side);
-  Object.assign(context, { font: '640px sans-serif', textAlign: 'center', textBaseline: 'middle' });
-  Object.assign(context, { shadowColor: '#0004', shadowBlur: 70, shadowOffsetY: 40 });
-  context.fillText(emoji, side / 2, side / 2 + 40);
-  return canvas.toDataURL('image/jpeg');
-}
-
 /** Publishes a store with every setting and a photo of each product. The first has a gallery. */
-export async function publishSampleStore(serverUrl: string, browser: Browser) {
+export async function publishSampleStore(
+  serverUrl: string,
+  browser: Browser,
+  { hasGrain }: { hasGrain: boolean },
+) {
   const store = await publishStore(serverUrl, {
     description: 'Envíos a todo el Perú',
     paymentMethods: ['yape', 'plin', 'transfer', 'cash'],
@@ -65,7 +54,7 @@ export async function publishSampleStore(serverUrl: string, browser: Browser) {
     const photos = [];
     while (photos.length < (index === 0 ? 4 : 1)) {
       const hue = 215 + (index + photos.length) * 163;
-      const uri = await canvasPage.evaluate(drawPhoto, { emoji, hue });
+      const uri = await canvasPage.evaluate(drawPhoto, { emoji, hue, hasGrain });
       const image = { uri, name: 'photo.jpg', type: 'image/jpeg' };
       photos.push((await store.api.uploadPhoto(image, () => {})).id);
     }

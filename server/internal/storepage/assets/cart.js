@@ -18,7 +18,7 @@ const errorBanner = getElement('#cart-error');
 const undoButton = getElement('#cart-undo');
 
 let cart = EMPTY_CART;
-let clearedCart = EMPTY_CART;
+let previousCart = EMPTY_CART;
 let isOrdering = false;
 
 /** @type {(newCart: Cart) => void} */
@@ -36,12 +36,16 @@ function updateCart(newCart) {
 function editCart(newCart) {
   if (isOrdering) return;
   const removesFocusedControl = dialog.open && newCart.lines.length !== cart.lines.length;
+  undoButton.hidden = newCart.lines.length >= cart.lines.length;
+  previousCart = cart;
   updateCart(newCart);
   if (removesFocusedControl) getElement('#cart-title').focus();
 }
 
 function restoreCart() {
-  cart = loadCart(config.storeId) ?? cart;
+  const savedCart = loadCart(config.storeId);
+  if (!savedCart) return;
+  cart = savedCart;
   renderCart(cart);
 }
 
@@ -115,18 +119,6 @@ function dismissNotices() {
   updateCart({ ...cart, changes: [] });
 }
 
-/** @type {(button: HTMLElement) => Product} */
-function readProduct(button) {
-  const { id = '', name = '', thumbnailUrl = '', priceCents, maxQuantity } = button.dataset;
-  return {
-    id,
-    name,
-    thumbnailUrl,
-    priceCents: Number(priceCents),
-    maxQuantity: Number(maxQuantity),
-  };
-}
-
 /** @type {(product: Product) => void} */
 function addUnit(product) {
   // A tap can precede the first read, and must not overwrite the saved cart.
@@ -161,30 +153,19 @@ function handleLineEvent({ type, target }) {
   }
 }
 
-function clearCart() {
-  clearedCart = cart;
-  undoButton.hidden = false;
-  editCart(EMPTY_CART);
-}
-
-function undoClear() {
-  undoButton.hidden = true;
-  editCart(clearedCart);
-}
-
-/** @type {(selector: string, listener: (element: HTMLElement) => unknown) => void} */
+/** @type {(selector: string, listener: () => unknown) => void} */
 function addClickListeners(selector, listener) {
-  for (const element of getElements(selector)) {
-    element.addEventListener('click', () => listener(element));
-  }
+  for (const element of getElements(selector)) element.addEventListener('click', listener);
 }
 
-addClickListeners('.add-button', (button) => addUnit(readProduct(button)));
+for (const product of config.products) {
+  addClickListeners(`.add-button[data-id="${product.id}"]`, () => addUnit(product));
+}
 addClickListeners('.order-button', placeOrder);
 addClickListeners('#cart-open', openDialog);
 addClickListeners('.cart-close', () => dialog.close());
-addClickListeners('#cart-clear', clearCart);
-addClickListeners('#cart-undo', undoClear);
+addClickListeners('#cart-clear', () => editCart(EMPTY_CART));
+addClickListeners('#cart-undo', () => editCart(previousCart));
 getElement('#cart-lines').addEventListener('click', handleLineEvent);
 getElement('#cart-lines').addEventListener('change', handleLineEvent);
 dialog.addEventListener('close', dismissNotices);

@@ -1,4 +1,4 @@
-/** @import { Cart, Line } from './cartModel.js' */
+/** @import { Cart, Line, Product } from './cartModel.js' */
 import { calculateTotalCents, countUnits, findLine } from './cartModel.js';
 
 /**
@@ -7,6 +7,7 @@ import { calculateTotalCents, countUnits, findLine } from './cartModel.js';
  * @property {string} checkUrl
  * @property {number} maxLineCount
  * @property {Record<string, string>} messages
+ * @property {Product[]} products Those that the page shows.
  */
 
 const TOAST_DURATION_MS = 4000;

@@ -1,7 +1,7 @@
 // The thumbnails are fragment links, which work without this script. It keeps them from scrolling
 // the page and adding history entries, and marks the current photo.
 const photoStrip = /** @type {HTMLElement} */ (document.querySelector('.gallery-photos'));
-const cover = /** @type {HTMLImageElement} */ (photoStrip.firstElementChild);
+const cover = /** @type {HTMLImageElement} */ (photoStrip.querySelector('img'));
 const thumbnails = document.querySelectorAll('.gallery-thumbnails a');
 
 /** @type {(currentIndex: number) => void} */

@@ -43,6 +43,10 @@ html:has(.cart-dialog[open]) {
   background: var(--surface-muted);
 }
 
+.cart-header .cart-undo {
+  color: var(--primary);
+}
+
 .cart-content {
   flex: 1 1 auto;
   min-height: 8rem;

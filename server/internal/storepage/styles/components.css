@@ -141,6 +141,10 @@
 }
 
 .state .button {
+  width: min(100%, 18rem);
+}
+
+.state p + .button {
   margin-top: 16px;
 }
 

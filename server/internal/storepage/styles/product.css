@@ -33,13 +33,20 @@
   scrollbar-width: none;
 }
 
-.gallery-photos img {
+.gallery-photos a {
   flex: none;
+  width: 100%;
+  border-radius: inherit;
+  outline-offset: -2px;
+  cursor: zoom-in;
+  scroll-snap-align: center;
+  scroll-snap-stop: always;
+}
+
+.gallery-photos img {
   width: 100%;
   aspect-ratio: 1;
   object-fit: contain;
-  scroll-snap-align: center;
-  scroll-snap-stop: always;
 }
 
 .gallery .placeholder {
@@ -50,7 +57,7 @@
 
 /* A hidden lazy image is not fetched, so the cover gets the bandwidth until gallery.js shows the rest. */
 @media (scripting: enabled) {
-  .gallery-photos:not(.is-complete) img + img:not(:target) {
+  .gallery-photos:not(.is-complete) a + a:not(:target) {
     display: none;
   }
 }
