@@ -19,6 +19,7 @@ import { adjustStock, setProductVisible } from '../../pendingChangesSlice';
 import { hasPrice } from '../../product';
 import { useProductMargin } from '../../useProductMargin';
 import { Thumbnail } from '../photos/Thumbnail';
+import { ProductRowLayout } from './ProductRowLayout';
 import { StockStepper } from './StockStepper';
 
 const THUMBNAIL_SIZE = 72;
@@ -91,38 +92,40 @@ export const ProductRow = memo(function ProductRow({
       borderBottomRightRadius={bottomRadius}
     >
       {!isFirst && <Divider />}
-      <Box flexDirection="row" gap="m" paddingTop="l" paddingBottom="s">
-        <Touchable
-          label={null}
-          accessible={false}
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => onOpen(id)}
-        >
-          <Thumbnail size={THUMBNAIL_SIZE} photoId={photos[0]} />
-        </Touchable>
-        <Box flex={1}>
-          <Box flexDirection="row" gap="s">
-            <Touchable label={null} onPress={() => onOpen(id)} style={{ flex: 1 }}>
-              <ProductSummary product={product} unitCostPen={unitCostPen} />
-            </Touchable>
-            <Toggle
-              label={t('products.visible', { name })}
-              isOn={visible}
-              isDisabled={!hasPrice(pricePen)}
-              onChange={(isOn) =>
-                void dispatch(setProductVisible(product, isOn)).catch(showFailure)
-              }
-            />
-          </Box>
+      <ProductRowLayout
+        photo={
+          <Touchable
+            label={null}
+            accessible={false}
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onOpen(id)}
+          >
+            <Thumbnail size={THUMBNAIL_SIZE} photoId={photos[0]} />
+          </Touchable>
+        }
+        summary={
+          <Touchable label={null} onPress={() => onOpen(id)} style={{ flex: 1 }}>
+            <ProductSummary product={product} unitCostPen={unitCostPen} />
+          </Touchable>
+        }
+        stepper={
           <StockStepper
             product={product}
             onAdjust={(difference) =>
               void dispatch(adjustStock(product, difference)).catch(showFailure)
             }
           />
-        </Box>
-      </Box>
+        }
+        toggle={
+          <Toggle
+            label={t('products.visible', { name })}
+            isOn={visible}
+            isDisabled={!hasPrice(pricePen)}
+            onChange={(isOn) => void dispatch(setProductVisible(product, isOn)).catch(showFailure)}
+          />
+        }
+      />
     </Box>
   );
 });

@@ -1,0 +1,51 @@
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Box } from '../../../../components/Box';
+import { Icon } from '../../../../components/Icon';
+import { SplitRow } from '../../../../components/SplitRow';
+
+/** On a narrower screen, a name between the photo and the toggle is cut after two words. */
+const MIN_INLINE_TOGGLE_WIDTH = 375;
+
+interface ProductRowLayoutProps {
+  photo: ReactNode;
+  summary: ReactNode;
+  stepper: ReactNode;
+  toggle: ReactNode;
+}
+
+export function ProductRowLayout({ photo, summary, stepper, toggle }: ProductRowLayoutProps) {
+  const { width, fontScale } = useWindowDimensions();
+
+  if (width < MIN_INLINE_TOGGLE_WIDTH * fontScale) {
+    return (
+      <Box gap="xs" paddingTop="l" paddingBottom="s">
+        <Box flexDirection="row" gap="m">
+          {photo}
+          {summary}
+        </Box>
+        <SplitRow columnGap="s">
+          {stepper}
+          <Box flexDirection="row" alignItems="center" gap="s">
+            <Icon icon={Eye} color="textMuted" size={18} />
+            {toggle}
+          </Box>
+        </SplitRow>
+      </Box>
+    );
+  }
+  return (
+    <Box flexDirection="row" gap="m" paddingTop="l" paddingBottom="s">
+      {photo}
+      <Box flex={1}>
+        <Box flexDirection="row" gap="s">
+          {summary}
+          {toggle}
+        </Box>
+        {stepper}
+      </Box>
+    </Box>
+  );
+}
