@@ -7,6 +7,7 @@ export const rateAlerts: Catalog<typeof source> = {
   direction: { label: 'When to alert', below: 'USD at or below', above: 'at or above' },
   condition: { below: 'USD at or below', above: 'USD at or above' },
   threshold: 'Alert rate',
+  currentRate: 'It’s {{rate}} right now.',
   alreadyMet: 'The dollar is already in that range: we’ll alert you at the next check.',
   duplicate: 'You already have this alert.',
   limitReached: 'You have the maximum of {{count}} alerts. Delete one to create another.',

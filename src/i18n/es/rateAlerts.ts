@@ -4,6 +4,7 @@ export const rateAlerts = {
   direction: { label: 'Cuándo avisar', below: 'Menor o igual a', above: 'Mayor o igual a' },
   condition: { below: 'Dólar menor o igual a', above: 'Dólar mayor o igual a' },
   threshold: 'Tipo de cambio del aviso',
+  currentRate: 'Ahora está a {{rate}}.',
   alreadyMet: 'El dólar ya está en ese rango: te avisaremos en la próxima revisión.',
   duplicate: 'Ya tienes un aviso igual.',
   limitReached: 'Llegaste al máximo de {{count}} avisos. Elimina uno para crear otro.',

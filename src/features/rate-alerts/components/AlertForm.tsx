@@ -6,6 +6,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { ValueForm } from '../../../components/ValueForm';
 import { CURRENCY_SYMBOLS, formatExchangeRateInput, parseExchangeRate } from '../../../lib/money';
 import { selectRateHistory } from '../../exchange-rate/exchangeRateSlice';
+import { formatRateInSoles } from '../../exchange-rate/formatRateInSoles';
 import { isConditionMet, isSameCondition, type AlertCondition } from '../rateAlert';
 
 const DIRECTIONS = ['below', 'above'] as const;
@@ -35,8 +36,9 @@ export function AlertForm({
   }
 
   function getHint(threshold: string | null): string | undefined {
-    if (threshold === null || officialRate === undefined) return undefined;
-    return isConditionMet({ direction, threshold }, officialRate) ? t('alreadyMet') : undefined;
+    if (officialRate === undefined) return undefined;
+    const isMet = threshold !== null && isConditionMet({ direction, threshold }, officialRate);
+    return isMet ? t('alreadyMet') : t('currentRate', { rate: formatRateInSoles(officialRate) });
   }
 
   return (

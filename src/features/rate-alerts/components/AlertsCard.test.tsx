@@ -29,6 +29,14 @@ it('keeps the alert and links to settings when permission is denied', async () =
   expect(services.notifications.openSettingsCount).toBe(1);
 });
 
+it('shows the current rate under the threshold', async () => {
+  await renderApp();
+
+  await openTab('Rate');
+
+  expect(await screen.findByText('It’s S/ 3.500 right now.')).toBeOnTheScreen();
+});
+
 it('rejects a threshold outside 1 to 10', async () => {
   await renderApp();
   await openTab('Rate');
