@@ -4,11 +4,12 @@ import { useToast } from '../../components/Toast';
 import type { RefreshOutcome } from './refreshShipments';
 import { useLookupFailureMessage } from './useLookupFailureMessage';
 
-/** The symbols min and s are the same in both languages. */
+/** The symbols min and s are the same in both languages. No-break spaces keep it on one line. */
 function formatWait(totalSeconds: number): string {
   const minutes = Math.floor(totalSeconds / 60);
   const seconds = totalSeconds % 60;
-  return [minutes > 0 && `${minutes} min`, seconds > 0 && `${seconds} s`].filter(Boolean).join(' ');
+  const parts = [minutes > 0 && `${minutes}\u00a0min`, seconds > 0 && `${seconds}\u00a0s`];
+  return parts.filter(Boolean).join('\u00a0');
 }
 
 /** Returns a function that reports a refresh that failed, was partial or was entirely throttled. */

@@ -21,8 +21,8 @@ export const common: Catalog<typeof source> = {
   yesterday: 'yesterday',
   age: {
     now: 'a moment ago',
-    minutes: '{{count}} min ago',
-    hours: '{{count}} h ago',
+    minutes: '{{count}}\u00a0min ago',
+    hours: '{{count}}\u00a0h ago',
     days_one: '{{count}} day ago',
     days_other: '{{count}} days ago',
   },

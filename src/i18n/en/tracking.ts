@@ -71,7 +71,7 @@ export const tracking: Catalog<typeof source> = {
     action: 'Refresh',
     lastChecked: 'Checked with DHL {{age}}',
     offline: 'Offline · data from {{age}}',
-    stale: 'Showing data from {{age}}.',
+    stale: 'Showing data from {{age}}',
     failed: 'Couldn’t update · data from {{age}}',
     skipped_one: '{{count}} shipment is left to update. Pull down again.',
     skipped_other: '{{count}} shipments are left to update. Pull down again.',

@@ -18,8 +18,8 @@ export const common = {
   yesterday: 'ayer',
   age: {
     now: 'hace un momento',
-    minutes: 'hace {{count}} min',
-    hours: 'hace {{count}} h',
+    minutes: 'hace {{count}}\u00a0min',
+    hours: 'hace {{count}}\u00a0h',
     days_one: 'hace {{count}} día',
     days_other: 'hace {{count}} días',
   },

@@ -11,7 +11,7 @@ export const tracking = {
   list: {
     active: 'En camino',
     delivered: 'Entregados',
-    emptyTitle: 'Aún no sigues ningún envío',
+    emptyTitle: 'Aún no sigues envíos',
     emptyMessage:
       'Escribe o pega el número de guía que te dio tu proveedor y síguelo hasta tu puerta.',
     arrivesOn: 'Llega el {{date}}',
@@ -67,7 +67,7 @@ export const tracking = {
     action: 'Actualizar',
     lastChecked: 'Consultado a DHL {{age}}',
     offline: 'Sin conexión · datos de {{age}}',
-    stale: 'Te mostramos los datos de {{age}}.',
+    stale: 'Datos de {{age}}',
     failed: 'No pudimos actualizar · datos de {{age}}',
     skipped_one: 'Falta actualizar {{count}} envío. Desliza hacia abajo otra vez.',
     skipped_other: 'Falta actualizar {{count}} envíos. Desliza hacia abajo otra vez.',

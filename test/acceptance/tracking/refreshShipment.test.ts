@@ -51,7 +51,7 @@ it.each([
   await pullToRefresh();
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-  expect(screen.getByText('Showing data from 5 min ago.')).toBeOnTheScreen();
+  expect(screen.getByText('Showing data from 5 min ago')).toBeOnTheScreen();
   expect(screen.getAllByRole('listitem')).toHaveLength(3);
 });
 

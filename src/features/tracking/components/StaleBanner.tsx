@@ -23,8 +23,8 @@ export function StaleBanner({ shipment, now }: { shipment: Shipment; now: Date }
   return (
     <Banner
       tone="warning"
-      title={getFailureMessage(shipment.staleReason)}
-      message={t('refresh.stale', { age })}
+      title={t('refresh.stale', { age })}
+      message={getFailureMessage(shipment.staleReason)}
     />
   );
 }
