@@ -1,4 +1,5 @@
 import { demoProducts } from '../../dev/demoStore/demoProducts';
+import { MAX_PHOTO_COUNT, MAX_PRODUCT_COUNT } from '../../src/features/storefront/product';
 import { CalculatorScreen, THREE_PRODUCTS } from '../browser/CalculatorScreen';
 import { createSeller } from '../browser/createSeller';
 import { renderIllustration } from '../browser/renderIllustration';
@@ -39,6 +40,8 @@ test('first use', async ({ app, page, seller, text, serverUrl, takeScreenshot })
 
   await seller.pressButton(text.intro.create);
   await takeScreenshot('email');
+  await seller.pressButton(seller.catalog.auth.email.submit);
+  await takeScreenshot('email-invalid');
   await seller.requestCode(email);
   await codeField.fill('482');
   await takeScreenshot('code');
@@ -47,9 +50,11 @@ test('first use', async ({ app, page, seller, text, serverUrl, takeScreenshot })
   await takeScreenshot('code-wrong');
 
   await seller.enterEmailedCode(serverUrl, email);
+  await seller.pressButton(text.form.create);
+  await takeScreenshot('setup-errors');
   await seller.fillSetup(otherStore.username);
   await seller.getField(text.form.contactNumber).blur();
-  await page.getByRole('alert').waitFor();
+  await page.getByText(seller.catalog.failures.fields.taken).waitFor();
   await takeScreenshot('setup-taken');
   await seller.getField(text.username.label).fill(createUniqueName('tecno'));
   await page.getByText(text.username.available).waitFor();
@@ -82,6 +87,8 @@ test('products and settings', async ({
   await seller.pressButton(seller.catalog.common.close);
   await takeScreenshot('products');
 
+  await seller.getField(text.products.search).click();
+  await takeScreenshot('search-focused', { fullPage: false });
   await seller.getField(text.products.search).fill('tomatodo');
   await takeScreenshot('search');
   await seller.getField(text.products.search).fill('bicicleta');
@@ -120,6 +127,117 @@ test('editor', async ({ app, page, seller, text, products, serverUrl, takeScreen
   await page.route(`${serverUrl}/photos`, () => {});
   await seller.addPhotos(products[1].jpegs);
   await takeScreenshot('editor-uploads');
+});
+
+test('long names and large amounts', async ({
+  app,
+  page,
+  seller,
+  text,
+  products,
+  serverUrl,
+  takeScreenshot,
+}) => {
+  const product = {
+    name: 'Máquina selladora al vacío industrial de doble cámara con accesorios y repuestos',
+    pricePen: '9999999.99',
+    stock: 1_000_000,
+    unitCostPen: '1234567.89',
+    jpegs: Array(MAX_PHOTO_COUNT).fill(products[0].jpegs[0]),
+  };
+  const { session } = await createSeller(serverUrl, [product], {
+    name: 'Importaciones y Distribuciones Hermanos Quispe Huamán S.A.C.',
+    username: createUniqueName('importaciones-quispe'),
+    paymentMethods: ['yape', 'cash'],
+  });
+  await app.open(session);
+  await seller.getTab().click();
+  await seller.pressButton(text.qr.show);
+  await takeScreenshot('long-qr-code', { fullPage: false });
+  await seller.pressButton(seller.catalog.common.close);
+  await takeScreenshot('long-products');
+
+  await seller.pressButton(/^Máquina/);
+  await takeScreenshot('long-editor');
+  await seller.goBack();
+  await seller.pressButton(text.settings.title);
+  await takeScreenshot('long-settings');
+  await seller.goBack();
+
+  await page.route(`${serverUrl}/products/*`, (route) => route.abort());
+  await page.getByRole('switch', { name: product.name }).click();
+  await page.getByRole('status').waitFor();
+  await takeScreenshot('long-change-failed', { fullPage: false });
+});
+
+test('restored draft of a deleted product', async ({
+  app,
+  page,
+  seller,
+  text,
+  serverUrl,
+  takeScreenshot,
+}) => {
+  const { api, session } = await createSeller(serverUrl, [
+    { name: 'Reloj deportivo', pricePen: '120', draft: { values: { unitCostPen: '135.00' } } },
+  ]);
+  await app.open(session);
+  await seller.getTab().click();
+  await seller.pressButton(/^Reloj/);
+  await page.getByText(text.draft.restored).waitFor();
+  await takeScreenshot('editor-restored');
+
+  const [{ id }] = await api.listProducts();
+  await api.deleteProduct(id);
+  const saveRoute = new Promise((resolve) => page.route(`${serverUrl}/products/${id}`, resolve));
+  await seller.pressButton(text.saveChanges);
+  await takeScreenshot('editor-saving', { fullPage: false });
+  await (await saveRoute).continue();
+  await page.getByText(seller.catalog.failures.codes.not_found).waitFor();
+  await takeScreenshot('editor-deleted', { fullPage: false });
+});
+
+test('full store', async ({ app, page, seller, text, serverUrl, takeScreenshot }) => {
+  const { api, session } = await createSeller(serverUrl, [{ name: 'Reloj', pricePen: '120' }]);
+  const [product] = await api.listProducts();
+  const products = Array.from({ length: MAX_PRODUCT_COUNT }, () => ({
+    ...product,
+    id: crypto.randomUUID(),
+  }));
+  await page.route(`${serverUrl}/products`, (route) => route.fulfill({ json: { products } }));
+  await app.open(session);
+  await seller.getTab().click();
+  await seller.pressButton(text.products.add);
+  await page.getByText(text.editor.storeFull).waitFor();
+  await takeScreenshot('full');
+});
+
+test('failed deletion', async ({ app, page, seller, text, serverUrl, takeScreenshot }) => {
+  await app.open((await createSeller(serverUrl)).session);
+  await seller.getTab().click();
+  await seller.pressButton(text.settings.title);
+  await seller.pressButton(text.deletion.store.action);
+  await page.route(`${serverUrl}/store`, (route) => route.abort());
+  await seller.pressButton(text.deletion.confirm);
+  await page.getByRole('alert').waitFor();
+  await takeScreenshot('delete-store-failed', { fullPage: false });
+
+  await seller.pressButton(seller.catalog.common.cancel);
+  await seller.goBack();
+  await takeScreenshot('refresh-failed');
+});
+
+test('sign-in limit', async ({ app, page, seller, text, serverUrl, takeScreenshot }) => {
+  const { auth } = seller.catalog;
+  const json = { code: 'rate_limited', message: 'too many codes', retryAfterSeconds: 2400 };
+  await page.route(`${serverUrl}/auth/request`, (route) => route.fulfill({ status: 429, json }));
+  await app.open();
+  await seller.getTab().click();
+  await seller.pressButton(text.intro.signIn);
+  await seller.getField(auth.email.label).fill('ventas@example.com');
+  await seller.pressButton(auth.email.submit);
+  await page.getByRole('alert').waitFor();
+  await takeScreenshot('email-rate-limited');
 });
 
 test('from a quote', async ({ app, page, language, seller, text, serverUrl, takeScreenshot }) => {

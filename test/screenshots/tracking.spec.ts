@@ -17,6 +17,7 @@ const labelsByState = {
   delivered: 'Reloj deportivo',
 };
 const LONG_LABEL = 'Repuestos y accesorios de cocina para la campaña de Navidad';
+const LONG_NUMBER = 'JJD'.padEnd(39, '0149990008');
 
 function createSampleDatabase(serverUrl: string, language: string) {
   return createDatabaseFile(async (db) => {
@@ -56,6 +57,63 @@ test('new number', async ({ app, page, language, takeScreenshot }) => {
     await page.getByText(message).waitFor();
     await takeScreenshot(name);
   }
+
+  const lookupRoute = new Promise((resolve) => page.route('**/shipments/*', resolve));
+  await page.getByRole('textbox').fill(LONG_NUMBER);
+  await page.keyboard.press('Enter');
+  await takeScreenshot('looking-up');
+  await (
+    await lookupRoute
+  ).fulfill({
+    status: 503,
+    json: { code: 'tracking_quota_exceeded', message: 'daily quota is spent' },
+  });
+  await page.getByRole('alert').waitFor();
+  await takeScreenshot('quota-exceeded');
+});
+
+test('unreadable list', async ({ app, page, language, takeScreenshot }) => {
+  const databasePath = await createDatabaseFile((db) => db.schema.dropTable('shipments').execute());
+  await app.open({ databasePath });
+  await page.getByRole('tab', { name: catalogs[language].common.tabs.track }).click();
+  await page.getByRole('alert').waitFor();
+  await takeScreenshot('load-failed');
+});
+
+test('rare stages', async ({ app, page, language, takeScreenshot }) => {
+  const { common, tracking } = catalogs[language];
+  const shipmentsByState = {
+    unknown: { trackingNumber: LONG_NUMBER, status: 'unknown', events: [] },
+    released: { trackingNumber: '7000000001', customsStage: 'released' },
+    inCustoms: {
+      trackingNumber: '7000000002',
+      customsStage: 'in-customs',
+      service: 'Global Forwarding Air Freight Economy',
+      weightKg: '12345.678',
+      pieces: 1200,
+      estimatedDelivery: '2099-09-30',
+      lastCheckedAt: new Date(Date.now() - 2 * 3_600_000).toISOString(),
+    },
+  };
+  const databasePath = await createDatabaseFile(async (db) => {
+    for (const shipment of Object.values(shipmentsByState)) await saveShipment(db, shipment);
+    await db.updateTable('shipments').set({ hasUnseenChange: 1 }).execute();
+  });
+  // The outdated shipment stays in its refreshing state.
+  await page.route('**/shipments/*', () => {});
+  await app.open({ databasePath, notificationPermission: 'denied' });
+  await page.getByRole('tab', { name: common.tabs.track }).click();
+  await page.getByRole('button', { name: LONG_NUMBER }).waitFor();
+  await takeScreenshot('list-unseen-changes');
+
+  for (const [state, { trackingNumber }] of Object.entries(shipmentsByState)) {
+    await page.getByRole('tab', { name: common.tabs.track }).click();
+    await page.getByRole('button', { name: trackingNumber }).click();
+    await page.getByRole('button', { name: tracking.detail.copy }).waitFor();
+    await takeScreenshot(`detail-${state}`);
+  }
+  await page.getByRole('button', { name: tracking.link.addQuote }).click();
+  await takeScreenshot('quote-picker-empty', { fullPage: false });
 });
 
 test.describe('saved shipments', () => {
@@ -107,5 +165,16 @@ test.describe('saved shipments', () => {
     await page.getByRole('button', { name: link.addShipment }).click();
     await page.getByRole('dialog').waitFor();
     await takeScreenshot('shipment-picker', { fullPage: false });
+  });
+
+  test('deleted while open', async ({ page, language, takeScreenshot }) => {
+    const { detail, stages } = catalogs[language].tracking;
+    await page.getByRole('button', { name: labelsByState.paymentDue }).click();
+    await page.getByRole('button', { name: 'Audífonos Bluetooth' }).click();
+    await page.getByRole('button', { name: stages['payment-due'].label }).click();
+    await page.getByRole('button', { name: detail.delete }).click();
+    await page.getByLabel(/back$/i).filter({ visible: true }).click();
+    await page.getByText(detail.missingTitle).waitFor();
+    await takeScreenshot('deleted');
   });
 });
