@@ -32,9 +32,15 @@ it('draws a near threshold below the lowest point and inside the chart', () => {
 });
 
 it('marks only a distant threshold as off the scale', () => {
-  const { thresholds } = createChartLayout(history, ['3.45', '2'], 300, 150);
+  const { thresholds } = createChartLayout(history, ['3.45', '9'], 300, 150);
 
   expect(thresholds).toMatchObject([{ isOffScale: false }, { isOffScale: true }]);
+});
+
+it('draws only the nearest threshold on each side of the newest rate', () => {
+  const { thresholds } = createChartLayout(history, ['3.6', '3.4', '3.55', '3.45'], 300, 150);
+
+  expect(thresholds.map(({ rate }) => rate)).toEqual(['3.45', '3.55']);
 });
 
 it('does not flatten the line for a distant threshold', () => {

@@ -43,6 +43,14 @@ function getTickRates(min: number, max: number): string[] {
   return rates;
 }
 
+/** Returns the nearest threshold on each side of `rate`. More lines would hide the history. */
+function findAdjacentThresholds(thresholds: readonly string[], rate: number): string[] {
+  const ascending = [...thresholds].sort((first, second) => Number(first) - Number(second));
+  const below = ascending.filter((threshold) => Number(threshold) <= rate).at(-1);
+  const above = ascending.find((threshold) => Number(threshold) > rate);
+  return [below, above].filter((threshold) => threshold !== undefined);
+}
+
 /** Positions history, oldest first. A day without a rate leaves its space and has no point. */
 export function createChartLayout(
   history: readonly RateSnapshot[],
@@ -51,7 +59,8 @@ export function createChartLayout(
   height: number,
 ): ChartLayout {
   const rates = history.map(({ rate }) => Number(rate));
-  const nearThresholds = thresholds
+  const shownThresholds = findAdjacentThresholds(thresholds, rates.at(-1) ?? 0);
+  const nearThresholds = shownThresholds
     .map(Number)
     .filter((threshold) =>
       rates.some((rate) => Math.abs(rate - threshold) <= MAX_THRESHOLD_DISTANCE),
@@ -84,7 +93,7 @@ export function createChartLayout(
     height,
     points,
     ticks: getTickRates(min, min + span).map(createLine),
-    thresholds: thresholds.map(createLine),
+    thresholds: shownThresholds.map(createLine),
   };
 }
 
