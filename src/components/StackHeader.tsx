@@ -21,5 +21,10 @@ export function StackHeader({ title, actions }: StackHeaderProps) {
     );
     navigation.setOptions({ title, headerRight: actions ? renderActions : undefined });
   }, [navigation, title, actions]);
+  // A page can replace its content, as when its subject is deleted, and the actions go with it.
+  useLayoutEffect(
+    () => () => navigation.setOptions({ title: '', headerRight: undefined }),
+    [navigation],
+  );
   return null;
 }

@@ -5,6 +5,7 @@ import { buildQuote } from '../../builders/quote';
 import { buildExemptInput, buildSimplifiedInput } from '../../builders/quoteInput';
 import { createTestDatabase } from '../../createTestDatabase';
 import { pressButton, typeInField } from '../../steps/controls';
+import { goBack } from '../../steps/navigation';
 import {
   createServicesWithShipment,
   openShipment,
@@ -52,6 +53,18 @@ it('shows the shipment on the linked quote’s page', async () => {
   await pressButton('Reloj deportivo, S/ 612.50');
 
   expect(await screen.findByRole('button', { name: 'Earphones, Payment due' })).toBeOnTheScreen();
+});
+
+it('removes the header action of an open shipment that is deleted through its quote', async () => {
+  await renderLinkedShipment(buildExemptInput());
+  await pressButton('Reloj deportivo, S/ 612.50');
+  await pressButton('Earphones, Payment due');
+
+  await pressButton('Delete shipment');
+  await goBack();
+
+  await screen.findByText('This shipment is no longer saved');
+  expect(screen.queryByRole('button', { name: 'Rename' })).toBeNull();
 });
 
 it('links a new tracking number from the quote’s page', async () => {
