@@ -9,14 +9,20 @@ import { Text } from './Text';
 import { TextButton } from './TextButton';
 import type { LabeledAction } from './useExclusiveAction';
 
-const DURATION_MS = 3000;
-const DURATION_WITH_ACTION_MS = 8000;
+const MIN_DURATION_MS = 3000;
+const MIN_DURATION_WITH_ACTION_MS = 8000;
+const DURATION_PER_CHARACTER_MS = 60;
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 88;
 
 export interface Toast {
   message: string;
   action?: LabeledAction;
+}
+
+function getDurationMs({ message, action }: Toast): number {
+  const minDurationMs = action ? MIN_DURATION_WITH_ACTION_MS : MIN_DURATION_MS;
+  return Math.max(minDurationMs, message.length * DURATION_PER_CHARACTER_MS);
 }
 
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
@@ -78,10 +84,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      () => setToast(null),
-      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
-    );
+    const timer = setTimeout(() => setToast(null), getDurationMs(toast));
     return () => clearTimeout(timer);
   }, [toast]);
 

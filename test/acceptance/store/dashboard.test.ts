@@ -96,6 +96,16 @@ it('stops the stock at 0', async () => {
   expect(await api.listProducts()).toMatchObject([{ stock: 0 }]);
 });
 
+it('shows the long message of a failed change for more than 5 seconds', async () => {
+  const { api } = await renderStore();
+  jest.spyOn(api, 'updateProduct').mockRejectedValue(createApiError('network'));
+  await decreaseStock();
+
+  await advanceTimers(5000);
+
+  expect(screen.getByText(/^The change to Reloj wasn’t saved/)).toBeOnTheScreen();
+});
+
 it('reverts the stock when the request fails', async () => {
   const { api } = await renderStore();
   jest.spyOn(api, 'updateProduct').mockRejectedValue(createApiError('network'));
