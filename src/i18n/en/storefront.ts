@@ -137,6 +137,7 @@ export const storefront: Catalog<typeof source> = {
     saved: 'Product saved',
     savedHidden: 'Saved as hidden: customers can’t see it',
     missing: 'We couldn’t find this product',
+    deletedElsewhere: 'This product was deleted on another phone. You can add it again.',
     storeFull: 'Your store is full',
     errors: {
       name: 'Enter the product’s name.',

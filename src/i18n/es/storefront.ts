@@ -134,6 +134,7 @@ export const storefront = {
     saved: 'Producto guardado',
     savedHidden: 'Guardado como oculto: tus clientes no lo ven',
     missing: 'No encontramos este producto',
+    deletedElsewhere: 'Este producto se eliminó en otro teléfono. Puedes agregarlo de nuevo.',
     storeFull: 'Tu tienda está llena',
     errors: {
       name: 'Escribe el nombre del producto.',

@@ -198,3 +198,25 @@ it('completes a deletion that is retried after a timeout', async () => {
 
   expect(await screen.findByText('Add your first product')).toBeOnTheScreen();
 });
+
+it('adds a product again, without its photo, after another phone deleted it', async () => {
+  const services = await createSellerServices({ products: [] });
+  const photo = await services.storefrontApi.uploadPhoto(
+    services.imagePicker.result.images[0],
+    () => {},
+  );
+  const { id } = await services.storefrontApi.createProduct(
+    { ...WATCH, photos: [photo.id] },
+    'key',
+  );
+  const { api } = await renderStoreTab(services);
+  await pressButton(/^Reloj/);
+  await api.deleteProduct(id);
+  await pressButton('Save changes');
+  await screen.findByText(/^This product was deleted on another phone/);
+
+  await pressButton('Add to my store');
+
+  await findDashboard();
+  expect(await api.listProducts()).toMatchObject([{ name: 'Reloj', photos: [] }]);
+});

@@ -21,6 +21,8 @@ interface FormScreenProps extends Omit<FormExitGuardProps, 'onDiscard'> {
   onSubmit: Action;
   isSaving: boolean;
   saveError: unknown;
+  /** Shown above the submit button. */
+  warning?: string;
   /** The form cannot be submitted until all of these are stored. */
   photoList: PhotoList;
   draft: FormDraftControls;
@@ -33,6 +35,7 @@ export function FormScreen({
   onSubmit,
   isSaving,
   saveError,
+  warning,
   photoList,
   draft,
   hasChanges,
@@ -49,6 +52,7 @@ export function FormScreen({
 
   const footer = (
     <>
+      {warning !== undefined && <Banner tone="warning" message={warning} />}
       <RequestFailureBanner error={saveError} />
       {hasFailedUpload && (
         <Text variant="caption" textAlign="center">

@@ -36,6 +36,7 @@ export function ProductEditor({ productId, quoteItem, products, onBack }: Produc
     return (
       <ProductForm
         product={product}
+        isDeleted={!products.some(({ id }) => id === productId)}
         initialValues={toProductFormValues(product, costs[product.id])}
       />
     );

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
@@ -30,6 +30,8 @@ import { VisibilityCard } from './VisibilityCard';
 interface ProductFormProps {
   /** Absent for a new product. */
   product?: Product;
+  /** The store no longer lists `product`. */
+  isDeleted?: boolean;
   initialValues: ProductFormValues;
 }
 
@@ -39,7 +41,7 @@ function getDraftKey({ product, initialValues }: ProductFormProps): string {
   return product ? `product:${product.id}` : `new-product:${sourceQuoteId}:${name}:${unitCostPen}`;
 }
 
-export function ProductForm({ product, initialValues }: ProductFormProps) {
+export function ProductForm({ product, isDeleted = false, initialValues }: ProductFormProps) {
   const { t } = useTranslation('storefront');
   const showToast = useToast();
   const photoList = usePhotoList(product?.photos ?? []);
@@ -55,19 +57,27 @@ export function ProductForm({ product, initialValues }: ProductFormProps) {
   const { control, formState, getValues, handleSubmit, setValue } = form;
   const draft = useFormDraft({ key: getDraftKey({ product, initialValues }), form, photoList });
 
+  // The text of a product that another phone deleted can be saved as a new one. Its photos are gone.
+  const isDeletedElsewhere = isDeleted && deletion.isUninitialized;
+  const storedProduct = isDeletedElsewhere ? undefined : product;
+  const removeDeletedPhotos = useEffectEvent(() => product?.photos.forEach(photoList.removePhoto));
+  useEffect(() => {
+    if (isDeletedElsewhere) removeDeletedPhotos();
+  }, [isDeletedElsewhere]);
+
   async function submitProduct({ unitCostPen, ...values }: ProductFormOutput): Promise<void> {
     const fields = { ...values, photos: photoList.storedIds };
     const { error } = await saveProduct({
-      productId: product?.id,
+      productId: storedProduct?.id,
       // The server may have applied an attempt that failed.
-      storedFields: saving.isError ? undefined : product,
+      storedFields: saving.isError ? undefined : storedProduct,
       idempotencyKey,
       fields,
       unitCostPen,
     });
     if (error) return;
     draft.closeDraft();
-    const visibleMessage = t(product ? 'editor.saved' : 'editor.added');
+    const visibleMessage = t(storedProduct ? 'editor.saved' : 'editor.added');
     showToast({ message: fields.visible ? visibleMessage : t('editor.savedHidden') });
   }
 
@@ -85,10 +95,12 @@ export function ProductForm({ product, initialValues }: ProductFormProps) {
   return (
     <FormScreen
       title={t(product ? 'editor.editTitle' : 'editor.newTitle')}
-      submitLabel={t(product ? 'saveChanges' : 'editor.add')}
+      submitLabel={t(storedProduct ? 'saveChanges' : 'editor.add')}
       onSubmit={handleSubmit(submitProduct)}
       isSaving={saving.isLoading}
-      saveError={saving.error}
+      // The warning replaces the error of an update to the deleted product.
+      saveError={saving.originalArgs?.productId === storedProduct?.id && saving.error}
+      warning={isDeletedElsewhere ? t('editor.deletedElsewhere') : undefined}
       photoList={photoList}
       draft={draft}
       hasChanges={formState.isDirty}
@@ -97,7 +109,7 @@ export function ProductForm({ product, initialValues }: ProductFormProps) {
       <ProductPhotosCard photoList={photoList} />
       <Card>
         <FormTextField control={control} name="name" label={t('editor.name')} />
-        <FieldRow minWidths={[148, 96]}>
+        <FieldRow minWidths={[140, 104]}>
           <FormTextField
             control={control}
             name="pricePen"
@@ -124,11 +136,11 @@ export function ProductForm({ product, initialValues }: ProductFormProps) {
       </Card>
       <VisibilityCard control={control} />
       <CostCard control={control} onSelectQuoteItem={applyQuoteItem} />
-      {product && (
+      {storedProduct && (
         <ListCard>
           <DeletionRow
             subject="product"
-            onDelete={() => deleteProduct(product.id).unwrap().then(draft.closeDraft)}
+            onDelete={() => deleteProduct(storedProduct.id).unwrap().then(draft.closeDraft)}
           />
         </ListCard>
       )}
