@@ -87,7 +87,7 @@ export function Sheet({
             paddingTop="m"
             paddingBottom="xs"
           >
-            <Text variant="amount" role="heading" flex={1}>
+            <Text variant="amount" role="heading" flex={1} paddingVertical="s">
               {title}
             </Text>
             <IconButton icon={X} color="textMuted" label={t('close')} onPress={onClose} />

@@ -13,7 +13,8 @@ export function useTimestampFormat(): (timestamp: string, now: Date) => string {
   const { formatDay, formatDayAndTime } = useDateFormat();
   return (timestamp, now) => {
     if (!timestamp.includes('T')) return formatDay(timestamp, now);
-    const time = formatDayAndTime(timestamp, now);
+    // No-break spaces move the day and the time to the next line together.
+    const time = formatDayAndTime(timestamp, now).replace(/ /g, '\u00a0');
     return TIME_WITH_OFFSET.test(timestamp) ? time : t('detail.localTime', { time });
   };
 }

@@ -28,7 +28,13 @@ export function ProductRowLayout({ photo, summary, stepper, toggle }: ProductRow
         </Box>
         <SplitRow columnGap="s">
           {stepper}
-          <Box flexDirection="row" alignItems="center" gap="s">
+          <Box
+            flexGrow={1}
+            flexDirection="row"
+            alignItems="center"
+            justifyContent="flex-end"
+            gap="s"
+          >
             <Icon icon={Eye} color="textMuted" size={18} />
             {toggle}
           </Box>
