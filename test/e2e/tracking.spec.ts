@@ -89,11 +89,14 @@ test('deletes a shipment with a swipe', async ({ page }) => {
   await expect(page.getByText('No shipments yet')).toBeVisible();
 });
 
-test('has no accessibility violation in the list or a shipment', async ({ page }) => {
-  const card = await addShipment(page, STAND_IN_NUMBERS.paymentDue);
-  await expectAccessible(page);
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`the list and a shipment are accessible in the ${colorScheme} theme`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    const card = await addShipment(page, STAND_IN_NUMBERS.paymentDue);
+    await expectAccessible(page);
 
-  await card.click();
-  await page.getByRole('list', { name: 'History' }).waitFor();
-  await expectAccessible(page);
-});
+    await card.click();
+    await page.getByRole('list', { name: 'History' }).waitFor();
+    await expectAccessible(page);
+  });
+}

@@ -72,6 +72,13 @@ test('new number', async ({ app, page, language, takeScreenshot }) => {
   await takeScreenshot('quota-exceeded');
 });
 
+test('loading list', async ({ app, page, language, takeScreenshot }) => {
+  await app.open();
+  await app.blockDatabase();
+  await page.getByRole('tab', { name: catalogs[language].common.tabs.track }).click();
+  await takeScreenshot('loading');
+});
+
 test('unreadable list', async ({ app, page, language, takeScreenshot }) => {
   const databasePath = await createDatabaseFile((db) => db.schema.dropTable('shipments').execute());
   await app.open({ databasePath });
@@ -165,6 +172,12 @@ test.describe('saved shipments', () => {
     await page.getByRole('button', { name: link.addShipment }).click();
     await page.getByRole('dialog').waitFor();
     await takeScreenshot('shipment-picker', { fullPage: false });
+  });
+
+  test('loading detail', async ({ app, page, takeScreenshot }) => {
+    await app.blockDatabase();
+    await page.getByRole('button', { name: labelsByState.inTransit }).click();
+    await takeScreenshot('detail-loading');
   });
 
   test('deleted while open', async ({ page, language, takeScreenshot }) => {
