@@ -39,7 +39,7 @@ export function AboutPage() {
         </Text>
       </HeroCard>
       {sections.map(({ key, icon, tone }) => (
-        <Card key={key}>
+        <Card key={key} tabIndex={0}>
           <Box flexDirection="row" alignItems="center" gap="m">
             <IconTile icon={icon} tone={tone} size={36} />
             <Text variant="heading" role="heading" flex={1}>

@@ -3,9 +3,11 @@ import { expect, type Page } from '@playwright/test';
 
 const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-/** Fails if axe finds a WCAG 2.2 AA violation in what page shows. */
-export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_AA_TAGS).analyze();
+/** Fails if axe finds a WCAG 2.2 AA violation in page, or in the part that selector matches. */
+export async function expectAccessible(page: Page, selector?: string) {
+  const builder = new AxeBuilder({ page }).withTags(WCAG_AA_TAGS);
+  if (selector) builder.include(selector);
+  const { violations } = await builder.analyze();
   const descriptions = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
   );

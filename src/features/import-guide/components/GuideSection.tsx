@@ -10,10 +10,10 @@ interface GuideSectionProps {
   accessory?: ReactNode;
 }
 
-/** A titled paragraph, as a row of a ListCard. */
+/** A titled paragraph, as a row of a ListCard. It is focusable so that a keyboard can scroll to it. */
 export function GuideSection({ title, body, accessory }: GuideSectionProps) {
   return (
-    <Box gap="xs" paddingVertical="l">
+    <Box tabIndex={0} gap="xs" paddingVertical="l">
       <CardHeading title={title} accessory={accessory} />
       <Text color="textMuted">{body}</Text>
     </Box>
