@@ -4,7 +4,7 @@ export const GUIDE_REVIEW_DATE = '2027-01-09';
 /** The flat rate of courier and postal shipments, which overrides the product's own rate. */
 export const COURIER_AD_VALOREM_PCT = '4';
 
-const PERMIT_AGENCIES = {
+export const PERMIT_AGENCIES = {
   phones: 'MTC',
   radioDevices: 'MTC',
   cosmetics: 'DIGEMID',

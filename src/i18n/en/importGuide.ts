@@ -3,7 +3,7 @@ import type { importGuide as source } from '../es/importGuide';
 
 export const importGuide: Catalog<typeof source> = {
   title: 'Import guide',
-  shortcut: { title: 'Before you buy', summary: 'Check taxes, permits and customs terms.' },
+  shortcut: { title: 'Before you buy', summary: 'A guide to taxes and permits' },
   search: 'Search for a product or term',
   courierRate: {
     label: 'Ad valorem by courier or post',
@@ -35,7 +35,15 @@ export const importGuide: Catalog<typeof source> = {
     prohibited: 'It can’t be imported into Peru. Confirm with SUNAT before you buy.',
     unrestricted: 'We know of no permit for this category. Confirm with your courier or SUNAT.',
   },
+  agencies: {
+    MTC: 'The Ministry of Transport and Communications (MTC).',
+    DIGEMID: 'The Ministry of Health’s medicines directorate (DIGEMID).',
+    DIGESA: 'The Ministry of Health’s environmental health and food safety directorate (DIGESA).',
+    SENASA: 'The National Agricultural Health Service (SENASA).',
+    SUCAMEC: 'The regulator of weapons, ammunition and explosives for civilian use (SUCAMEC).',
+  },
   permit: {
+    agency: 'Who issues it',
     scope: 'What it covers',
     personalUse: 'For personal use',
     resale: 'For resale',

@@ -2,7 +2,7 @@ export const importGuide = {
   title: 'Guía de importación',
   shortcut: {
     title: 'Antes de comprar',
-    summary: 'Revisa impuestos, permisos y términos de aduana.',
+    summary: 'Guía de impuestos y permisos',
   },
   search: 'Busca un producto o término',
   courierRate: {
@@ -36,7 +36,16 @@ export const importGuide = {
     unrestricted:
       'No conocemos un permiso para esta categoría. Confírmalo con tu courier o con SUNAT.',
   },
+  agencies: {
+    MTC: 'El Ministerio de Transportes y Comunicaciones (MTC).',
+    DIGEMID: 'La Dirección General de Medicamentos, Insumos y Drogas (DIGEMID).',
+    DIGESA: 'La Dirección General de Salud Ambiental e Inocuidad Alimentaria (DIGESA).',
+    SENASA: 'El Servicio Nacional de Sanidad Agraria (SENASA).',
+    SUCAMEC:
+      'La superintendencia que controla armas, municiones y explosivos de uso civil (SUCAMEC).',
+  },
   permit: {
+    agency: 'Quién lo otorga',
     scope: 'A qué se aplica',
     personalUse: 'Para uso personal',
     resale: 'Para vender',

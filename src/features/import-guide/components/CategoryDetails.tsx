@@ -15,6 +15,7 @@ import {
   getCategoryRules,
   getCategoryStatus,
   getPermitAgency,
+  PERMIT_AGENCIES,
   type CategoryId,
   type PermitId,
 } from '../categories';
@@ -52,6 +53,7 @@ function PermitCard({ permitId }: { permitId: PermitId }) {
   const { t } = useTranslation('importGuide');
   return (
     <ListCard>
+      <GuideSection title={t('permit.agency')} body={t(`agencies.${PERMIT_AGENCIES[permitId]}`)} />
       <GuideSection title={t('permit.scope')} body={t(`permits.${permitId}.scope`)} />
       <GuideSection title={t('permit.personalUse')} body={t(`permits.${permitId}.personalUse`)} />
       <GuideSection title={t('permit.resale')} body={t('permit.resaleMessage')} />

@@ -1,7 +1,6 @@
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { getCategoryStatus, type CategoryId } from '../categories';
-import { searchCategories } from '../searchCategories';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { useCategoryText } from './useCategoryText';
 
