@@ -7,13 +7,15 @@ import { Text } from './Text';
 interface HeadingProps {
   title: string;
   accessory?: ReactNode;
+  /** For a title that the user typed. */
+  numberOfLines?: number;
 }
 
 /** The title of a card. */
-export function CardHeading({ title, accessory }: HeadingProps) {
+export function CardHeading({ title, accessory, numberOfLines }: HeadingProps) {
   return (
     <SplitRow>
-      <Text variant="heading" role="heading" flexShrink={1}>
+      <Text variant="heading" role="heading" flexShrink={1} numberOfLines={numberOfLines}>
         {title}
       </Text>
       {accessory}

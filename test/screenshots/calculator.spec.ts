@@ -49,6 +49,7 @@ test('simplified calculator', async ({ app, page, calculator, takeScreenshot }) 
   await calculator.press(/^IGV 16/);
   await takeScreenshot('simplified-results');
   await calculator.press(new RegExp(`${text.figures.margin}:`));
+  await expect(page.getByText(text.hero.income, { exact: true })).toBeInViewport();
   await expect(page.getByText(text.options.heading)).not.toBeInViewport();
   await takeScreenshot('simplified-breakdown', VIEWPORT_ONLY);
   await calculator.press(text.summary.title);

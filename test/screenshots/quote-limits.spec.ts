@@ -32,6 +32,7 @@ test('most scenarios', async ({ openQuotes, takeScreenshot }) => {
     buildScenario(quote, {
       scenarioName: `Flete a US$ ${30 + index}`,
       input: { ...quote.input, freightUsd: `${30 + index}` },
+      createdAt: new Date(Date.now() + index).toISOString(),
     }),
   );
   const screens = await openQuotes([quote, ...scenarios]);

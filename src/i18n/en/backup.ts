@@ -45,7 +45,7 @@ export const backup: Catalog<typeof source> = {
       kept: '{{quantity}} unchanged',
       skipped: '{{quantity}} over the limit',
     },
-    localSettings: 'Yours stay',
+    localSettings: 'Keeping yours',
     incomingSettings: 'From the backup',
     confirm: 'Restore',
   },

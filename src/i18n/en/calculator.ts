@@ -43,7 +43,7 @@ export const calculator: Catalog<typeof source> = {
     adValorem: 'Enter a percentage from 0 to 30.',
     exchangeRate: 'Enter a rate from 1 to 10, such as 3.500.',
     weight: 'Enter the weight in kilos, such as 0.25.',
-    length: 'Enter the size in cm.',
+    length: 'Use cm, up to 1,000.',
   },
   currency: { label: 'Currency of the prices', USD: 'Prices in dollars', PEN: 'Prices in soles' },
   commissionMode: {

@@ -45,7 +45,10 @@ export const quotes: Catalog<typeof source> = {
     allRoutes: 'All',
     supplier: 'Supplier',
     searchSupplier: 'Search supplier',
-    noSuppliers: 'The suppliers that you enter in your quotes appear here.',
+    noSuppliers: {
+      title: 'No suppliers yet',
+      message: 'The suppliers that you enter in your quotes appear here.',
+    },
     scenario: 'scenario',
     margin: '{{margin}} margin',
     periods: { today: 'Today', yesterday: 'Yesterday', thisWeek: 'This week' },

@@ -185,7 +185,7 @@ export const storefront: Catalog<typeof source> = {
     remove: 'Remove the source quote',
   },
   sell: {
-    title: 'Put it on sale',
+    title: 'Offer it for sale',
     action: 'Sell in my store',
     listed: 'Already in your store',
     openStore: 'View my store',

@@ -40,7 +40,7 @@ export const calculator = {
     adValorem: 'Escribe un porcentaje de 0 a 30.',
     exchangeRate: 'Escribe un valor de 1 a 10, como 3.500.',
     weight: 'Escribe el peso en kilos, como 0.25.',
-    length: 'Escribe la medida en cm.',
+    length: 'Usa cm, hasta 1,000.',
   },
   currency: { label: 'Moneda de los precios', USD: 'Precios en dólares', PEN: 'Precios en soles' },
   commissionMode: {

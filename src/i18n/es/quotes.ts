@@ -42,7 +42,10 @@ export const quotes = {
     allRoutes: 'Todas',
     supplier: 'Proveedor',
     searchSupplier: 'Buscar proveedor',
-    noSuppliers: 'Aquí aparecen los proveedores que escribes en tus cotizaciones.',
+    noSuppliers: {
+      title: 'Aún no hay proveedores',
+      message: 'Aquí aparecen los proveedores que escribes en tus cotizaciones.',
+    },
     scenario: 'escenario',
     margin: '{{margin}} de margen',
     periods: { today: 'Hoy', yesterday: 'Ayer', thisWeek: 'Esta semana' },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Box } from '../../../components/Box';
 import { FittedAmount } from '../../../components/FittedAmount';
 import { HeroCard } from '../../../components/HeroCard';
+import { Skeleton } from '../../../components/Skeleton';
 import { SplitRow } from '../../../components/SplitRow';
 import { Stat } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
@@ -27,12 +28,13 @@ export function DeviceDataCard({ counts, children }: DeviceDataCardProps) {
         <Text variant="caption" color="onHeroMuted">
           {t('overview.onThisPhone')}
         </Text>
-        <FittedAmount variant="display" color="onHero">
-          {t('overview.quoteCount', {
-            count: counts?.quotes ?? 0,
-            quantity: formatCount('quotes'),
-          })}
-        </FittedAmount>
+        {counts ? (
+          <FittedAmount variant="display" color="onHero">
+            {t('overview.quoteCount', { count: counts.quotes, quantity: formatCount('quotes') })}
+          </FittedAmount>
+        ) : (
+          <Skeleton width={180} height={36} marginVertical="xs" backgroundColor="heroRaised" />
+        )}
       </Box>
       <SplitRow>
         {SECONDARY_KINDS.map((kind) => (

@@ -12,6 +12,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
 import { Toggle } from '../../../components/Toggle';
+import { bindUnitsToNumbers } from '../../../lib/money';
 import { useServices } from '../../../services/ServicesContext';
 import { buildSummaryText } from '../buildSummaryText';
 import { calculateQuote } from '../calculateQuote';
@@ -67,9 +68,9 @@ function SummaryPreview({ onShared }: { onShared: () => void }) {
   return (
     <>
       <Box maxHeight={maxHeight} borderRadius="field" backgroundColor="primaryMuted">
-        <ScrollView nestedScrollEnabled tabIndex={0}>
+        <ScrollView nestedScrollEnabled persistentScrollbar tabIndex={0}>
           <Text variant="caption" color="text" padding="m" selectable>
-            {renderBoldSpans(text)}
+            {renderBoldSpans(bindUnitsToNumbers(text))}
           </Text>
         </ScrollView>
       </Box>

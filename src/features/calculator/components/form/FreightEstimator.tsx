@@ -72,7 +72,14 @@ export function FreightEstimator() {
   return (
     <>
       <TextButton label={t('freight.title')} onPress={openSheet} />
-      <Sheet isOpen={isOpen} title={t('freight.title')} onClose={() => setIsOpen(false)}>
+      <Sheet
+        isOpen={isOpen}
+        title={t('freight.title')}
+        footer={
+          <Button label={t('freight.apply')} isDisabled={!estimate} onPress={applyEstimate} />
+        }
+        onClose={() => setIsOpen(false)}
+      >
         <FieldRow>
           {renderField('pricePerKgUsd')}
           {renderField('actualWeightKg')}
@@ -95,7 +102,6 @@ export function FreightEstimator() {
         ) : (
           <SheetResult label={t('freight.result')} message={t('freight.incomplete')} />
         )}
-        <Button label={t('freight.apply')} isDisabled={!estimate} onPress={applyEstimate} />
       </Sheet>
     </>
   );

@@ -2,22 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Banner } from '../../../../components/Banner';
-import { Box } from '../../../../components/Box';
 import { Button } from '../../../../components/Button';
-import { NumericText } from '../../../../components/NumericText';
 import { SegmentedControl } from '../../../../components/SegmentedControl';
-import { SplitRow } from '../../../../components/SplitRow';
-import { Text } from '../../../../components/Text';
 import { useToast } from '../../../../components/Toast';
 import { formatMoney, formatPen, formatPercent, parsePercent } from '../../../../lib/money';
 import { useDraftEditor } from '../../draft/DraftProvider';
 import { applySalePrices, restoreSalePrices } from '../../draft/editDraft';
-import { getItemName } from '../../itemText';
 import type { QuoteInput } from '../../quoteInput';
 import { hasSalePrice } from '../../saleTerms';
 import { solveMaxUnitPrice } from '../../solvers/solveMaxUnitPrice';
 import { solveSalePrices } from '../../solvers/solveSalePrices';
 import { NumberField } from './NumberField';
+import { SalePriceList } from './SalePriceList';
 import { SheetResult } from './SheetResult';
 
 const TARGET_SEGMENTS = ['20', '30', '40', '50'].map((value) => ({
@@ -62,17 +58,7 @@ function SalePriceSolution({
       {onlyPrice ? (
         <SheetResult label={t('solver.salePrice')} value={formatPen(onlyPrice)} />
       ) : (
-        <Box gap="s" padding="l" borderRadius="field" backgroundColor="background">
-          <Text variant="caption">{t('solver.salePrice')}</Text>
-          {input.items.map((item, index) => (
-            <SplitRow key={index}>
-              <Text flexShrink={1}>{getItemName(t, item, index)}</Text>
-              <NumericText variant="bodyStrong" color="primary">
-                {prices[index] ? formatPen(prices[index]) : '—'}
-              </NumericText>
-            </SplitRow>
-          ))}
-        </Box>
+        <SalePriceList items={input.items} prices={prices} />
       )}
       <Button label={t('solver.apply', { count: prices.length })} onPress={applyWithUndo} />
     </>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '../../../../components/AmountRow';
 import { Box } from '../../../../components/Box';
-import { useIsLargeText } from '../../../../components/fontScale';
 import { SectionHeading } from '../../../../components/Heading';
 import { ListCard } from '../../../../components/ListCard';
 import { NumericText } from '../../../../components/NumericText';
@@ -29,16 +29,12 @@ interface ItemResultRowProps {
 
 function ItemResultRow({ name, item, itemResult, shownSharePen, rateUsed }: ItemResultRowProps) {
   const { t } = useTranslation('calculator');
-  const isLargeText = useIsLargeText();
   const { unitCostPen, marginUnitPen, marginPct } = itemResult;
   return (
     <Box accessible gap="xxs" paddingVertical="m">
-      <SplitRow alignItems="flex-start">
-        <Text variant="bodyStrong" flexGrow={1} flexShrink={1} flexBasis={isLargeText ? 'auto' : 0}>
-          {name}
-        </Text>
+      <AmountRow label={name} variant="bodyStrong" numberOfLines={2}>
         <NumericText variant="bodyStrong">{formatPen(shownSharePen)}</NumericText>
-      </SplitRow>
+      </AmountRow>
       <SplitRow>
         <NumericText variant="caption">
           {t('itemResults.cost', {

@@ -3,13 +3,13 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '../../../../components/AmountRow';
 import { Banner } from '../../../../components/Banner';
 import { Box } from '../../../../components/Box';
 import { SectionHeading } from '../../../../components/Heading';
 import { Icon } from '../../../../components/Icon';
 import { ListCard } from '../../../../components/ListCard';
 import { NumericText } from '../../../../components/NumericText';
-import { SplitRow } from '../../../../components/SplitRow';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { formatPen } from '../../../../lib/money';
@@ -35,14 +35,11 @@ function TaxRow({ label, value, formula, termId, isTotal = false }: TaxRowProps)
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <Box flexDirection="row" alignItems="center" gap="s" minHeight={46} paddingVertical="s">
-          <SplitRow flex={1}>
-            <Text variant={variant} flexShrink={1}>
-              {label}
-            </Text>
-            <NumericText variant={variant} flexGrow={1} flexShrink={1} textAlign="right">
-              {value}
-            </NumericText>
-          </SplitRow>
+          <Box flex={1}>
+            <AmountRow label={label} variant={variant}>
+              <NumericText variant={variant}>{value}</NumericText>
+            </AmountRow>
+          </Box>
           <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={16} />
         </Box>
       </Touchable>

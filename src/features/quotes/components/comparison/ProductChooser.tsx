@@ -32,6 +32,8 @@ export function ProductChooser({ onSelect, onStartCalculation }: ProductChooserP
     minQuoteCount: MIN_COMPARED_COUNT,
   });
   const products = useMemo(() => query.data?.pages.flat() ?? [], [query.data]);
+  const hasNoProducts = search === '' && query.currentData?.pages[0]?.length === 0;
+
   const noProductsState = (
     <EmptyState
       icons={[Scale, Trophy]}
@@ -43,13 +45,15 @@ export function ProductChooser({ onSelect, onStartCalculation }: ProductChooserP
 
   return (
     <Box flex={1}>
-      <Box paddingHorizontal="l" paddingVertical="xs">
-        <SearchField
-          label={t('comparison.searchProduct')}
-          value={search}
-          onChangeText={setSearch}
-        />
-      </Box>
+      {!hasNoProducts && (
+        <Box paddingHorizontal="l" paddingVertical="xs">
+          <SearchField
+            label={t('comparison.searchProduct')}
+            value={search}
+            onChangeText={setSearch}
+          />
+        </Box>
+      )}
       <PagedList
         query={query}
         items={products}

@@ -90,7 +90,7 @@ export function QuoteChooser({
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <Box gap="xs" padding="xs" paddingBottom="l">
-            <Text variant="amount" role="heading">
+            <Text variant="amount" role="heading" numberOfLines={2}>
               {productName}
             </Text>
             <Text color="textMuted">

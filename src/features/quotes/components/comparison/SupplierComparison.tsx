@@ -17,7 +17,9 @@ export function SupplierComparison({ comparison }: { comparison: Comparison }) {
       <Text variant="caption" paddingHorizontal="xs">
         {termsText}
       </Text>
-      {warnings.length > 0 && <Banner tone="warning" message={warnings.join('\n')} />}
+      {warnings.map((warning, index) => (
+        <Banner key={index} tone="warning" message={warning} />
+      ))}
       <UnitCostCard comparison={comparison} />
       <OfferTable comparison={comparison} />
     </Screen>

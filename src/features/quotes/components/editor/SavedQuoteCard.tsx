@@ -54,7 +54,7 @@ export function SavedQuoteCard({
 
   return (
     <Card>
-      <CardHeading title={formatName(summary)} />
+      <CardHeading title={formatName(summary)} numberOfLines={2} />
       <Stat
         label={t('savedQuote.savedAt', { date: formatDayAndTime(quote.createdAt, now) })}
         value={formatPen(summary.totalCostPen)}

@@ -1,12 +1,14 @@
+import Factory from 'lucide-react-native/icons/factory';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Divider } from '../../../../components/Divider';
+import { EmptyState } from '../../../../components/EmptyState';
 import { ListRow } from '../../../../components/ListRow';
 import { PagedList } from '../../../../components/PagedList';
 import { SearchField } from '../../../../components/SearchField';
 import { Sheet, type SheetProps } from '../../../../components/Sheet';
-import { Text } from '../../../../components/Text';
 import { useListSavedNamesInfiniteQuery } from '../../quotesApi';
 import type { SavedName } from '../../savedNameRepository';
 import { NoMatchState } from '../NoMatchState';
@@ -37,7 +39,11 @@ function SupplierList({ onSelect }: SupplierListProps) {
         ItemSeparatorComponent={Divider}
         emptyState={
           search === '' ? (
-            <Text color="textMuted">{t('history.noSuppliers')}</Text>
+            <EmptyState
+              icons={[Factory, ReceiptText]}
+              title={t('history.noSuppliers.title')}
+              message={t('history.noSuppliers.message')}
+            />
           ) : (
             <NoMatchState />
           )

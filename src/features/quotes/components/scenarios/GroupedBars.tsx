@@ -34,6 +34,7 @@ export function GroupedBars({ groups, groupWidth }: { groups: BarGroups; groupWi
   const { fontScale } = useWindowDimensions();
   const { barWidth, barsWidth } = measureGroups(groups, fontScale);
   const chartWidth = groupWidth * groups.length;
+  const groupGap = groupWidth - barsWidth;
   const scale = calculateChartScale(groups.flat().map((bar) => Number(bar.amountPen)));
   const labelHeight = LABEL_HEIGHT * fontScale;
   const labelOverflow = LABEL_OVERFLOW * fontScale;
@@ -55,12 +56,7 @@ export function GroupedBars({ groups, groupWidth }: { groups: BarGroups; groupWi
   );
 
   return (
-    <Box
-      aria-hidden
-      width={chartWidth}
-      overflow="hidden"
-      style={{ paddingLeft: (groupWidth - barsWidth) / 2 }}
-    >
+    <Box aria-hidden width={chartWidth} overflow="hidden" style={{ paddingLeft: groupGap / 2 }}>
       <BarChart
         data={data}
         width={chartWidth}
@@ -85,6 +81,7 @@ export function GroupedBars({ groups, groupWidth }: { groups: BarGroups; groupWi
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisLabelsHeight={0}
+        xAxisLength={chartWidth - groupGap}
         xAxisColor={colors.border}
         hideYAxisText
         hideRules

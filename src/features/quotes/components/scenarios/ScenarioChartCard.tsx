@@ -22,7 +22,7 @@ export function ScenarioChartCard({ title, variants }: ScenarioChartCardProps) {
   return (
     <Card gap="s">
       <Box gap="xxs">
-        <CardHeading title={title} />
+        <CardHeading title={title} numberOfLines={2} />
         <SplitRow>
           <Text variant="caption">
             {t(isAverage ? 'scenarios.chart.averageUnit' : 'scenarios.chart.unit')}
