@@ -9,9 +9,9 @@ import { EmptyState } from '../../../components/EmptyState';
 import { FailureBanner } from '../../../components/FailureBanner';
 import { SectionHeading } from '../../../components/Heading';
 import { ListSkeleton } from '../../../components/Skeleton';
+import { useListContentStyle } from '../../../components/useListContentStyle';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { useNow } from '../../../services/useNow';
-import { useTheme } from '../../../theme/theme';
 import type { Shipment } from '../shipment';
 import { useDeleteShipment } from '../useDeleteShipment';
 import { useShipmentListRefresh } from '../useShipmentListRefresh';
@@ -30,7 +30,7 @@ interface ShipmentListProps {
 
 export function ShipmentList({ header, onOpen }: ShipmentListProps) {
   const { t } = useTranslation('tracking');
-  const { spacing } = useTheme();
+  const contentStyle = useListContentStyle();
   const now = useNow();
   const { shipments, query } = useShipmentPages();
   const { isLoading, error, refetch, hasNextPage, fetchNextPage } = query;
@@ -77,7 +77,7 @@ export function ShipmentList({ header, onOpen }: ShipmentListProps) {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: spacing.l, paddingBottom: spacing.l }}
+      contentContainerStyle={contentStyle}
     />
   );
 }

@@ -11,10 +11,10 @@ import { SectionHeading } from '../../../../components/Heading';
 import { ListRow } from '../../../../components/ListRow';
 import { PagedList } from '../../../../components/PagedList';
 import { SearchField } from '../../../../components/SearchField';
+import { useListContentStyle } from '../../../../components/useListContentStyle';
 import { MIN_COMPARED_COUNT } from '../../comparison/compareSuppliers';
 import { useListSavedNamesInfiniteQuery } from '../../quotesApi';
 import { NoMatchState } from '../NoMatchState';
-import { useListContentStyle } from '../useListContentStyle';
 
 interface ProductChooserProps {
   onSelect: (productName: string) => void;

@@ -8,6 +8,7 @@ import { Button } from '../../../../components/Button';
 import { OptionRow } from '../../../../components/OptionRow';
 import { PagedList } from '../../../../components/PagedList';
 import { Text } from '../../../../components/Text';
+import { useListContentStyle } from '../../../../components/useListContentStyle';
 import { useDateFormat } from '../../../../i18n/useDateFormat';
 import { normalizeSearchText } from '../../../../lib/text/normalizeSearchText';
 import { useNow } from '../../../../services/useNow';
@@ -21,7 +22,6 @@ import { selectDefaultQuotes } from '../../comparison/selectDefaultQuotes';
 import type { Quote } from '../../quote';
 import { useGetQuoteQuery, useListProductQuotesInfiniteQuery } from '../../quotesApi';
 import { NoMatchState } from '../NoMatchState';
-import { useListContentStyle } from '../useListContentStyle';
 
 interface QuoteChooserProps {
   productName: string;

@@ -3,11 +3,11 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { Box } from '../../../../components/Box';
 import { PagedList } from '../../../../components/PagedList';
+import { useListContentStyle } from '../../../../components/useListContentStyle';
 import { useNow } from '../../../../services/useNow';
 import { buildHistoryItems, type HistoryItem } from '../../historyItems';
 import { useListHistoryInfiniteQuery } from '../../quotesApi';
 import { NoMatchState } from '../NoMatchState';
-import { useListContentStyle } from '../useListContentStyle';
 import { HistoryFilters, type HistoryFilter } from './HistoryFilters';
 import { HistoryRow } from './HistoryRow';
 

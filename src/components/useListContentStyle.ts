@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { useBottomInset } from '../../../components/useBottomInset';
-import { useTheme } from '../../../theme/theme';
+import { useTheme } from '../theme/theme';
+import { useBottomInset } from './useBottomInset';
 
 /** Gives a list that fills a page the margins of a `Screen`. */
 export function useListContentStyle() {
