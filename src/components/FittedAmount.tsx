@@ -1,39 +1,67 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useTheme, type ColorName } from '../theme/theme';
 import { useFontScale } from './fontScale';
+import { layoutBoundary } from './layoutBoundary';
 import { NumericText } from './NumericText';
+import { Slot, SlotContext } from './Slot';
 
 /** An upper bound of the mean character width in an amount set in Inter Bold, in em. */
 const CHARACTER_WIDTH_EM = 0.58;
 
 interface FittedAmountProps {
   children: string;
-  variant: 'display' | 'title' | 'amount' | 'heading' | 'bodyStrong';
+  variant: 'display' | 'amount' | 'bodyStrong' | 'label';
   color?: ColorName;
   textAlign?: 'left' | 'right';
 }
 
+interface AmountLineProps extends Omit<FittedAmountProps, 'children'> {
+  height: number;
+  scale: number;
+  onWidthChange: (width: number) => void;
+}
+
+const AmountLine = memo(function AmountLine({
+  height,
+  scale,
+  onWidthChange,
+  ...textProps
+}: AmountLineProps) {
+  const { fontSize, letterSpacing } = useTheme().textVariants[textProps.variant];
+  return (
+    <View style={{ height }} onLayout={(event) => onWidthChange(event.nativeEvent.layout.width)}>
+      <NumericText
+        {...textProps}
+        numberOfLines={1}
+        fontSize={fontSize * scale}
+        letterSpacing={letterSpacing * scale}
+        style={layoutBoundary}
+      >
+        <Slot />
+      </NumericText>
+    </View>
+  );
+});
+
 /** An amount that shrinks to fit on one line. Its parent must set its width, as a column does. */
 export function FittedAmount({ children, variant, color = 'text', textAlign }: FittedAmountProps) {
-  const { fontSize, letterSpacing } = useTheme().textVariants[variant];
+  const { fontSize, lineHeight } = useTheme().textVariants[variant];
   const fontScale = useFontScale(variant);
   const [availableWidth, setAvailableWidth] = useState(0);
   const fullWidth = children.length * CHARACTER_WIDTH_EM * fontSize * fontScale;
-  const scale = availableWidth > 0 ? Math.min(1, availableWidth / fullWidth) : 1;
 
   return (
-    <View onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}>
-      <NumericText
+    <SlotContext value={children}>
+      <AmountLine
         variant={variant}
         color={color}
         textAlign={textAlign}
-        fontSize={fontSize * scale}
-        letterSpacing={letterSpacing * scale}
-      >
-        {children}
-      </NumericText>
-    </View>
+        height={lineHeight * fontScale}
+        scale={availableWidth > 0 ? Math.min(1, availableWidth / fullWidth) : 1}
+        onWidthChange={setAvailableWidth}
+      />
+    </SlotContext>
   );
 }

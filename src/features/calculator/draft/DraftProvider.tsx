@@ -3,7 +3,7 @@ import { shallowEqual, useSelector, useStore } from 'react-redux';
 
 import { selectSettings } from '../../settings/settingsSlice';
 import type { QuoteContent } from '../quoteInput';
-import type { QuoteRoute } from '../quoteResult';
+import type { QuoteRoute, QuoteTotals } from '../quoteResult';
 import { createBlankDraft, createDraftFromContent } from './createDraft';
 import { createDraftSelectors, type CalculatorRootState } from './createDraftSelectors';
 import type { Draft, DraftItem } from './draft';
@@ -32,6 +32,15 @@ export function useDraftEditor(): DraftEditor {
 export function useDraftValue<Value>(getValue: (draft: Draft) => Value): Value {
   const { selectDraft } = useDraftEditor();
   return useSelector((state: CalculatorRootState) => getValue(selectDraft(state)), shallowEqual);
+}
+
+/** Subscribes to one value of the open draft's totals. It is undefined while there is no result. */
+export function useTotalsValue<Value>(getValue: (totals: QuoteTotals) => Value): Value | undefined {
+  const { selectTotals } = useDraftEditor();
+  return useSelector((state: CalculatorRootState) => {
+    const totals = selectTotals(state);
+    return totals ? getValue(totals) : undefined;
+  }, shallowEqual);
 }
 
 /** Subscribes to one field of an item, and returns it with its setter. */

@@ -13,7 +13,8 @@ import {
   type ItemFieldName,
   type QuoteFieldName,
 } from '../../draft/draftFields';
-import { useDraftEditor, useDraftValue, useItemField } from '../../draft/DraftProvider';
+import { useDraftEditor, useDraftValue } from '../../draft/DraftProvider';
+import { changeItem, getItem } from '../../draft/editDraft';
 import { parseField } from '../../draft/fieldKinds';
 import { useOnRejection, useSubmission } from '../../draft/SubmissionProvider';
 import { NumberField, type NumberFieldProps } from './NumberField';
@@ -25,12 +26,22 @@ type LabelProps = Pick<NumberFieldProps, 'hint' | 'placeholder' | 'accessory'> &
   termId?: TermId;
 };
 
+interface SubscribedFieldProps extends Omit<NumberFieldProps, 'value'> {
+  getText: (draft: Draft) => string;
+}
+
+/** A keystroke's render starts here, below the field's label and validation state. */
+function SubscribedField({ getText, ...fieldProps }: SubscribedFieldProps) {
+  return <NumberField {...fieldProps} value={useDraftValue(getText)} />;
+}
+
 type DraftFieldProps = LabelProps &
   FieldPath &
-  Pick<NumberFieldProps, 'kind' | 'value' | 'onChangeText'>;
+  Pick<SubscribedFieldProps, 'kind' | 'getText' | 'onChangeText'>;
 
 function DraftField({ name, itemId, label, termId, ...fieldProps }: DraftFieldProps) {
   const { t } = useTranslation('calculator');
+  const { getDraft } = useDraftEditor();
   const explainTerm = useExplainTerm();
   const onExplain = useMemo(() => termId && (() => explainTerm(termId)), [termId, explainTerm]);
   const fieldRef = useRef<TextFieldHandle>(null);
@@ -39,13 +50,13 @@ function DraftField({ name, itemId, label, termId, ...fieldProps }: DraftFieldPr
 
   useOnRejection((field) => {
     // This also runs when the field mounts again, after its text has been corrected.
-    if (isThisField(field) && parseField(fieldProps.kind, fieldProps.value) === null) {
+    if (isThisField(field) && parseField(fieldProps.kind, fieldProps.getText(getDraft())) === null) {
       fieldRef.current?.focus();
     }
   });
 
   return (
-    <NumberField
+    <SubscribedField
       {...fieldProps}
       ref={fieldRef}
       label={label ?? t(`fields.${name}`)}
@@ -64,14 +75,13 @@ interface QuoteFieldProps extends LabelProps {
 /** A number field of the whole quote, subscribed to its own text only. */
 export function QuoteField({ name, applyText, ...labelProps }: QuoteFieldProps) {
   const { getDraft, changeDraft } = useDraftEditor();
-  const value = useDraftValue((draft) => draft[name]);
   const kind = useDraftValue((draft) => getQuoteFieldKinds(draft)[name]);
   return (
     <DraftField
       {...labelProps}
       name={name}
       kind={kind}
-      value={value}
+      getText={(draft) => draft[name]}
       onChangeText={(text) => changeDraft(applyText?.(getDraft(), text) ?? { [name]: text })}
     />
   );
@@ -83,7 +93,7 @@ export function ItemField({
   itemId,
   ...labelProps
 }: LabelProps & { name: ItemFieldName; itemId: number }) {
-  const [value, setValue] = useItemField(itemId, name);
+  const { getDraft, changeDraft } = useDraftEditor();
   const kind = useDraftValue((draft) => getItemFieldKinds(draft.inputCurrency)[name]);
   return (
     <DraftField
@@ -91,8 +101,8 @@ export function ItemField({
       name={name}
       itemId={itemId}
       kind={kind}
-      value={value}
-      onChangeText={setValue}
+      getText={(draft) => getItem(draft, itemId)[name]}
+      onChangeText={(text) => changeDraft(changeItem(getDraft(), itemId, { [name]: text }))}
     />
   );
 }

@@ -1,11 +1,12 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { Box } from '../../../../components/Box';
+import { FittedAmount } from '../../../../components/FittedAmount';
+import { useFontScale } from '../../../../components/fontScale';
 import { Icon } from '../../../../components/Icon';
-import { NumericText } from '../../../../components/NumericText';
+import { layoutBoundary } from '../../../../components/layoutBoundary';
 import { SplitRow } from '../../../../components/SplitRow';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
@@ -13,46 +14,39 @@ import { formatQuantity, formatUsd } from '../../../../lib/money';
 import { useTheme } from '../../../../theme/theme';
 import { useExplainTerm } from '../../../import-guide/components/TermSheetProvider';
 import { FOB_LIMITS_USD } from '../../customsRates';
-import type { CalculatorRootState } from '../../draft/createDraftSelectors';
-import { useDraftEditor } from '../../draft/DraftProvider';
+import { useDraftEditor, useTotalsValue } from '../../draft/DraftProvider';
 
 const LABEL_HIT_SLOP = 13;
-
-function useFobUsd(): string | undefined {
-  const { selectTotals } = useDraftEditor();
-  return useSelector((state: CalculatorRootState) => selectTotals(state)?.fobUsd);
-}
+const AMOUNT_MIN_WIDTH = 150;
 
 function FobAmount() {
   const { t } = useTranslation('calculator');
-  const fobUsd = useFobUsd();
+  const fobUsd = useTotalsValue((totals) => totals.fobUsd);
   const limit = formatQuantity(Number(FOB_LIMITS_USD[useDraftEditor().route]));
   return (
-    <NumericText variant="label" color={fobUsd ? 'text' : 'textMuted'} flexShrink={1}>
+    <FittedAmount variant="label" color={fobUsd ? 'text' : 'textMuted'} textAlign="right">
       {fobUsd
         ? t('gauge.amount', { amount: formatUsd(fobUsd), limit })
         : t('gauge.limit', { limit })}
-    </NumericText>
+    </FittedAmount>
   );
 }
 
-function FobTrack() {
+function FobBars() {
   const { colors } = useTheme();
   const { route } = useDraftEditor();
-  const limitFraction = Number(useFobUsd() ?? 0) / Number(FOB_LIMITS_USD[route]);
+  const fobUsd = useTotalsValue((totals) => totals.fobUsd);
+  const limitFraction = Number(fobUsd ?? 0) / Number(FOB_LIMITS_USD[route]);
   const isOverLimit = limitFraction > 1;
   const filledFraction = isOverLimit ? 1 / limitFraction : limitFraction;
   const excessColor = route === 'exempt' ? colors.chartTaxes : colors.negative;
   return (
-    <View
-      aria-hidden
-      style={[styles.bar, styles.track, !isOverLimit && { backgroundColor: colors.surfaceMuted }]}
-    >
+    <>
       <View
         style={[styles.bar, { width: `${filledFraction * 100}%`, backgroundColor: colors.primary }]}
       />
       {isOverLimit && <View style={[styles.bar, { flex: 1, backgroundColor: excessColor }]} />}
-    </View>
+    </>
   );
 }
 
@@ -60,6 +54,7 @@ function FobTrack() {
 export function FobGauge() {
   const { t } = useTranslation(['calculator', 'common']);
   const explainTerm = useExplainTerm();
+  const fontScale = useFontScale();
   return (
     <Box gap="xs">
       <SplitRow>
@@ -73,14 +68,20 @@ export function FobGauge() {
             <Icon icon={Info} color="textMuted" size={14} />
           </Box>
         </Touchable>
-        <FobAmount />
+        <Box flexGrow={1} flexShrink={1} flexBasis={AMOUNT_MIN_WIDTH * fontScale}>
+          <FobAmount />
+        </Box>
       </SplitRow>
-      <FobTrack />
+      <Box height={6} borderRadius="pill" backgroundColor="surfaceMuted" aria-hidden>
+        <View style={[layoutBoundary, styles.bars]}>
+          <FobBars />
+        </View>
+      </Box>
     </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 6, borderRadius: 3 },
-  track: { flexDirection: 'row', gap: 2 },
+  bar: { borderRadius: 3 },
+  bars: { flexDirection: 'row', gap: 2 },
 });

@@ -16,20 +16,20 @@ interface ItemListProps {
   onExpand: (itemId: number | null) => void;
 }
 
-/**
- * Lists the last items, where new ones are added, and the earlier ones on request. The rows and the
- * editor are memoized, so a keystroke in one item renders none of them.
- */
+/** Lists the last items, where new ones are added, and the earlier ones on request. */
 export function ItemList({ expandedItemId, onExpand }: ItemListProps) {
   const { t } = useTranslation('calculator');
-  const items = useDraftValue((draft) => draft.items);
+  // The expanded item is selected as its id, so that typing in it does not render the list.
+  const items = useDraftValue((draft) =>
+    draft.items.map((item) => (item.id === expandedItemId ? item.id : item)),
+  );
   const currency = useDraftValue((draft) => draft.inputCurrency);
   const [showsAll, setShowsAll] = useState(false);
   const earlierCount = items.length - COLLAPSED_ROW_COUNT;
 
-  function renderItem(item: DraftItem, index: number) {
-    if (item.id === expandedItemId) {
-      return <ItemEditor key={item.id} itemId={item.id} index={index} onExpand={onExpand} />;
+  function renderItem(item: DraftItem | DraftItem['id'], index: number) {
+    if (typeof item === 'number') {
+      return <ItemEditor key={item} itemId={item} index={index} onExpand={onExpand} />;
     }
     return showsAll || index >= earlierCount ? (
       <ItemRow key={item.id} item={item} currency={currency} index={index} onExpand={onExpand} />

@@ -1,21 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import { Banner } from '../../../../components/Banner';
-import type { CalculatorRootState } from '../../draft/createDraftSelectors';
-import { useDraftEditor } from '../../draft/DraftProvider';
+import { useDraftEditor, useTotalsValue } from '../../draft/DraftProvider';
 import type { QuoteRoute } from '../../quoteResult';
 
 /** Says when the order belongs to another route than the open calculator's. */
 export function RouteBanner({ onRouteChange }: { onRouteChange: (route: QuoteRoute) => void }) {
   const { t } = useTranslation('calculator');
-  const { route, selectTotals } = useDraftEditor();
-  const actualRoute = useSelector(
-    (state: CalculatorRootState) => selectTotals(state)?.route ?? route,
-  );
-  const exceedsLimit = useSelector(
-    (state: CalculatorRootState) => selectTotals(state)?.exceedsSimplifiedLimit,
-  );
+  const { route } = useDraftEditor();
+  const actualRoute = useTotalsValue((totals) => totals.route) ?? route;
+  const exceedsLimit = useTotalsValue((totals) => totals.exceedsSimplifiedLimit);
 
   if (exceedsLimit) {
     return (

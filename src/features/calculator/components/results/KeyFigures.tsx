@@ -3,12 +3,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 
 import { useFontScale } from '../../../../components/fontScale';
-import { Stat } from '../../../../components/Stat';
+import { Stat, type StatProps } from '../../../../components/Stat';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { formatPen, formatPercent } from '../../../../lib/money';
 import type { CalculatorRootState } from '../../draft/createDraftSelectors';
-import { useDraftEditor, useDraftValue } from '../../draft/DraftProvider';
+import { useDraftEditor, useDraftValue, useTotalsValue } from '../../draft/DraftProvider';
 import { useSubmission } from '../../draft/SubmissionProvider';
 import { isLoss } from '../../quoteResult';
 
@@ -39,38 +39,49 @@ function MissingResultMessage() {
   );
 }
 
+interface TotalStatProps extends Omit<StatProps, 'value'> {
+  name: 'averageUnitCostPen' | 'totalCostPen' | 'marginPct';
+}
+
+function TotalStat({ name, ...statProps }: TotalStatProps) {
+  const value = useTotalsValue((totals) => totals[name]);
+  const format = name === 'marginPct' ? formatPercent : formatPen;
+  return value ? <Stat isOnHero {...statProps} value={format(value)} /> : null;
+}
+
 function CostAndMargin() {
   const { t } = useTranslation('calculator');
-  const totals = useSelector(useDraftEditor().selectTotals);
+  const margin = useTotalsValue(({ marginPct, hasPartialMargin }) => ({
+    isKnown: marginPct !== null,
+    isLoss: marginPct !== null && isLoss(marginPct),
+    isPartial: hasPartialMargin,
+  }));
   const hasOneItem = useDraftValue((draft) => draft.items.length === 1);
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
-  if (!totals) {
+  if (!margin) {
     return <MissingResultMessage />;
   }
 
-  const { marginPct } = totals;
   const isNarrow = width / fontScale < LARGE_FIGURES_MIN_SCREEN_WIDTH;
   const valueVariant = isNarrow ? 'bodyStrong' : 'amount';
-  const cost =
-    hasOneItem && marginPct
-      ? {
-          label: t(isNarrow ? 'bar.perUnit' : 'figures.unitCost'),
-          value: formatPen(totals.averageUnitCostPen),
-        }
-      : { label: t('figures.totalCost'), value: formatPen(totals.totalCostPen) };
+  const showsUnitCost = hasOneItem && margin.isKnown;
+  const unitCostKey = isNarrow ? 'bar.perUnit' : 'figures.unitCost';
   return (
     <>
-      <Stat isOnHero valueVariant={valueVariant} {...cost} />
-      {marginPct !== null && (
-        <Stat
-          isOnHero
-          valueVariant={valueVariant}
-          label={t(totals.hasPartialMargin ? 'figures.partialMargin' : 'figures.margin')}
-          value={formatPercent(marginPct)}
-          valueColor={isLoss(marginPct) ? 'negativeOnHero' : 'onHero'}
-        />
-      )}
+      <TotalStat
+        name={showsUnitCost ? 'averageUnitCostPen' : 'totalCostPen'}
+        label={t(showsUnitCost ? unitCostKey : 'figures.totalCost')}
+        valueVariant={valueVariant}
+        columnStyle={styles.costColumn}
+      />
+      <TotalStat
+        name="marginPct"
+        label={t(margin.isPartial ? 'figures.partialMargin' : 'figures.margin')}
+        valueVariant={valueVariant}
+        valueColor={margin.isLoss ? 'negativeOnHero' : 'onHero'}
+        columnStyle={styles.marginColumn}
+      />
     </>
   );
 }
@@ -108,11 +119,12 @@ const styles = StyleSheet.create({
   // minHeight is that of a Button, so the bar keeps its height in every state.
   button: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
+    alignItems: 'center',
     flexGrow: 1,
     flexShrink: 1,
-    columnGap: 16,
+    columnGap: 12,
     minHeight: 50,
   },
+  costColumn: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  marginColumn: { minWidth: '38%' },
 });

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../../../components/Badge';
 import { Card } from '../../../../components/Card';
@@ -31,12 +32,14 @@ function MarginSummary({ control }: { control: ProductFormControl }) {
         value={formatPen(margin.amountPen)}
         valueColor={foreground}
         valueVariant="amount"
+        columnStyle={styles.amountColumn}
       />
       <Stat
         label={t('cost.margin')}
         value={formatPercent(margin.percent)}
         valueColor={foreground}
         valueVariant="amount"
+        columnStyle={styles.percentColumn}
       />
     </SplitRow>
   );
@@ -70,3 +73,8 @@ export function CostCard({ control, onSelectQuoteItem }: CostCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  amountColumn: { flex: 3 },
+  percentColumn: { flex: 2 },
+});
