@@ -1,5 +1,7 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { Decimal, sumDecimals, ZERO } from './decimal';
-import type { QuoteItemInput } from './quoteInput';
+import { MAX_ITEM_COUNT, type QuoteItemInput } from './quoteInput';
 
 /** The sums by which a shipment's costs are allocated to its items. */
 export interface Measures {
@@ -14,12 +16,18 @@ export function countUnits(items: readonly QuoteItemInput[]): number {
   return items.reduce((unitCount, item) => unitCount + item.quantity, 0);
 }
 
+/** Memoized, since each keystroke sums every item again and changes one at most. */
+const multiplyByQuantity = weakMapMemoize(
+  (unitValue: string, quantity: number) => new Decimal(unitValue).times(quantity),
+  { maxSize: 10 * MAX_ITEM_COUNT },
+);
+
 /** Sums a per-unit field over all units. An absent value counts as zero. */
 export function sumOverUnits(
   items: readonly QuoteItemInput[],
   field: 'unitPrice' | 'unitWeightKg' | 'salePricePen',
 ): Decimal {
-  return sumDecimals(items.map((item) => new Decimal(item[field] ?? ZERO).times(item.quantity)));
+  return sumDecimals(items.map((item) => multiplyByQuantity(item[field] ?? '0', item.quantity)));
 }
 
 export function measureItems(items: readonly QuoteItemInput[]): Measures {

@@ -72,7 +72,7 @@ export const calculator: Catalog<typeof source> = {
     limit: 'A quote holds up to {{limit}} products.',
     suggestCategory: '{{category}}? Check the restrictions',
   },
-  gauge: { amount: '{{amount}} of {{limit}}', limit: 'Up to US$ {{limit}}' },
+  gauge: { ofLimit: 'of {{limit}}', limit: 'Up to US$ {{limit}}' },
   switchTo: { exempt: 'Switch to Exempt', simplified: 'Switch to Simplified' },
   overExempt: {
     title: 'Your order is over US$ 200',

@@ -69,7 +69,7 @@ export const calculator = {
     limit: 'Una cotización admite hasta {{limit}} productos.',
     suggestCategory: '¿{{category}}? Revisa sus restricciones',
   },
-  gauge: { amount: '{{amount}} de {{limit}}', limit: 'Hasta US$ {{limit}}' },
+  gauge: { ofLimit: 'de {{limit}}', limit: 'Hasta US$ {{limit}}' },
   switchTo: { exempt: 'Cambiar a Exonerada', simplified: 'Cambiar a Simplificada' },
   overExempt: {
     title: 'Tu pedido supera los US$ 200',

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Thunk } from '../../../state/thunk';
 import type { Draft } from './draft';
@@ -23,7 +23,8 @@ export const draftsSlice = createSlice({
   reducers: {
     setDrafts: (_state, action: PayloadAction<DraftsByKey>) => action.payload,
     setDraft(state, action: PayloadAction<{ key: string; draft: Draft }>) {
-      state[action.payload.key] = action.payload.draft;
+      // Immer does not traverse a value that is already frozen.
+      state[action.payload.key] = freeze(action.payload.draft);
     },
     discardDraft(state, action: PayloadAction<string>) {
       delete state[action.payload];

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import {
   formatAmountInput,
   formatExchangeRateInput,
@@ -41,10 +43,14 @@ export type FieldKind = keyof typeof PARSERS;
 
 export type FieldError = Exclude<FieldKind, Currency> | 'amount' | `expected${Currency}`;
 
-/** Returns the decimal in `text`, or null if it is blank or invalid. */
-export function parseField(kind: FieldKind, text: string): string | null {
-  return PARSERS[kind](text);
-}
+/**
+ * Returns the decimal in `text`, or null if it is blank or invalid. Memoized, since each keystroke
+ * parses every field.
+ */
+export const parseField = weakMapMemoize(
+  (kind: FieldKind, text: string): string | null => PARSERS[kind](text),
+  { maxSize: 100 },
+);
 
 export function isBlankText(text: string): boolean {
   return text.trim() === '';

@@ -6,11 +6,11 @@ import { Box } from '../../../../components/Box';
 import { FittedAmount } from '../../../../components/FittedAmount';
 import { useFontScale } from '../../../../components/fontScale';
 import { Icon } from '../../../../components/Icon';
-import { layoutBoundary } from '../../../../components/layoutBoundary';
 import { SplitRow } from '../../../../components/SplitRow';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { formatQuantity, formatUsd } from '../../../../lib/money';
+import { useSettledSelector } from '../../../../state/useSettledSelector';
 import { useTheme } from '../../../../theme/theme';
 import { useExplainTerm } from '../../../import-guide/components/TermSheetProvider';
 import { FOB_LIMITS_USD } from '../../customsRates';
@@ -19,34 +19,33 @@ import { useDraftEditor, useTotalsValue } from '../../draft/DraftProvider';
 const LABEL_HIT_SLOP = 13;
 const AMOUNT_MIN_WIDTH = 150;
 
-function FobAmount() {
-  const { t } = useTranslation('calculator');
+function FobAmount({ suffix, placeholder }: { suffix: string; placeholder: string }) {
   const fobUsd = useTotalsValue((totals) => totals.fobUsd);
-  const limit = formatQuantity(Number(FOB_LIMITS_USD[useDraftEditor().route]));
   return (
     <FittedAmount variant="label" color={fobUsd ? 'text' : 'textMuted'} textAlign="right">
-      {fobUsd
-        ? t('gauge.amount', { amount: formatUsd(fobUsd), limit })
-        : t('gauge.limit', { limit })}
+      {fobUsd ? `${formatUsd(fobUsd)} ${suffix}` : placeholder}
     </FittedAmount>
   );
 }
 
-function FobBars() {
+function FobTrack() {
   const { colors } = useTheme();
-  const { route } = useDraftEditor();
-  const fobUsd = useTotalsValue((totals) => totals.fobUsd);
+  const { route, selectTotals } = useDraftEditor();
+  const fobUsd = useSettledSelector(selectTotals)?.fobUsd;
   const limitFraction = Number(fobUsd ?? 0) / Number(FOB_LIMITS_USD[route]);
   const isOverLimit = limitFraction > 1;
   const filledFraction = isOverLimit ? 1 / limitFraction : limitFraction;
   const excessColor = route === 'exempt' ? colors.chartTaxes : colors.negative;
   return (
-    <>
+    <View
+      aria-hidden
+      style={[styles.bar, styles.track, !isOverLimit && { backgroundColor: colors.surfaceMuted }]}
+    >
       <View
         style={[styles.bar, { width: `${filledFraction * 100}%`, backgroundColor: colors.primary }]}
       />
       {isOverLimit && <View style={[styles.bar, { flex: 1, backgroundColor: excessColor }]} />}
-    </>
+    </View>
   );
 }
 
@@ -55,6 +54,7 @@ export function FobGauge() {
   const { t } = useTranslation(['calculator', 'common']);
   const explainTerm = useExplainTerm();
   const fontScale = useFontScale();
+  const limit = formatQuantity(Number(FOB_LIMITS_USD[useDraftEditor().route]));
   return (
     <Box gap="xs">
       <SplitRow>
@@ -69,19 +69,15 @@ export function FobGauge() {
           </Box>
         </Touchable>
         <Box flexGrow={1} flexShrink={1} flexBasis={AMOUNT_MIN_WIDTH * fontScale}>
-          <FobAmount />
+          <FobAmount suffix={t('gauge.ofLimit', { limit })} placeholder={t('gauge.limit', { limit })} />
         </Box>
       </SplitRow>
-      <Box height={6} borderRadius="pill" backgroundColor="surfaceMuted" aria-hidden>
-        <View style={[layoutBoundary, styles.bars]}>
-          <FobBars />
-        </View>
-      </Box>
+      <FobTrack />
     </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderRadius: 3 },
-  bars: { flexDirection: 'row', gap: 2 },
+  bar: { height: 6, borderRadius: 3 },
+  track: { flexDirection: 'row', gap: 2 },
 });

@@ -47,7 +47,11 @@ export function NumberField({
   const { t } = useTranslation('calculator');
   const [textAtFocus, setTextAtFocus] = useState<string | null>(null);
   const isTyping = textAtFocus !== null && textAtFocus !== value;
-  const error = isRequired && isBlankText(value) ? 'required' : getFieldError(kind, value);
+
+  function getErrorMessage(): string | undefined {
+    const error = isRequired && isBlankText(value) ? 'required' : getFieldError(kind, value);
+    return error ? t(`errors.${error}`) : undefined;
+  }
 
   function normalizeText(): void {
     setTextAtFocus(null);
@@ -69,7 +73,7 @@ export function NumberField({
       // An empty accessory keeps the error icon from taking the width of a narrow field.
       accessory={fieldProps.accessory ?? false}
       value={value}
-      error={error && !isTyping ? t(`errors.${error}`) : undefined}
+      error={isTyping ? undefined : getErrorMessage()}
       onChangeText={onChangeText}
       onFocus={() => setTextAtFocus(value)}
       onBlur={normalizeText}

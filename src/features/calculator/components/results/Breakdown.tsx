@@ -1,10 +1,12 @@
-import { memo, useDeferredValue, useEffect, useMemo } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 
 import { SectionHeading } from '../../../../components/Heading';
+import { useSettledSelector } from '../../../../state/useSettledSelector';
 import { calculateQuote } from '../../calculateQuote';
-import { useDraftEditor } from '../../draft/DraftProvider';
+import type { CalculatorRootState } from '../../draft/createDraftSelectors';
+import { useDraftEditor, useTotalsValue } from '../../draft/DraftProvider';
 import type { CalculatedQuote } from '../../quoteResult';
 import { ShareSummaryButton } from '../ShareSummaryButton';
 import { BreakEvenCard } from './BreakEvenCard';
@@ -12,7 +14,6 @@ import { CostCompositionCard } from './CostCompositionCard';
 import { ItemResultsCard } from './ItemResultsCard';
 import { ResultHero } from './ResultHero';
 import { TaxTable } from './TaxTable';
-import { useSettledValue } from './useSettledValue';
 
 const BreakdownCards = memo(function BreakdownCards(quote: CalculatedQuote) {
   const { t } = useTranslation('calculator');
@@ -39,15 +40,15 @@ interface BreakdownProps {
  * stands in for them, so they render when typing pauses instead of on each keystroke.
  */
 export function Breakdown({ isFormFocused, onRendered }: BreakdownProps) {
-  const { selectShownInput, selectTotals } = useDraftEditor();
-  const latestInput = useSelector(selectShownInput);
-  const latestRoute = useSelector(selectTotals)?.route;
-  const input = useDeferredValue(useSettledValue(latestInput, { isDebounced: isFormFocused }));
+  const { selectShownInput } = useDraftEditor();
+  const input = useSettledSelector(selectShownInput, { isDebounced: isFormFocused });
+  const latestRoute = useTotalsValue((totals) => totals.route);
+  const store = useStore<CalculatorRootState>();
   useEffect(() => {
-    if (input === latestInput) {
+    if (input === selectShownInput(store.getState())) {
       onRendered?.();
     }
-  }, [input, latestInput, onRendered]);
+  }, [input, onRendered, selectShownInput, store]);
   const result = useMemo(() => input && calculateQuote(input), [input]);
   // Hiding is not delayed: a tax-free total must not stay on screen once the order is taxed.
   if (!input || !result || result.route !== latestRoute) {
