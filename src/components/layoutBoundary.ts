@@ -1,19 +1,22 @@
 import { StyleSheet } from 'react-native';
 
 /**
- * Fills a parent whose size does not depend on it. Because the element is out of the flow, clipped
- * and of a definite size, a change of its content is laid out without its ancestors.
+ * Fills a parent that has its own size. The element's text is then never measured, and a change of
+ * that text moves nothing else.
  */
 export const { layoutBoundary } = StyleSheet.create({
   layoutBoundary: {
     position: 'absolute',
     top: 0,
     left: 0,
-    // A percentage is not a definite size, so it is the minimum of one.
-    width: 0,
-    minWidth: '100%',
-    height: 0,
-    minHeight: '100%',
     overflow: 'hidden',
+    // Equal bounds set the size. With a minimum alone, Yoga keeps a stale size after a resize.
+    minWidth: '100%',
+    maxWidth: '100%',
+    minHeight: '100%',
+    maxHeight: '100%',
+    // The bounds override these. CSS engines lay out an element alone only if it has such lengths.
+    width: 0,
+    height: 0,
   },
 });
