@@ -24,7 +24,7 @@ export interface DraftSource {
   route: QuoteRoute;
 }
 
-const selectCurrentTerms = createSelector(
+const selectNewQuoteTerms = createSelector(
   [selectCurrentRate, selectSettings],
   (currentRate, settings): DraftTerms => ({
     rateUsed: currentRate?.rate ?? null,
@@ -52,7 +52,7 @@ export function createDraftSelectors({ draftKey, initialDraft, route }: DraftSou
   const selectIsEdited = (state: CalculatorRootState) => state.drafts[draftKey] !== undefined;
   const selectDraft = (state: CalculatorRootState) => state.drafts[draftKey] ?? initialDraft;
   const selectTerms = (state: CalculatorRootState): DraftTerms =>
-    selectDraft(state).storedTerms ?? selectCurrentTerms(state);
+    selectDraft(state).storedTerms ?? selectNewQuoteTerms(state);
   const selectParsedDraft = createSelector([selectDraft, selectTerms], (draft, terms) =>
     parseDraft(route === 'exempt' ? resetInvalidCustomsFields(draft, initialDraft) : draft, terms),
   );

@@ -4,9 +4,9 @@ import {
   formatAmountInput,
   formatExchangeRateInput,
   hasConflictingCurrency,
-  parseAmount,
   parseExchangeRate,
   parseLength,
+  parseMoney,
   parsePercent,
   parseQuantity,
   parseWeight,
@@ -14,10 +14,6 @@ import {
 } from '../../../lib/money';
 import { MAX_AD_VALOREM_PCT } from '../customsRates';
 import { Decimal } from '../decimal';
-
-function createAmountParser(currency: Currency) {
-  return (text: string) => (hasConflictingCurrency(text, currency) ? null : parseAmount(text));
-}
 
 function parseInteger(text: string): string | null {
   return parseQuantity(text)?.toString() ?? null;
@@ -29,8 +25,8 @@ function parseAdValorem(text: string): string | null {
 }
 
 const PARSERS = {
-  USD: createAmountParser('USD'),
-  PEN: createAmountParser('PEN'),
+  USD: (text: string) => parseMoney(text, 'USD'),
+  PEN: (text: string) => parseMoney(text, 'PEN'),
   integer: parseInteger,
   percent: parsePercent,
   adValorem: parseAdValorem,

@@ -50,7 +50,10 @@ function DraftField({ name, itemId, label, termId, ...fieldProps }: DraftFieldPr
 
   useOnRejection((field) => {
     // This also runs when the field mounts again, after its text has been corrected.
-    if (isThisField(field) && parseField(fieldProps.kind, fieldProps.getText(getDraft())) === null) {
+    if (
+      isThisField(field) &&
+      parseField(fieldProps.kind, fieldProps.getText(getDraft())) === null
+    ) {
       fieldRef.current?.focus();
     }
   });

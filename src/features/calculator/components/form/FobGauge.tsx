@@ -69,7 +69,10 @@ export function FobGauge() {
           </Box>
         </Touchable>
         <Box flexGrow={1} flexShrink={1} flexBasis={AMOUNT_MIN_WIDTH * fontScale}>
-          <FobAmount suffix={t('gauge.ofLimit', { limit })} placeholder={t('gauge.limit', { limit })} />
+          <FobAmount
+            suffix={t('gauge.ofLimit', { limit })}
+            placeholder={t('gauge.limit', { limit })}
+          />
         </Box>
       </SplitRow>
       <FobTrack />
