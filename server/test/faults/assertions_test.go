@@ -18,14 +18,16 @@ import (
 type outcomes map[operation]api.ErrorCode
 
 var healthyOutcomes = outcomes{
-	checkReadiness: succeeded,
-	readRate:       succeeded,
-	readStorePage:  succeeded,
-	readPhoto:      succeeded,
-	lookUpShipment: api.ErrorCodeShipmentNotFound,
-	requestCode:    succeeded,
-	createProduct:  succeeded,
-	uploadPhoto:    succeeded,
+	checkReadiness:     succeeded,
+	readRate:           succeeded,
+	readRateHistory:    succeeded,
+	readCachedShipment: succeeded,
+	readStorePage:      succeeded,
+	readPhoto:          succeeded,
+	lookUpShipment:     api.ErrorCodeShipmentNotFound,
+	requestCode:        succeeded,
+	createProduct:      succeeded,
+	uploadPhoto:        succeeded,
 }
 
 func failEveryOperation(outcome api.ErrorCode) outcomes {
@@ -88,6 +90,13 @@ func (w *workload) assertAcknowledgedWritesExist(t *testing.T) {
 	for _, completed := range w.listResults(uploadPhoto) {
 		if completed.outcome == succeeded {
 			request := newPhotoRequest(w.seller, testserver.DecodeJSON[api.Photo](t, completed.response))
+			assert.Equal(t, http.StatusOK, w.seller.Client.Send(t, request).Status)
+		}
+	}
+	for _, completed := range w.listResults(requestCode) {
+		if completed.outcome == succeeded {
+			email := completed.request.JSON.(api.SignInCodeRequest).Email
+			request := testserver.NewVerifyRequest(email, testserver.ReadSignInCode(t, w.mailServer, email))
 			assert.Equal(t, http.StatusOK, w.seller.Client.Send(t, request).Status)
 		}
 	}

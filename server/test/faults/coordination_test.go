@@ -10,12 +10,14 @@ import (
 	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 
+	"arribo/server/api"
+	"arribo/server/dev/fakedhl"
 	"arribo/server/test/testserver"
 )
 
-func TestScheduledJobRunsOnceAcrossReplicas(t *testing.T) {
-	const interval = 30 * time.Minute
-	firstInterval := time.Now().Truncate(interval)
+func TestEachScheduledJobRunsOnceAcrossReplicas(t *testing.T) {
+	const shortestInterval = 15 * time.Minute
+	firstInterval := time.Now().Truncate(shortestInterval)
 	c := startCluster(t)
 	inspector := asynq.NewInspectorFromRedisClient(c.redis.client)
 
@@ -25,8 +27,14 @@ func TestScheduledJobRunsOnceAcrossReplicas(t *testing.T) {
 		return err == nil && len(workers) == replicaCount && queue.Pending+queue.Active == 0
 	})
 
-	intervalCount := 1 + int(time.Since(firstInterval)/interval)
-	assert.LessOrEqual(t, c.standIns.SUNAT.CountRequests(), intervalCount)
+	intervalCount := 1 + int(time.Since(firstInterval)/shortestInterval)
+	for _, jobName := range []string{
+		rateRefreshJob, "purge-photos", "purge-rate-limits", "purge-sessions", "purge-shipments", "purge-username-holds",
+	} {
+		runCount := c.countJobLogLines(t, "job completed", jobName)
+		assert.Positive(t, runCount, jobName)
+		assert.LessOrEqual(t, runCount, intervalCount, jobName)
+	}
 }
 
 func TestRateIsRefreshedWhileRedisIsDown(t *testing.T) {
@@ -68,6 +76,17 @@ func TestLiveUpdateReachesTheClientsOfEveryReplica(t *testing.T) {
 	}
 }
 
+func TestShipmentUpdateReachesASubscriberOfAnotherReplica(t *testing.T) {
+	c := startCluster(t)
+	socket := c.replicas[1].DialWebSocket(t)
+	socket.Subscribe(t, api.LanguageEs, fakedhl.InTransitNumber)
+	c.waitForRedisSubscriptions(t)
+
+	expected := testserver.DecodeJSON[api.Shipment](t, c.replicas[0].Get(t, "/shipments/"+fakedhl.InTransitNumber))
+
+	assert.Equal(t, &expected, socket.ReadUpdate(t).Shipment)
+}
+
 func TestLiveUpdatesResumeOnOpenSocketsAfterARedisRestart(t *testing.T) {
 	c := startCluster(t)
 	sockets := c.dialEveryReplica(t)
@@ -92,9 +111,14 @@ func (c *cluster) dialEveryReplica(t *testing.T) []*testserver.WebSocket {
 // changeSellRate makes one of the replicas read and publish a new rate.
 func (c *cluster) changeSellRate(t *testing.T, sell string) {
 	t.Helper()
+	c.waitForRedisSubscriptions(t)
+	c.standIns.SUNAT.SetRate(sell, sell)
+	c.enqueueRateRefresh(t)
+}
+
+func (c *cluster) waitForRedisSubscriptions(t *testing.T) {
+	t.Helper()
 	waitUntil(t, "every replica is subscribed to Redis", func() bool {
 		return strings.Count(c.redis.client.ClientList(t.Context()).Val(), " psub=1 ") == replicaCount
 	})
-	c.standIns.SUNAT.SetRate(sell, sell)
-	c.enqueueRateRefresh(t)
 }

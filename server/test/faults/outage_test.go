@@ -4,6 +4,7 @@ package faults
 
 import (
 	"fmt"
+	"maps"
 	"syscall"
 	"testing"
 
@@ -15,14 +16,17 @@ import (
 
 var faultModes = []proxyMode{disconnected, unresponsive}
 
+// failuresByService omits SUNAT, which only a job calls.
+var failuresByService = map[service]outcomes{
+	postgresService: failEveryOperation(api.ErrorCodeServiceUnavailable),
+	redisService:    nil,
+	s3Service:       {readPhoto: api.ErrorCodeStorageUnavailable, uploadPhoto: api.ErrorCodeStorageUnavailable},
+	smtpService:     {requestCode: api.ErrorCodeMailUnavailable},
+	dhlService:      {lookUpShipment: api.ErrorCodeTrackingUnavailable},
+}
+
 func TestOutageFailsOnlyDependentOperationsAndEndsWithoutARestart(t *testing.T) {
-	for interrupted, failures := range map[service]outcomes{
-		postgresService: failEveryOperation(api.ErrorCodeServiceUnavailable),
-		redisService:    nil,
-		s3Service:       {readPhoto: api.ErrorCodeStorageUnavailable, uploadPhoto: api.ErrorCodeStorageUnavailable},
-		smtpService:     {requestCode: api.ErrorCodeMailUnavailable},
-		dhlService:      {lookUpShipment: api.ErrorCodeTrackingUnavailable},
-	} {
+	for interrupted, failures := range failuresByService {
 		for _, mode := range faultModes {
 			t.Run(fmt.Sprint(interrupted, " ", mode), func(t *testing.T) {
 				c := startCluster(t)
@@ -76,6 +80,45 @@ func TestStoppedReplicaLosesNoAcknowledgedWrite(t *testing.T) {
 			load.stopAndVerifyByReplica(t, failuresByReplica)
 		})
 	}
+}
+
+func TestRemainingReplicaRecoversFromEachOutageInTurn(t *testing.T) {
+	c := startCluster(t)
+	load := startWorkload(t, c)
+	load.waitUntilHealthy(t)
+	c.replicas[1].Stop(t, syscall.SIGKILL)
+	waitForFailures := func(failures outcomes) {
+		load.waitForFailuresByReplica(t, [replicaCount]outcomes{failures, failEveryOperation(noResponse)})
+	}
+
+	for _, interrupted := range []service{postgresService, redisService, s3Service, smtpService, sunatService, dhlService} {
+		c.proxies[interrupted].setMode(disconnected)
+		c.enqueueRateRefresh(t)
+		waitForFailures(failuresByService[interrupted])
+		c.proxies[interrupted].setMode(forwarding)
+		waitForFailures(nil)
+	}
+
+	load.stop()
+	load.assertAcknowledgedWritesExist(t)
+	load.assertRetriesCreateNoDuplicate(t)
+}
+
+func TestPagesAndRatesAreServedWithPostgreSQLAlone(t *testing.T) {
+	c := startCluster(t)
+	load := startWorkload(t, c)
+	load.waitUntilHealthy(t)
+
+	failures := outcomes{}
+	for _, interrupted := range []service{redisService, s3Service, smtpService, sunatService, dhlService} {
+		c.proxies[interrupted].setMode(unresponsive)
+		maps.Copy(failures, failuresByService[interrupted])
+	}
+
+	load.waitForFailures(t, failures)
+	// The verification reads the acknowledged photos back.
+	c.proxies[s3Service].setMode(forwarding)
+	load.stopAndVerify(t, failures)
 }
 
 func TestReplicaStartsServesAndStopsWithoutRedis(t *testing.T) {

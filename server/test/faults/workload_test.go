@@ -3,6 +3,7 @@
 package faults
 
 import (
+	"bytes"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -14,6 +15,8 @@ import (
 	"time"
 
 	"arribo/server/api"
+	"arribo/server/dev/fakedhl"
+	"arribo/server/dev/fakesmtp"
 	"arribo/server/test/testimage"
 	"arribo/server/test/testserver"
 )
@@ -30,14 +33,16 @@ const (
 type operation string
 
 const (
-	checkReadiness operation = "check readiness"
-	readRate       operation = "read rate"
-	readStorePage  operation = "read store page"
-	readPhoto      operation = "read photo"
-	lookUpShipment operation = "look up shipment"
-	requestCode    operation = "request sign-in code"
-	createProduct  operation = "create product"
-	uploadPhoto    operation = "upload photo"
+	checkReadiness     operation = "check readiness"
+	readRate           operation = "read rate"
+	readRateHistory    operation = "read rate history"
+	readCachedShipment operation = "read cached shipment"
+	readStorePage      operation = "read store page"
+	readPhoto          operation = "read photo"
+	lookUpShipment     operation = "look up shipment"
+	requestCode        operation = "request sign-in code"
+	createProduct      operation = "create product"
+	uploadPhoto        operation = "upload photo"
 )
 
 type result struct {
@@ -51,7 +56,8 @@ type result struct {
 
 // workload repeats every operation on every replica, each with one request in flight.
 type workload struct {
-	seller testserver.Seller
+	seller     testserver.Seller
+	mailServer *fakesmtp.Server
 	// stop waits for the requests in flight.
 	stop func()
 
@@ -66,7 +72,7 @@ func startWorkload(t *testing.T, c *cluster) *workload {
 
 	ctx, cancel := context.WithCancel(t.Context())
 	var workers sync.WaitGroup
-	load := &workload{seller: seller, stop: func() {
+	load := &workload{seller: seller, mailServer: c.standIns.SMTP, stop: func() {
 		cancel()
 		workers.Wait()
 	}}
@@ -93,11 +99,13 @@ func newRequestBuilders(t *testing.T, seller testserver.Seller) map[operation]fu
 		return func(int64) testserver.Request { return request }
 	}
 	return map[operation]func(int64) testserver.Request{
-		checkReadiness: repeatRequest(testserver.Request{Path: "/readyz"}),
-		readRate:       repeatRequest(testserver.Request{Path: "/rates/latest"}),
-		readStorePage:  repeatRequest(testserver.Request{Path: "/@" + storeUsername}),
-		readPhoto:      repeatRequest(newPhotoRequest(seller, seller.UploadPhoto(t))),
-		uploadPhoto:    repeatRequest(seller.NewUploadRequest(t, testimage.EncodeJPEG(t, testimage.DrawMarked(80, 60)))),
+		checkReadiness:     repeatRequest(testserver.Request{Path: "/readyz"}),
+		readRate:           repeatRequest(testserver.Request{Path: "/rates/latest"}),
+		readRateHistory:    repeatRequest(testserver.Request{Path: "/rates/history"}),
+		readCachedShipment: repeatRequest(testserver.Request{Path: "/shipments/" + fakedhl.InTransitNumber}),
+		readStorePage:      repeatRequest(testserver.Request{Path: "/@" + storeUsername}),
+		readPhoto:          repeatRequest(newPhotoRequest(seller, seller.UploadPhoto(t))),
+		uploadPhoto:        repeatRequest(seller.NewUploadRequest(t, testimage.EncodeJPEG(t, testimage.DrawMarked(80, 60)))),
 		// Each number is new, so that the lookup reaches DHL instead of the cache.
 		lookUpShipment: func(sequence int64) testserver.Request {
 			return testserver.Request{Path: fmt.Sprintf("/shipments/JD%010d", sequence)}
@@ -126,7 +134,7 @@ func getOutcome(response testserver.Response, err error) api.ErrorCode {
 		return succeeded
 	case json.Unmarshal(response.Body, &body) == nil:
 		return body.Code
-	case response.Status == http.StatusServiceUnavailable:
+	case response.Status == http.StatusServiceUnavailable && bytes.Contains(response.Body, []byte("No pudimos cargar la tienda")):
 		// A store page reports the failure in HTML.
 		return api.ErrorCodeServiceUnavailable
 	default:
