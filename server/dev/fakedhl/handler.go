@@ -39,6 +39,13 @@ func NewHandler(clock clock.Clock) *Handler {
 	return &Handler{clock: clock, shipments: shipments}
 }
 
+// AddShipment makes trackingNumber a shipment like that of InTransitNumber.
+func (h *Handler) AddShipment(trackingNumber string) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	h.shipments[trackingNumber] = newShipment(h.shipments[InTransitNumber].scenario, h.clock.Now())
+}
+
 // AdvanceShipment adds the next event, or restarts a delivered shipment. It returns false for an unknown number.
 func (h *Handler) AdvanceShipment(trackingNumber string) bool {
 	h.mutex.Lock()
@@ -62,8 +69,8 @@ func (h *Handler) SetFailureStatus(status int) {
 	h.failureStatus = status
 }
 
-// GetRequestCount returns the number of requests received.
-func (h *Handler) GetRequestCount() int {
+// CountRequests returns the number of requests received.
+func (h *Handler) CountRequests() int {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	return h.requestCount

@@ -68,7 +68,7 @@ type scenario struct {
 	origin, destination city
 	weightKg            float64
 	pieceCount          int
-	// steps is the whole journey, oldest first, of which initialEventCount have happened at the start.
+	// steps holds every event, oldest first, of which initialEventCount have happened at the start.
 	steps             []step
 	initialEventCount int
 }

@@ -130,7 +130,7 @@ func TestGetShipmentMakesOneCallFor100ConcurrentLookups(t *testing.T) {
 	})
 
 	assert.Equal(t, map[int]int{http.StatusOK: 100}, countsByStatus)
-	assert.Equal(t, 1, server.StandIns.DHL.GetRequestCount())
+	assert.Equal(t, 1, server.StandIns.DHL.CountRequests())
 }
 
 func TestGetShipmentPushesAChangeToASubscriberOfAnotherReplica(t *testing.T) {
@@ -171,7 +171,5 @@ func TestShipmentPurgeJobDeletesAnExpiredShipment(t *testing.T) {
 
 	server.RunJob(t, "purge-shipments")
 
-	var rowCount int64
-	require.NoError(t, server.DB.Table("cached_shipments").Count(&rowCount).Error)
-	assert.Zero(t, rowCount)
+	assert.Zero(t, countTableRows(t, server, "cached_shipments"))
 }
