@@ -37,9 +37,7 @@ func TestImportStoresNothingWhenOneRowIsInvalid(t *testing.T) {
 	_, err := runWithDatabase(t, databaseURL, "import-exchange-rates", writeRatesFile(t, validRatesCSV+"2025-01-11,3.76,\n"))
 
 	require.ErrorContains(t, err, "line 4")
-	var rowCount int64
-	require.NoError(t, testdatabase.Connect(t, databaseURL).Table("exchange_rates").Count(&rowCount).Error)
-	assert.Zero(t, rowCount)
+	assert.Zero(t, testdatabase.CountRows(t, testdatabase.Connect(t, databaseURL), "exchange_rates"))
 }
 
 func TestImportRequiresAMigratedDatabase(t *testing.T) {

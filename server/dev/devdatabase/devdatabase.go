@@ -29,7 +29,7 @@ func GetURL() string {
 
 // Prepare creates the database at GetURL if it is absent, and migrates it.
 func Prepare(ctx context.Context) error {
-	err := migrate(ctx, GetURL())
+	err := migrateDatabase(ctx, GetURL())
 	if !isMissingDatabase(err) {
 		return err
 	}
@@ -37,10 +37,10 @@ func Prepare(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	if err := execute(ctx, "CREATE DATABASE "+quoteIdentifier(connectionConfig.Database)); err != nil {
+	if err := executeStatement(ctx, "CREATE DATABASE "+quoteIdentifier(connectionConfig.Database)); err != nil {
 		return err
 	}
-	return migrate(ctx, GetURL())
+	return migrateDatabase(ctx, GetURL())
 }
 
 // Temporary is a migrated database with a random name.
@@ -60,7 +60,7 @@ func CreateTemporary(ctx context.Context) (Temporary, error) {
 	if err != nil {
 		return Temporary{}, err
 	}
-	err = execute(ctx, "CREATE DATABASE "+quoteIdentifier(name)+" TEMPLATE "+quoteIdentifier(templateName))
+	err = executeStatement(ctx, "CREATE DATABASE "+quoteIdentifier(name)+" TEMPLATE "+quoteIdentifier(templateName))
 	return Temporary{URL: databaseURL, name: name}, err
 }
 
@@ -70,10 +70,10 @@ func (t Temporary) Drop() error {
 }
 
 func dropDatabase(name string) error {
-	return execute(context.Background(), "DROP DATABASE IF EXISTS "+quoteIdentifier(name)+" WITH (FORCE)")
+	return executeStatement(context.Background(), "DROP DATABASE IF EXISTS "+quoteIdentifier(name)+" WITH (FORCE)")
 }
 
-func migrate(ctx context.Context, databaseURL string) error {
+func migrateDatabase(ctx context.Context, databaseURL string) error {
 	database, err := postgres.Open(ctx, databaseURL, 2)
 	if err != nil {
 		return err
@@ -83,7 +83,7 @@ func migrate(ctx context.Context, databaseURL string) error {
 	return err
 }
 
-func execute(ctx context.Context, statement string) error {
+func executeStatement(ctx context.Context, statement string) error {
 	connection, err := connectToMaintenanceDatabase(ctx)
 	if err != nil {
 		return err

@@ -51,13 +51,13 @@ func createTemplate(ctx context.Context, name string) error {
 	if err != nil {
 		return err
 	}
-	if err := execute(ctx, "CREATE DATABASE "+quoteIdentifier(temporaryName)); err != nil {
+	if err := executeStatement(ctx, "CREATE DATABASE "+quoteIdentifier(temporaryName)); err != nil {
 		return err
 	}
-	if err := migrate(ctx, temporaryURL); err != nil {
+	if err := migrateDatabase(ctx, temporaryURL); err != nil {
 		return errors.Join(err, dropDatabase(temporaryName))
 	}
-	return execute(ctx, "ALTER DATABASE "+quoteIdentifier(temporaryName)+" RENAME TO "+quoteIdentifier(name))
+	return executeStatement(ctx, "ALTER DATABASE "+quoteIdentifier(temporaryName)+" RENAME TO "+quoteIdentifier(name))
 }
 
 func hashMigrations() ([]byte, error) {

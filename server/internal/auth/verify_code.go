@@ -40,7 +40,7 @@ func (s *Service) VerifyCode(ctx context.Context, verification CodeVerification)
 	if !hmac.Equal(stored.CodeHash, s.hashValues(email, code)) {
 		return "", ErrInvalidCode
 	}
-	// The interval protects a mailbox from strangers, and this caller has proved to own it.
+	// The interval limits unsolicited mail, and this caller has proved to own the address.
 	if err := s.limiter.Refund(ctx, emailIntervalRule, email); err != nil {
 		return "", err
 	}

@@ -15,7 +15,7 @@ func parseEnvironment[T any](environment map[string]string) (T, error) {
 	if !ok {
 		return cfg, err
 	}
-	// The library's parse error names the Go field, which means nothing to an operator.
+	// The library's parse error names the Go field, not the environment variable.
 	for index, variableError := range aggregate.Errors {
 		if parseError, ok := errors.AsType[env.ParseError](variableError); ok {
 			variable := findVariableName(reflect.TypeFor[T](), parseError)

@@ -13,7 +13,7 @@ import (
 	"arribo/server/internal/clock"
 )
 
-// The app gives up on a request after 8 seconds.
+// initialRefreshTimeout reports an unresponsive SUNAT inside the app's 8 s request timeout.
 const initialRefreshTimeout = 7 * time.Second
 
 // ErrUnavailable means that no rate is stored and SUNAT returned none.

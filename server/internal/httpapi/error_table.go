@@ -51,7 +51,7 @@ var errorTable = []struct {
 
 	{realtime.ErrNotWebSocket, http.StatusBadRequest, api.ErrorCodeInvalidRequest},
 	{realtime.ErrUnavailable, http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable},
-	{realtime.ErrClientConnectionsLimit, http.StatusTooManyRequests, api.ErrorCodeRateLimited},
+	{realtime.ErrClientConnectionLimit, http.StatusTooManyRequests, api.ErrorCodeRateLimited},
 
 	{ratelimit.ErrExceeded, http.StatusTooManyRequests, api.ErrorCodeRateLimited},
 	{errMalformedBody, http.StatusBadRequest, api.ErrorCodeInvalidRequest},

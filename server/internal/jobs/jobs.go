@@ -4,19 +4,14 @@ package jobs
 
 import (
 	"context"
-	"fmt"
-	"log/slog"
 	"time"
 
-	"github.com/hibiken/asynq"
-	"github.com/redis/go-redis/v9"
-
-	"arribo/server/internal/clock"
-)
-
-const (
-	workerCount     = 2
-	shutdownTimeout = 8 * time.Second
+	"arribo/server/internal/auth"
+	"arribo/server/internal/exchangerate"
+	"arribo/server/internal/photo"
+	"arribo/server/internal/ratelimit"
+	"arribo/server/internal/storefront"
+	"arribo/server/internal/tracking"
 )
 
 // Job is idempotent work that finds its input in PostgreSQL, so a missed run loses nothing and a
@@ -27,52 +22,32 @@ type Job struct {
 	Run      func(ctx context.Context) error
 }
 
-// Runner schedules jobs and executes them.
-type Runner struct {
-	redis  *redis.Client
-	clock  clock.Clock
-	logger *slog.Logger
-	jobs   []Job
-	// enqueuedIntervals holds, by job name, the start of the last interval that is known to be enqueued.
-	enqueuedIntervals map[string]time.Time
-	// localIntervals holds the same for the last interval in which this replica ran the job without Redis.
-	localIntervals map[string]time.Time
+// NewRateRefresh returns the job that reads SUNAT's rate.
+func NewRateRefresh(rates *exchangerate.Service) Job {
+	return Job{Name: "refresh-exchange-rate", Interval: 30 * time.Minute, Run: rates.Refresh}
 }
 
-// NewRunner returns a Runner for jobs.
-func NewRunner(redisClient *redis.Client, clock clock.Clock, logger *slog.Logger, jobs []Job) *Runner {
-	return &Runner{
-		redis: redisClient, clock: clock, logger: logger, jobs: jobs,
-		enqueuedIntervals: map[string]time.Time{}, localIntervals: map[string]time.Time{},
-	}
+// NewShipmentPurge returns the job that deletes cached shipments at the end of their retention period.
+func NewShipmentPurge(shipments *tracking.Service) Job {
+	return Job{Name: "purge-shipments", Interval: time.Hour, Run: shipments.PurgeExpired}
 }
 
-// Run works until ctx ends, and then waits for the running jobs.
-func (r *Runner) Run(ctx context.Context) error {
-	mux := asynq.NewServeMux()
-	for _, job := range r.jobs {
-		mux.HandleFunc(job.Name, func(ctx context.Context, _ *asynq.Task) error { return r.execute(ctx, job) })
-	}
-	worker := asynq.NewServerFromRedisClient(r.redis, asynq.Config{
-		Concurrency:     workerCount,
-		ShutdownTimeout: shutdownTimeout,
-		Logger:          asynqLogger{r.logger.With("component", "asynq")},
-		LogLevel:        asynq.WarnLevel,
-	})
-	if err := worker.Start(mux); err != nil {
-		return fmt.Errorf("start job worker: %w", err)
-	}
-	defer worker.Shutdown()
-
-	r.runScheduler(ctx)
-	return nil
+// NewPhotoPurge returns the job that deletes the photos that no product or store uses.
+func NewPhotoPurge(photos *photo.Service) Job {
+	return Job{Name: "purge-photos", Interval: 15 * time.Minute, Run: photos.PurgeUnused}
 }
 
-func (r *Runner) execute(ctx context.Context, job Job) error {
-	if err := job.Run(ctx); err != nil {
-		r.logger.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
-		return err
-	}
-	r.logger.InfoContext(ctx, "job completed", "job", job.Name)
-	return nil
+// NewSessionPurge returns the job that deletes expired sessions and sign-in codes.
+func NewSessionPurge(authService *auth.Service) Job {
+	return Job{Name: "purge-sessions", Interval: time.Hour, Run: authService.PurgeExpired}
+}
+
+// NewUsernameHoldPurge returns the job that deletes the username holds that have ended.
+func NewUsernameHoldPurge(stores *storefront.Service) Job {
+	return Job{Name: "purge-username-holds", Interval: time.Hour, Run: stores.PurgeExpiredHolds}
+}
+
+// NewRateLimitPurge returns the job that deletes expired request counters.
+func NewRateLimitPurge(limiter *ratelimit.Limiter) Job {
+	return Job{Name: "purge-rate-limits", Interval: time.Hour, Run: limiter.PurgeExpired}
 }

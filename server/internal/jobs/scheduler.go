@@ -58,8 +58,8 @@ func (r *Runner) runJobLocally(ctx context.Context, job Job, intervalStart time.
 	r.logger.WarnContext(ctx, "job not enqueued", "job", job.Name, "error", enqueueErr)
 	ctx, cancel := context.WithTimeout(ctx, jobTimeout)
 	defer cancel()
-	// execute logs a failure, and the next interval retries it.
-	_ = r.execute(ctx, job)
+	// executeJob logs a failure, and the next interval retries it.
+	_ = r.executeJob(ctx, job)
 }
 
 // enqueueJob deduplicates across replicas: all derive the same task id, and asynq refuses an id that it retains.

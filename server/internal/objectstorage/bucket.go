@@ -14,7 +14,7 @@ import (
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 )
 
-// The SDK's default backoff can wait several seconds, which a waiting user does not have.
+// The SDK's default backoff can wait several seconds, which exceeds the callers' timeouts.
 const maxRetryBackoff = 200 * time.Millisecond
 
 // Options configures a Bucket.

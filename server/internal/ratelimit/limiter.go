@@ -86,7 +86,7 @@ func (l *Limiter) Consume(ctx context.Context, rule Rule, subject string) error 
 	return &ExceededError{ruleName: rule.Name, retryAfter: max(stored.ExpiresAt.Sub(now), 0)}
 }
 
-// Refund reverts one Consume, for a request that failed through no fault of subject.
+// Refund reverts one Consume, for a request that failed because of the server.
 func (l *Limiter) Refund(ctx context.Context, rule Rule, subject string) error {
 	err := l.db.WithContext(ctx).Model(&rateLimit{}).
 		Where("key_hash = ? AND request_count > 0", l.hashSubject(rule, subject)).

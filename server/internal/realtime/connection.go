@@ -51,7 +51,7 @@ func (c *connection) isSubscribed(topic string) bool {
 	return topic == rateTopic || slices.Contains(c.shipmentTopics, topic)
 }
 
-// enqueue never blocks: a client that does not keep up is disconnected.
+// enqueue never blocks: a client whose sendQueue is full is disconnected.
 func (c *connection) enqueue(payload []byte) {
 	select {
 	case c.sendQueue <- payload:
@@ -60,7 +60,7 @@ func (c *connection) enqueue(payload []byte) {
 	}
 }
 
-// close asks the writer to end the connection. The first call's code and reason are sent.
+// close signals the writer to end the connection. The first call's code and reason are sent.
 func (c *connection) close(code int, reason string) {
 	select {
 	case c.closeFrame <- websocket.FormatCloseMessage(code, reason):

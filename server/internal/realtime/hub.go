@@ -13,9 +13,9 @@ import (
 
 // Errors for which Hub.Serve refuses a connection.
 var (
-	ErrNotWebSocket           = errors.New("the request is not a WebSocket handshake")
-	ErrUnavailable            = errors.New("the replica accepts no more WebSocket connections")
-	ErrClientConnectionsLimit = errors.New("the client has too many WebSocket connections")
+	ErrNotWebSocket          = errors.New("the request is not a WebSocket handshake")
+	ErrUnavailable           = errors.New("the replica accepts no more WebSocket connections")
+	ErrClientConnectionLimit = errors.New("the client has too many WebSocket connections")
 )
 
 // Limits bounds the connections of one replica.
@@ -34,7 +34,7 @@ type Hub struct {
 	connections      map[*connection]struct{}
 	connectionCounts map[string]int
 	isClosed         bool
-	open             sync.WaitGroup
+	openConnections  sync.WaitGroup
 }
 
 // NewHub returns a Hub, which delivers updates while Run is running.
@@ -92,11 +92,11 @@ func (h *Hub) register(c *connection) error {
 		return ErrUnavailable
 	}
 	if h.connectionCounts[c.clientID] >= h.limits.MaxConnectionsPerClient {
-		return ErrClientConnectionsLimit
+		return ErrClientConnectionLimit
 	}
 	h.connections[c] = struct{}{}
 	h.connectionCounts[c.clientID]++
-	h.open.Add(1)
+	h.openConnections.Add(1)
 	return nil
 }
 
@@ -108,7 +108,7 @@ func (h *Hub) unregister(c *connection) {
 	if h.connectionCounts[c.clientID] == 0 {
 		delete(h.connectionCounts, c.clientID)
 	}
-	h.open.Done()
+	h.openConnections.Done()
 }
 
 func (h *Hub) broadcast(topic string, payload []byte) {
@@ -128,5 +128,5 @@ func (h *Hub) closeConnections() {
 		c.close(websocket.CloseGoingAway, "the replica is shutting down")
 	}
 	h.mutex.Unlock()
-	h.open.Wait()
+	h.openConnections.Wait()
 }

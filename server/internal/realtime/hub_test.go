@@ -57,7 +57,7 @@ func TestHubLimitsOneClientAndStillAcceptsOthers(t *testing.T) {
 
 	require.Nil(t, server.dialAs(t, "first"))
 
-	assert.ErrorIs(t, <-server.serveResults, realtime.ErrClientConnectionsLimit)
+	assert.ErrorIs(t, <-server.serveResults, realtime.ErrClientConnectionLimit)
 	assert.NotNil(t, server.dialAs(t, "second"))
 }
 

@@ -29,7 +29,6 @@ func applyProductChanges(product *Product, changes ProductChanges) error {
 	assignIfPresent(&product.Stock, changes.Stock)
 	assignIfPresent(&product.Visible, changes.Visible)
 	assignIfPresent(&product.SourceQuoteID, changes.SourceQuoteID)
-	product.Name = normalizeLine(product.Name)
 	product.Description = normalizeParagraphs(product.Description)
 	if changes.PhotoIDs != nil {
 		product.Photos = nil
@@ -38,17 +37,12 @@ func applyProductChanges(product *Product, changes ProductChanges) error {
 		}
 	}
 
-	var fieldErrors validation.Errors
-	if isBlank(product.Name) {
-		fieldErrors = append(fieldErrors, validation.FieldError{Field: "name", Code: validation.Required})
-	}
+	var nameCode, priceCode validation.Code
+	product.Name, nameCode = parseName(product.Name)
 	if product.Visible && !product.PricePen.IsPositive() {
-		fieldErrors = append(fieldErrors, validation.FieldError{Field: "pricePen", Code: validation.PriceRequired})
+		priceCode = validation.PriceRequired
 	}
-	if len(fieldErrors) > 0 {
-		return fieldErrors
-	}
-	return nil
+	return validation.CollectErrors([]validation.FieldError{{Field: "name", Code: nameCode}, {Field: "pricePen", Code: priceCode}})
 }
 
 func assignIfPresent[Value any](target, value *Value) {

@@ -41,16 +41,12 @@ func normalizeStoreInput(input StoreInput) (StoreInput, error) {
 	input.Description = normalizeLine(input.Description)
 	input.PaymentMethods = sortPaymentMethods(input.PaymentMethods)
 
-	fieldErrors := slices.DeleteFunc(validation.Errors{
+	return input, validation.CollectErrors([]validation.FieldError{
 		{Field: "username", Code: validateUsername(input.Username)},
 		{Field: "name", Code: nameCode},
 		{Field: "contactNumber", Code: contactNumberCode},
 		{Field: "complaintsBookUrl", Code: urlCode},
-	}, func(fieldError validation.FieldError) bool { return fieldError.Code == "" })
-	if len(fieldErrors) > 0 {
-		return StoreInput{}, fieldErrors
-	}
-	return input, nil
+	})
 }
 
 func parseName(text string) (string, validation.Code) {

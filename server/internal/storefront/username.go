@@ -23,7 +23,7 @@ var (
 	nonAlphanumerics = regexp.MustCompile(`[^a-z0-9]+`)
 )
 
-// reservedUsernames would pass for Arribo itself, an authority, a carrier or a payment service.
+// reservedUsernames could impersonate Arribo itself, an authority, a carrier or a payment service.
 var reservedUsernames = []string{
 	"admin", "administrador", "api", "app", "arribo", "arriboapp", "arribooficial", "arriboperu", "ayuda", "help",
 	"legal", "login", "official", "oficial", "privacidad", "root", "security", "seguridad", "soporte",
@@ -63,7 +63,7 @@ func validateUsername(username string) validation.Code {
 func listUsernameAlternatives(username string) []string {
 	withoutAccents := combiningMarks.ReplaceAllString(norm.NFD.String(username), "")
 	slug := strings.Trim(nonAlphanumerics.ReplaceAllString(withoutAccents, "-"), "-")
-	// An alternative to a reserved name would pass for its owner just the same.
+	// An alternative to a reserved name could impersonate its owner too.
 	if slug == "" || validateUsername(slug) == validation.Reserved {
 		return nil
 	}

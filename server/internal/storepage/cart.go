@@ -21,7 +21,7 @@ const (
 	maxCartLineQuantity = 9999
 )
 
-// cartConfig is the data that a page hands to the cart script.
+// cartConfig is the data that a page passes to the cart script.
 type cartConfig struct {
 	StoreID      uuid.UUID          `json:"storeId"`
 	CheckURL     string             `json:"checkUrl"`

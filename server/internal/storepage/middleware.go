@@ -11,7 +11,7 @@ import (
 const contentSecurityPolicy = "default-src 'none'; script-src 'self'; style-src 'self'; img-src 'self'; " +
 	"font-src 'self'; connect-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
 
-// trailingPunctuation is what a link picks up from the sentence around it.
+// trailingPunctuation holds the characters that link detection can include from the surrounding sentence.
 const trailingPunctuation = "/.,;:!) "
 
 func setContentSecurityPolicy(next echo.HandlerFunc) echo.HandlerFunc {

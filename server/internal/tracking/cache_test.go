@@ -6,6 +6,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"arribo/server/test/testdatabase"
 )
 
 const day = 24 * time.Hour
@@ -95,12 +97,10 @@ func TestLookUpShipmentDoesNotReturnAnExpiredNotFoundAfterA429(t *testing.T) {
 	requireRetryAfter(t, err, ErrQuotaExceeded, time.Minute)
 }
 
-func (f *fixture) countRowsAfterPurge(table string) int64 {
+func (f *fixture) countRowsAfterPurge(table string) int {
 	f.t.Helper()
 	require.NoError(f.t, f.newReplica().PurgeExpired(f.t.Context()))
-	var rowCount int64
-	require.NoError(f.t, f.db.Table(table).Count(&rowCount).Error)
-	return rowCount
+	return testdatabase.CountRows(f.t, f.db, table)
 }
 
 func TestPurgeExpiredDeletesAShipmentAtTheEndOfItsRetention(t *testing.T) {
@@ -124,7 +124,7 @@ func TestPurgeExpiredDeletesAShipmentAtTheEndOfItsRetention(t *testing.T) {
 			rowCountBefore := f.countRowsAfterPurge("cached_shipments")
 			f.clock.Advance(day)
 
-			assert.EqualValues(t, 1, rowCountBefore)
+			assert.Equal(t, 1, rowCountBefore)
 			assert.Zero(t, f.countRowsAfterPurge("cached_shipments"))
 		})
 	}
@@ -136,5 +136,5 @@ func TestPurgeExpiredKeepsOnlyTodaysCallCounts(t *testing.T) {
 	f.clock.Advance(day)
 	f.mustLookUp(newRequest(2, ModeStandard))
 
-	assert.EqualValues(t, 1, f.countRowsAfterPurge("shipment_quotas"))
+	assert.Equal(t, 1, f.countRowsAfterPurge("shipment_quotas"))
 }

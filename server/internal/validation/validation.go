@@ -1,7 +1,10 @@
 // Package validation defines the error that domain packages return for invalid input fields.
 package validation
 
-import "strings"
+import (
+	"slices"
+	"strings"
+)
 
 // Code says why a field is invalid. The values are those of FieldErrorCode in the OpenAPI file.
 type Code string
@@ -31,6 +34,15 @@ type Errors []FieldError
 // NewError returns the error for a single invalid field.
 func NewError(field string, code Code) error {
 	return Errors{{Field: field, Code: code}}
+}
+
+// CollectErrors returns the results that have a Code as Errors, or nil when none has.
+func CollectErrors(results []FieldError) error {
+	fieldErrors := slices.DeleteFunc(results, func(result FieldError) bool { return result.Code == "" })
+	if len(fieldErrors) == 0 {
+		return nil
+	}
+	return Errors(fieldErrors)
 }
 
 func (e Errors) Error() string {

@@ -15,8 +15,8 @@ import (
 	"arribo/server/api"
 )
 
-// timeout only ends a test that would otherwise hang.
-const timeout = time.Minute
+// waitTimeout only ends a test that would otherwise hang.
+const waitTimeout = time.Minute
 
 // Client sends requests to one server. It follows no redirect.
 type Client struct {

@@ -127,7 +127,7 @@ func (s *Server) serve(t testing.TB, listener net.Listener) {
 	t.Cleanup(s.Stop)
 
 	isSubscribed := func() bool { return s.StandIns.Redis.PubSubNumPat() > subscriberCount }
-	require.Eventually(t, isSubscribed, timeout, time.Millisecond, "the hub did not subscribe to Redis")
+	require.Eventually(t, isSubscribed, waitTimeout, time.Millisecond, "the hub did not subscribe to Redis")
 }
 
 func listenOnLoopback(t testing.TB) net.Listener {

@@ -98,8 +98,8 @@ func receiveValue[T any](t testing.TB, channel <-chan T) (value T) {
 	t.Helper()
 	select {
 	case value = <-channel:
-	case <-time.After(timeout):
-		t.Fatalf("no WebSocket frame arrived within %s", timeout)
+	case <-time.After(waitTimeout):
+		t.Fatalf("no WebSocket frame arrived within %s", waitTimeout)
 	}
 	return value
 }

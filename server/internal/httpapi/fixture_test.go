@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"arribo/server/api"
+	"arribo/server/test/testdatabase"
 	"arribo/server/test/testserver"
 )
 
@@ -49,7 +50,5 @@ func requireInvalidField(t *testing.T, response testserver.Response, field strin
 
 func countTableRows(t *testing.T, server *testserver.Server, table string) int {
 	t.Helper()
-	var rowCount int64
-	require.NoError(t, server.DB.Table(table).Count(&rowCount).Error)
-	return int(rowCount)
+	return testdatabase.CountRows(t, server.DB, table)
 }
