@@ -1,14 +1,15 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
+import { estimateTextWidth } from '../theme/estimateTextWidth';
 import { useTheme, type ColorName } from '../theme/theme';
 import { useFontScale } from './fontScale';
 import { layoutBoundary } from './layoutBoundary';
 import { NumericText } from './NumericText';
 import { Slot, SlotContext } from './Slot';
 
-/** An upper bound of the mean character width in an amount set in Inter Bold, in em. */
-const CHARACTER_WIDTH_EM = 0.58;
+/** Allows for platforms that round the font size or each glyph's width to whole pixels. */
+const WIDTH_TOLERANCE = 1.06;
 
 interface FittedAmountProps {
   children: string;
@@ -50,7 +51,7 @@ export function FittedAmount({ children, variant, color = 'text', textAlign }: F
   const { fontSize, lineHeight } = useTheme().textVariants[variant];
   const fontScale = useFontScale(variant);
   const [availableWidth, setAvailableWidth] = useState(0);
-  const fullWidth = children.length * CHARACTER_WIDTH_EM * fontSize * fontScale;
+  const fullWidth = estimateTextWidth(children, fontSize * fontScale) * WIDTH_TOLERANCE;
 
   return (
     <SlotContext value={children}>

@@ -65,6 +65,28 @@ test('updates the breakdown while a field keeps the focus', async ({ page, calcu
   await expect(page.getByLabel('Unit cost: S/ 59.50')).toBeVisible();
 });
 
+for (const unitPrice of ['15', '999.99', '9999999']) {
+  test(`clips no digit of the result bar at 320 pt with a unit price of ${unitPrice}`, async ({
+    app,
+    page,
+  }) => {
+    await app.open({ width: 320 });
+    const calculator = new CalculatorScreen(page);
+    await calculator.open('simplified');
+
+    await calculator.fill({ quantity: '1', unitPrice, salePricePen: '40' });
+
+    const figures = page.getByRole('button', { name: /Margin/ }).getByText(/\d/);
+    await expect
+      .poll(() =>
+        figures.evaluateAll((elements) =>
+          elements.map((element) => element.scrollWidth - element.clientWidth),
+        ),
+      )
+      .toEqual([0, 0]);
+  });
+}
+
 test('focuses the first invalid field on Save', async ({ calculator }) => {
   await calculator.open('exempt');
   await calculator.fill({ quantity: '10', freightUsd: '1.2.3' });

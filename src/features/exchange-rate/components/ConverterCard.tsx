@@ -17,6 +17,7 @@ import {
   parseMoney,
   type Currency,
 } from '../../../lib/money';
+import { estimateTextWidth } from '../../../theme/estimateTextWidth';
 import { convertAmount } from '../convertAmount';
 import { selectCurrentRate } from '../exchangeRateSlice';
 
@@ -28,11 +29,11 @@ interface Entry {
 }
 
 const MIN_FIELD_WIDTH = 140;
-const FIELD_PADDING = 32;
-const CHARACTER_WIDTH = 10;
+const FIELD_PADDING = 40;
+const FIELD_FONT_SIZE = 16;
 
 function estimateFieldWidth(content: string): number {
-  return Math.max(MIN_FIELD_WIDTH, FIELD_PADDING + content.length * CHARACTER_WIDTH);
+  return Math.max(MIN_FIELD_WIDTH, FIELD_PADDING + estimateTextWidth(content, FIELD_FONT_SIZE));
 }
 
 export function ConverterCard() {

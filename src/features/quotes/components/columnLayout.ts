@@ -1,21 +1,9 @@
-/** Advance widths of Inter SemiBold at 13 pt. The first pattern that matches applies. */
-const CHARACTER_WIDTHS = [
-  { pattern: /[\s.,ijlíI]/, width: 3.6 },
-  { pattern: /[frt/()]/, width: 5.2 },
-  { pattern: /[mwMW%—…]/, width: 12.6 },
-  { pattern: /[a-zá-ü]/, width: 7.9 },
-  { pattern: /[\d−+$]/, width: 8.5 },
-];
-const DEFAULT_CHARACTER_WIDTH = 9.6;
-
-function estimateCharacterWidth(character: string): number {
-  const match = CHARACTER_WIDTHS.find(({ pattern }) => pattern.test(character));
-  return match?.width ?? DEFAULT_CHARACTER_WIDTH;
-}
+import { estimateTextWidth } from '../../../theme/estimateTextWidth';
+import { lightTheme } from '../../../theme/theme';
 
 /** Returns the approximate width of `text` in the label text variant, in points. */
 export function estimateLabelWidth(text: string): number {
-  return Array.from(text, estimateCharacterWidth).reduce((sum, width) => sum + width, 0);
+  return estimateTextWidth(text, lightTheme.textVariants.label.fontSize);
 }
 
 /** Returns the width at which a whole number of columns fills `visibleWidth`. */

@@ -122,9 +122,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexGrow: 1,
     flexShrink: 1,
-    columnGap: 12,
+    columnGap: 8,
     minHeight: 50,
   },
-  costColumn: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
-  marginColumn: { minWidth: '38%' },
+  costColumn: { flex: 1 },
+  marginColumn: { minWidth: '42%' },
 });
