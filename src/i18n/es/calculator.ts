@@ -14,7 +14,7 @@ export const calculator = {
     productName: 'Nombre',
     supplier: 'Proveedor (opcional)',
     quantity: 'Cantidad',
-    unitPrice: 'Precio unitario',
+    unitPrice: 'Precio unit.',
     salePricePen: 'Precio de venta',
     unitWeightKg: 'Peso por unidad',
     freightUsd: 'Flete',
