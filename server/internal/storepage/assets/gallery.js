@@ -1,5 +1,6 @@
 // The thumbnails are fragment links, which work without this script. It keeps them from scrolling
 // the page and adding history entries, and marks the current photo.
+const product = /** @type {HTMLElement} */ (document.querySelector('.product'));
 const photoStrip = /** @type {HTMLElement} */ (document.querySelector('.gallery-photos'));
 const cover = /** @type {HTMLImageElement} */ (photoStrip.querySelector('img'));
 const thumbnails = document.querySelectorAll('.gallery-thumbnails a');
@@ -12,7 +13,7 @@ function markThumbnail(currentIndex) {
 }
 
 function showAllPhotos() {
-  photoStrip.classList.add('is-complete');
+  product.classList.remove('is-loading');
 }
 
 thumbnails.forEach((thumbnail, index) => {

@@ -28,7 +28,8 @@ html:has(.cart-dialog[open]) {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0 8px;
+  justify-content: end;
+  gap: 0 4px;
   padding: 16px 16px 8px 20px;
 }
 

@@ -57,8 +57,19 @@
 
 /* A hidden lazy image is not fetched, so the cover gets the bandwidth until gallery.js shows the rest. */
 @media (scripting: enabled) {
-  .gallery-photos:not(.is-complete) a + a:not(:target) {
+  .is-loading .gallery-photos a + a:not(:target),
+  .is-loading .gallery-thumbnails img,
+  .is-loading + .other-products .photo {
     display: none;
+  }
+
+  .is-loading .gallery-thumbnails a::before,
+  .is-loading + .other-products .card > a::before {
+    content: '';
+    display: block;
+    aspect-ratio: 1;
+    border-radius: var(--radius-field);
+    background: var(--surface-muted);
   }
 }
 
