@@ -1,15 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
-import Tag from 'lucide-react-native/icons/tag';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Box } from '../../../../components/Box';
-import { EmptyState } from '../../../../components/EmptyState';
-import { SectionHeading } from '../../../../components/Heading';
+import { Card } from '../../../../components/Card';
+import { CardHeading, SectionHeading } from '../../../../components/Heading';
 import { SearchField } from '../../../../components/SearchField';
+import { Text } from '../../../../components/Text';
 import { TextButton } from '../../../../components/TextButton';
 import { useListContentStyle } from '../../../../components/useListContentStyle';
 import { useRefreshControl } from '../../../../components/useRefreshControl';
@@ -93,12 +92,12 @@ export function StoreDashboard({
     </Box>
   );
 
+  // The illustration of an EmptyState would push its message under the keyboard.
   const emptyState = isSearching ? (
-    <EmptyState
-      icons={[Tag, Search]}
-      title={t('products.noMatchTitle')}
-      message={t('products.noMatchMessage')}
-    />
+    <Card gap="xs">
+      <CardHeading title={t('products.noMatchTitle')} />
+      <Text color="textMuted">{t('products.noMatchMessage')}</Text>
+    </Card>
   ) : (
     <FirstProductCard onAddProduct={onAddProduct} />
   );
