@@ -11,7 +11,7 @@ const patterns = {
   time: { es: 'HH:mm', en: 'HH:mm' },
   short: { es: 'd MMM', en: 'd MMM' },
   shortWithYear: { es: 'd MMM yyyy', en: 'd MMM yyyy' },
-  shortWithWeekday: { es: 'EEEE d MMM', en: 'EEEE d MMM' },
+  shortWithWeekday: { es: 'EEEE d\u00a0MMM', en: 'EEEE d\u00a0MMM' },
   long: { es: "d 'de' MMMM", en: 'd MMMM' },
   longWithYear: { es: "d 'de' MMMM 'de' yyyy", en: 'd MMMM yyyy' },
   longWithWeekday: { es: "EEEE d 'de' MMMM", en: 'EEEE d MMMM' },
