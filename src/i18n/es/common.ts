@@ -17,7 +17,7 @@ export const common = {
   today: 'hoy',
   yesterday: 'ayer',
   age: {
-    now: 'hace un momento',
+    now: 'hace instantes',
     minutes: 'hace {{count}}\u00a0min',
     hours: 'hace {{count}}\u00a0h',
     days_one: 'hace {{count}} día',
