@@ -14,7 +14,7 @@ it('acceptance check 5: deleting the saved quote returns the history to its empt
   await goBack();
   await openHistory();
 
-  await deleteRow(/^Watch, Exempt, S\/ 612\.50, 48\.96 %/);
+  await deleteRow(/^Watch, S\/ 612\.50, Exempt, 48\.96 %/);
 
   expect(await screen.findByText('No saved quotes yet')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start a calculation' })).toBeOnTheScreen();

@@ -26,12 +26,13 @@ export function useQuoteLabels() {
     return hasPartialMargin ? t('partialMargin', { percent }) : percent;
   }
 
+  /** Follows the order of a row's visible text, which voice control matches. */
   function formatAccessibleName(quote: QuoteSummary): string {
     const margin = formatMargin(quote);
     return [
       formatName(quote),
-      formatDetails(quote),
       formatPen(quote.totalCostPen),
+      formatDetails(quote),
       margin && t('history.margin', { margin }),
       quote.scenarioName !== null && t('history.scenario'),
     ]
