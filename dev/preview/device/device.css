@@ -27,6 +27,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 body {
   margin: 0;
   overflow: hidden;
