@@ -1,5 +1,5 @@
 import { Decimal, roundToCent, toDecimalString, ZERO } from './decimal';
-import { COST_COMPONENTS, type CostComponent, type QuoteTotals } from './quoteResult';
+import { COST_COMPONENTS, type CostComponent, type QuoteResult } from './quoteResult';
 import { roundShares } from './roundShares';
 
 interface CostShare {
@@ -11,7 +11,7 @@ interface CostShare {
 }
 
 /** Returns the components of the total cost that are not zero, rounded for display. */
-export function listCostShares({ costComponentsPen, totalCostPen }: QuoteTotals): CostShare[] {
+export function listCostShares({ costComponentsPen, totalCostPen }: QuoteResult): CostShare[] {
   const components = COST_COMPONENTS.filter((component) => ZERO.lt(costComponentsPen[component]));
   // The taxes are shown again as the customs payment, so they must round as that figure does.
   const amountsPen = {

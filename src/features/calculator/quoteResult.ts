@@ -7,33 +7,20 @@ export const COST_COMPONENTS = ['product', 'freight', 'taxes', 'other'] as const
 
 export type CostComponent = (typeof COST_COMPONENTS)[number];
 
-/** The figures of the whole shipment. Only the three taxes are rounded to the cent. */
+/** The figures of the whole shipment that the result bar, lists and comparisons show. */
 export interface QuoteTotals {
   route: QuoteRoute;
   exceedsSimplifiedLimit: boolean;
   fobUsd: string;
-  insuranceUsd: string;
-  cifUsd: string;
-  adValoremUsd: string;
-  ipmUsd: string;
-  igvUsd: string;
   taxesUsd: string;
   /** The taxes at `rateUsed`. */
   customsPaymentPen: string;
-  /** The IGV and IPM that an IGV filer pays at customs and recovers. It is not a cost. */
-  taxCreditPen: string;
-  /** `totalCostPen` plus `taxCreditPen`. */
-  cashOutlayPen: string;
-  totalCostUsd: string;
   totalCostPen: string;
   /** Over all units. In a quote with one item, it is that item's unit cost. */
   averageUnitCostPen: string;
-  /** The terms of `totalCostPen`. `freight` includes paid insurance. */
-  costComponentsPen: Record<CostComponent, string>;
-  /** This and the next three cover the items with a selling price, and are null without any. */
+  /** This and the margins cover the items with a selling price, and are null without any. */
   projectedIncomePen: string | null;
   marginTotalPen: string | null;
-  marginTotalUsd: string | null;
   marginPct: string | null;
   /** Some items have a selling price and others do not. */
   hasPartialMargin: boolean;
@@ -47,7 +34,21 @@ export interface QuoteItemResult {
   marginPct: string | null;
 }
 
+/** Only the three taxes are rounded to the cent. */
 export interface QuoteResult extends QuoteTotals {
+  insuranceUsd: string;
+  cifUsd: string;
+  adValoremUsd: string;
+  ipmUsd: string;
+  igvUsd: string;
+  /** The IGV and IPM that an IGV filer pays at customs and recovers. It is not a cost. */
+  taxCreditPen: string;
+  /** `totalCostPen` plus `taxCreditPen`. */
+  cashOutlayPen: string;
+  totalCostUsd: string;
+  /** The terms of `totalCostPen`. `freight` includes paid insurance. */
+  costComponentsPen: Record<CostComponent, string>;
+  marginTotalUsd: string | null;
   items: QuoteItemResult[];
   /** The measure by which freight was allocated to `items`. */
   freightBasis: keyof Measures;

@@ -70,16 +70,22 @@ export function isFilledItem(item: DraftItem): boolean {
   ].every(isBlankText);
 }
 
+function parseItems({ items, inputCurrency }: Draft) {
+  const filledItems = items.filter(isFilledItem);
+  const inputs: QuoteItemInput[] = [];
+  const invalidFields: FieldPath[] = [];
+  for (const item of filledItems.length > 0 ? filledItems : items.slice(0, 1)) {
+    const parsedItem = parseItem(item, inputCurrency);
+    if (parsedItem.input) inputs.push(parsedItem.input);
+    invalidFields.push(...parsedItem.invalidFields);
+  }
+  return { inputs, invalidFields };
+}
+
 export function parseDraft(draft: Draft, terms: DraftTerms): ParsedDraft {
-  const filledItems = draft.items.filter(isFilledItem);
-  const parsedItems = (filledItems.length > 0 ? filledItems : draft.items.slice(0, 1)).map((item) =>
-    parseItem(item, draft.inputCurrency),
-  );
+  const parsedItems = parseItems(draft);
   const { values, invalidNames } = parseFields(getQuoteFieldKinds(draft), draft);
-  const invalidFields = [
-    ...parsedItems.flatMap((item) => item.invalidFields),
-    ...invalidNames.map((name) => ({ name })),
-  ];
+  const invalidFields = [...parsedItems.invalidFields, ...invalidNames.map((name) => ({ name }))];
   const { rateOverride, adValoremPct, ...costs } = values;
   const rateUsed = rateOverride ?? terms.rateUsed;
   if (invalidFields.length > 0 || !adValoremPct || !rateUsed) {
@@ -87,7 +93,7 @@ export function parseDraft(draft: Draft, terms: DraftTerms): ParsedDraft {
   }
 
   const input: QuoteInput = {
-    items: parsedItems.flatMap((item) => item.input ?? []),
+    items: parsedItems.inputs,
     inputCurrency: draft.inputCurrency,
     commissionMode: draft.commissionMode,
     insuranceMode: draft.insuranceMode,

@@ -4,7 +4,9 @@ import { useDraftValue } from '../../draft/DraftProvider';
 
 export function PermitWarnings({ onOpenGuide }: { onOpenGuide: (categoryId: CategoryId) => void }) {
   const categoryIds = useDraftValue((draft) => [
-    ...new Set(draft.items.flatMap((item) => item.categoryId ?? [])),
+    ...new Set(
+      draft.items.map((item) => item.categoryId).filter((categoryId) => categoryId !== null),
+    ),
   ]);
   return categoryIds.map((categoryId) => (
     <PermitWarning
