@@ -8,7 +8,6 @@ import { fonts, useTheme } from '../theme/theme';
 import { Box } from './Box';
 import { useFontScale } from './fontScale';
 import { Icon } from './Icon';
-import { Slot } from './Slot';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -57,9 +56,10 @@ interface FieldFrameProps extends FieldDecorations {
   isMultiline?: boolean;
   isReadOnly?: boolean;
   onPress: () => void;
+  children: ReactNode;
 }
 
-/** Everything of a TextField but its input, which fills the Slot. */
+/** The label, border and message around a TextField's input. */
 export const FieldFrame = memo(function FieldFrame({
   label,
   error,
@@ -72,6 +72,7 @@ export const FieldFrame = memo(function FieldFrame({
   isMultiline,
   isReadOnly,
   onPress,
+  children,
 }: FieldFrameProps) {
   const { colors } = useTheme();
   const fontScale = useFontScale();
@@ -97,7 +98,7 @@ export const FieldFrame = memo(function FieldFrame({
           <Box flexDirection="row" alignItems="center" gap="xs">
             {prefix !== undefined && <Text style={styles.prefix}>{prefix}</Text>}
             <Box flex={1} flexDirection="row" minHeight={inputHeight * fontScale}>
-              <Slot />
+              {children}
             </Box>
             {suffix !== undefined && <Text color="textMuted">{suffix}</Text>}
           </Box>

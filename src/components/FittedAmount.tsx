@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { createContext, memo, use, useState } from 'react';
 import { View } from 'react-native';
 
 import { estimateTextWidth } from '../theme/estimateTextWidth';
@@ -6,7 +6,6 @@ import { useTheme, type ColorName } from '../theme/theme';
 import { useFontScale } from './fontScale';
 import { layoutBoundary } from './layoutBoundary';
 import { NumericText } from './NumericText';
-import { Slot, SlotContext } from './Slot';
 
 /** Allows for platforms that round the font size or each glyph's width to whole pixels. */
 const WIDTH_TOLERANCE = 1.06;
@@ -16,6 +15,13 @@ interface FittedAmountProps {
   variant: 'display' | 'amount' | 'bodyStrong' | 'label';
   color?: ColorName;
   textAlign?: 'left' | 'right';
+}
+
+/** Carries the text past the memoized AmountLine, which a keystroke then does not render. */
+const AmountContext = createContext('');
+
+function AmountText() {
+  return use(AmountContext);
 }
 
 interface AmountLineProps extends Omit<FittedAmountProps, 'children'> {
@@ -40,7 +46,7 @@ const AmountLine = memo(function AmountLine({
         letterSpacing={letterSpacing * scale}
         style={layoutBoundary}
       >
-        <Slot />
+        <AmountText />
       </NumericText>
     </View>
   );
@@ -54,7 +60,7 @@ export function FittedAmount({ children, variant, color = 'text', textAlign }: F
   const fullWidth = estimateTextWidth(children, fontSize * fontScale) * WIDTH_TOLERANCE;
 
   return (
-    <SlotContext value={children}>
+    <AmountContext value={children}>
       <AmountLine
         variant={variant}
         color={color}
@@ -63,6 +69,6 @@ export function FittedAmount({ children, variant, color = 'text', textAlign }: F
         scale={availableWidth > 0 ? Math.min(1, availableWidth / fullWidth) : 1}
         onWidthChange={setAvailableWidth}
       />
-    </SlotContext>
+    </AmountContext>
   );
 }

@@ -1,19 +1,29 @@
-import { useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { fonts } from '../theme/theme';
 import { FieldFrame, type FieldDecorations } from './FieldFrame';
-import { layoutBoundary } from './layoutBoundary';
-import { SlotContext } from './Slot';
-import { ThemedTextInput, type TextInputHandle } from './ThemedTextInput';
+import { FieldInput, FieldInputContext } from './FieldInput';
+import type { TextInputHandle, ThemedTextInputProps } from './ThemedTextInput';
+
+const DEFAULT_INPUT = <FieldInput />;
 
 export interface TextFieldHandle {
   focus(): void;
 }
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldDecorations {
+  /** A FieldInput that subscribes to its own value, so that typing does not render the field. */
+  input?: ReactNode;
   ref?: Ref<TextFieldHandle>;
 }
 
@@ -40,6 +50,7 @@ export function TextField({
   suffix,
   accessory,
   onExplain,
+  input = DEFAULT_INPUT,
   ref,
   onFocus,
   onBlur,
@@ -51,32 +62,25 @@ export function TextField({
   const focus = useCallback(() => inputRef.current?.focus(), []);
   useImperativeHandle(ref, () => ({ focus }), [focus]);
 
-  const { multiline, readOnly, returnKeyType, value } = inputProps;
-  const input = (
-    <ThemedTextInput
-      ref={inputRef}
-      aria-label={label}
-      accessibilityHint={error ?? hint}
-      {...(!multiline && !returnKeyType && nextKeyProps)}
-      {...inputProps}
-      onFocus={(event) => {
-        setIsFocused(true);
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
-      style={
-        multiline
-          ? styles.multiline
-          : [layoutBoundary, styles.singleLine, value !== '' && styles.filled]
-      }
-    />
-  );
+  const { multiline, readOnly, returnKeyType } = inputProps;
+  const fieldInputProps: ThemedTextInputProps = {
+    ref: inputRef,
+    'aria-label': label,
+    accessibilityHint: error ?? hint,
+    ...(!multiline && !returnKeyType && nextKeyProps),
+    ...inputProps,
+    onFocus(event) {
+      setIsFocused(true);
+      onFocus?.(event);
+    },
+    onBlur(event) {
+      setIsFocused(false);
+      onBlur?.(event);
+    },
+  };
 
   return (
-    <SlotContext value={input}>
+    <FieldInputContext value={fieldInputProps}>
       <FieldFrame
         label={label}
         error={error}
@@ -89,14 +93,9 @@ export function TextField({
         isMultiline={multiline}
         isReadOnly={readOnly}
         onPress={focus}
-      />
-    </SlotContext>
+      >
+        {input}
+      </FieldFrame>
+    </FieldInputContext>
   );
 }
-
-const styles = StyleSheet.create({
-  // Android's font padding would make the text taller than its line, and so scrollable.
-  singleLine: { includeFontPadding: false },
-  filled: { fontFamily: fonts.semiBold },
-  multiline: { paddingTop: 2, textAlignVertical: 'top' },
-});

@@ -26,18 +26,9 @@ type LabelProps = Pick<NumberFieldProps, 'hint' | 'placeholder' | 'accessory'> &
   termId?: TermId;
 };
 
-interface SubscribedFieldProps extends Omit<NumberFieldProps, 'value'> {
-  getText: (draft: Draft) => string;
-}
-
-/** A keystroke's render starts here, below the field's label and validation state. */
-function SubscribedField({ getText, ...fieldProps }: SubscribedFieldProps) {
-  return <NumberField {...fieldProps} value={useDraftValue(getText)} />;
-}
-
 type DraftFieldProps = LabelProps &
   FieldPath &
-  Pick<SubscribedFieldProps, 'kind' | 'getText' | 'onChangeText'>;
+  Pick<NumberFieldProps, 'kind' | 'getText' | 'onChangeText'>;
 
 function DraftField({ name, itemId, label, termId, ...fieldProps }: DraftFieldProps) {
   const { t } = useTranslation('calculator');
@@ -59,7 +50,7 @@ function DraftField({ name, itemId, label, termId, ...fieldProps }: DraftFieldPr
   });
 
   return (
-    <SubscribedField
+    <NumberField
       {...fieldProps}
       ref={fieldRef}
       label={label ?? t(`fields.${name}`)}

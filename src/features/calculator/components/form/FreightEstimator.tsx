@@ -63,7 +63,7 @@ export function FreightEstimator() {
         label={t(`freight.${name}`)}
         hint={hint}
         kind={FREIGHT_FIELD_KINDS[name]}
-        value={form[name]}
+        getText={() => form[name]}
         onChangeText={(text) => setForm((current) => ({ ...current, [name]: text }))}
       />
     );

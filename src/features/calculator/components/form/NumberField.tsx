@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FieldInput } from '../../../../components/FieldInput';
 import { TextField, type TextFieldProps } from '../../../../components/TextField';
 import { CURRENCY_SYMBOLS, MAX_DECIMAL_LENGTH } from '../../../../lib/money';
+import type { Draft } from '../../draft/draft';
+import { useDraftEditor, useDraftValue } from '../../draft/DraftProvider';
 import {
   formatFieldValue,
   getFieldError,
@@ -30,34 +33,43 @@ export interface NumberFieldProps extends Pick<
   'label' | 'hint' | 'placeholder' | 'accessory' | 'onExplain' | 'ref'
 > {
   kind: FieldKind;
-  value: string;
+  /** Returns the field's text, which need not be part of the draft. */
+  getText: (draft: Draft) => string;
   onChangeText: (text: string) => void;
   /** Shows an error while the field is blank. */
   isRequired?: boolean;
 }
 
+function SubscribedInput({ getText }: Pick<NumberFieldProps, 'getText'>) {
+  return <FieldInput value={useDraftValue(getText)} />;
+}
+
 /** A field that shows, on blur, how its text was read or why it is invalid. */
 export function NumberField({
   kind,
-  value,
+  getText,
   onChangeText,
   isRequired = false,
   ...fieldProps
 }: NumberFieldProps) {
   const { t } = useTranslation('calculator');
+  const { getDraft } = useDraftEditor();
   const [textAtFocus, setTextAtFocus] = useState<string | null>(null);
-  const isTyping = textAtFocus !== null && textAtFocus !== value;
-
-  function getErrorMessage(): string | undefined {
-    const error = isRequired && isBlankText(value) ? 'required' : getFieldError(kind, value);
-    return error ? t(`errors.${error}`) : undefined;
-  }
+  const error = useDraftValue((draft) => {
+    const text = getText(draft);
+    const isTyping = textAtFocus !== null && textAtFocus !== text;
+    if (isTyping) {
+      return null;
+    }
+    return isRequired && isBlankText(text) ? 'required' : getFieldError(kind, text);
+  });
 
   function normalizeText(): void {
     setTextAtFocus(null);
-    const parsedValue = parseField(kind, value);
-    const text = parsedValue === null ? value : formatFieldValue(kind, parsedValue);
-    if (text !== value) {
+    const typedText = getText(getDraft());
+    const parsedValue = parseField(kind, typedText);
+    const text = parsedValue === null ? typedText : formatFieldValue(kind, parsedValue);
+    if (text !== typedText) {
       onChangeText(text);
     }
   }
@@ -72,10 +84,10 @@ export function NumberField({
       {...fieldProps}
       // An empty accessory keeps the error icon from taking the width of a narrow field.
       accessory={fieldProps.accessory ?? false}
-      value={value}
-      error={isTyping ? undefined : getErrorMessage()}
+      error={error ? t(`errors.${error}`) : undefined}
+      input={<SubscribedInput getText={getText} />}
       onChangeText={onChangeText}
-      onFocus={() => setTextAtFocus(value)}
+      onFocus={() => setTextAtFocus(getText(getDraft()))}
       onBlur={normalizeText}
     />
   );

@@ -106,7 +106,7 @@ export function PriceSolver({ targetText, onChangeTarget, onApplied }: PriceSolv
         hint={t('solver.targetHint')}
         kind="percent"
         isRequired
-        value={targetText}
+        getText={() => targetText}
         onChangeText={onChangeTarget}
       />
       <SegmentedControl

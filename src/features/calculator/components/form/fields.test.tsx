@@ -120,9 +120,9 @@ describe('simplified calculator', () => {
     ...Object.keys(EXEMPT_ORDER),
   ];
 
-  /** TextField gives its input a new onBlur closure on each render, which identifies that render. */
+  /** FieldInput builds a new style array on each render, which identifies that render. */
   function getRenderTokens() {
-    return FIELD_LABELS.map((label) => screen.getByLabelText(label).props.onBlur);
+    return FIELD_LABELS.map((label) => screen.getByLabelText(label).props.style);
   }
 
   it.each(['Product name', 'Unit price', 'Freight'])(
