@@ -56,13 +56,10 @@ body {
     cursor: pointer;
   }
 
-  /* White, blended by difference, contrasts with both themes. */
   .status-bar,
   .home-bar {
     position: fixed;
     z-index: var(--system-layer);
-    color: white;
-    mix-blend-mode: difference;
     pointer-events: none;
   }
 
@@ -72,6 +69,9 @@ body {
     align-items: center;
     gap: 6px;
     height: var(--status-bar-height);
+    /* White, blended by difference, contrasts with both themes. */
+    color: white;
+    mix-blend-mode: difference;
 
     &::before {
       content: '9:41';
@@ -84,7 +84,7 @@ body {
     inset: auto 33% 8px;
     height: 5px;
     border-radius: 3px;
-    background: currentColor;
+    background: #8e8e93;
   }
 
   .notifications {
