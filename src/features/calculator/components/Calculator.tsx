@@ -76,7 +76,7 @@ export function Calculator({
   ...saveProps
 }: CalculatorProps) {
   const scrollRef = useRef<ScreenScrollHandle>(null);
-  const formHeightRef = useRef(0);
+  const formBottomRef = useRef(0);
   const [isScrollPending, setIsScrollPending] = useState(false);
   const nameSuggestions = useMemo(() => ({ Suggestions: NameSuggestions }), [NameSuggestions]);
 
@@ -88,7 +88,7 @@ export function Calculator({
 
   function scrollToBreakdown(): void {
     setIsScrollPending(false);
-    scrollRef.current?.scrollTo({ y: formHeightRef.current });
+    scrollRef.current?.scrollTo({ y: formBottomRef.current });
   }
 
   return (
@@ -115,7 +115,8 @@ export function Calculator({
             <FormWithBreakdown
               onBreakdownRendered={isScrollPending ? scrollToBreakdown : undefined}
               onFormLayout={(event) => {
-                formHeightRef.current = event.nativeEvent.layout.height;
+                const { y, height } = event.nativeEvent.layout;
+                formBottomRef.current = y + height;
               }}
             >
               <DraftBanners />

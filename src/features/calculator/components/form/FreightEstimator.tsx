@@ -85,7 +85,7 @@ export function FreightEstimator() {
           {renderField('actualWeightKg')}
         </FieldRow>
         <Text variant="label">{t('freight.dimensions')}</Text>
-        <FieldRow minWidths={[84, 84, 84]}>
+        <FieldRow minWidths={[96, 96, 96]}>
           {renderField('lengthCm')}
           {renderField('widthCm')}
           {renderField('heightCm')}
