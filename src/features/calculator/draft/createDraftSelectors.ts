@@ -61,6 +61,7 @@ export function createDraftSelectors({ draftKey, initialDraft, route }: DraftSou
     [selectInput],
     (input) => input && calculateQuoteTotals(input),
   );
+  const selectFobUsd = (state: CalculatorRootState) => selectTotals(state)?.fobUsd;
   const selectNeedsSimplified = (state: CalculatorRootState) =>
     route === 'exempt' && selectTotals(state)?.route === 'simplified';
   /** The exempt calculator shows no results for a taxed order. */
@@ -74,6 +75,7 @@ export function createDraftSelectors({ draftKey, initialDraft, route }: DraftSou
     selectParsedDraft,
     selectInput,
     selectTotals,
+    selectFobUsd,
     selectNeedsSimplified,
     selectShownInput,
   };

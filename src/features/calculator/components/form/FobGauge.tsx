@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Box } from '../../../../components/Box';
 import { FittedAmount } from '../../../../components/FittedAmount';
@@ -14,13 +15,13 @@ import { useSettledSelector } from '../../../../state/useSettledSelector';
 import { useTheme } from '../../../../theme/theme';
 import { useExplainTerm } from '../../../import-guide/components/TermSheetProvider';
 import { FOB_LIMITS_USD } from '../../customsRates';
-import { useDraftEditor, useTotalsValue } from '../../draft/DraftProvider';
+import { useDraftEditor } from '../../draft/DraftProvider';
 
 const LABEL_HIT_SLOP = 13;
 const AMOUNT_MIN_WIDTH = 150;
 
 function FobAmount({ suffix, placeholder }: { suffix: string; placeholder: string }) {
-  const fobUsd = useTotalsValue((totals) => totals.fobUsd);
+  const fobUsd = useSelector(useDraftEditor().selectFobUsd);
   return (
     <FittedAmount variant="label" color={fobUsd ? 'text' : 'textMuted'} textAlign="right">
       {fobUsd ? `${formatUsd(fobUsd)} ${suffix}` : placeholder}
@@ -30,8 +31,8 @@ function FobAmount({ suffix, placeholder }: { suffix: string; placeholder: strin
 
 function FobTrack() {
   const { colors } = useTheme();
-  const { route, selectTotals } = useDraftEditor();
-  const fobUsd = useSettledSelector(selectTotals)?.fobUsd;
+  const { route, selectFobUsd } = useDraftEditor();
+  const fobUsd = useSettledSelector(selectFobUsd);
   const limitFraction = Number(fobUsd ?? 0) / Number(FOB_LIMITS_USD[route]);
   const isOverLimit = limitFraction > 1;
   const filledFraction = isOverLimit ? 1 / limitFraction : limitFraction;
