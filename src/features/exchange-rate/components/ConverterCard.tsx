@@ -36,16 +36,14 @@ function estimateFieldWidth(content: string): number {
   return Math.max(MIN_FIELD_WIDTH, FIELD_PADDING + estimateTextWidth(content, FIELD_FONT_SIZE));
 }
 
-export function ConverterCard() {
+function ConverterFields({ rate }: { rate: string }) {
   const { t } = useTranslation('exchangeRate');
-  const snapshot = useSelector(selectCurrentRate);
   const [entry, setEntry] = useState<Entry>({ currency: 'USD', text: '100.00', isEditing: false });
-  if (!snapshot) return null;
 
   const isWrongCurrency = hasConflictingCurrency(entry.text, entry.currency);
   const amount = parseMoney(entry.text, entry.currency);
   const convertedText =
-    amount === null ? '' : formatAmount(convertAmount(amount, entry.currency, snapshot.rate));
+    amount === null ? '' : formatAmount(convertAmount(amount, entry.currency, rate));
   const hasError = amount === null && entry.text.trim() !== '' && !entry.isEditing;
   const error = t(isWrongCurrency ? 'converter.wrongCurrency' : 'converter.invalid');
   const getText = (currency: Currency) =>
@@ -63,6 +61,31 @@ export function ConverterCard() {
   }
 
   return (
+    <FieldRow minWidths={minWidths}>
+      {CURRENCIES.map((currency) => (
+        <TextField
+          key={currency}
+          label={t(`converter.${currency}`)}
+          prefix={CURRENCY_SYMBOLS[currency]}
+          inputMode="decimal"
+          returnKeyType="done"
+          selectTextOnFocus
+          value={getText(currency)}
+          error={currency === entry.currency && hasError ? error : undefined}
+          onChangeText={(text) => setEntry({ currency, text, isEditing: true })}
+          onBlur={finishEditing}
+        />
+      ))}
+    </FieldRow>
+  );
+}
+
+export function ConverterCard() {
+  const { t } = useTranslation('exchangeRate');
+  const snapshot = useSelector(selectCurrentRate);
+  if (!snapshot) return null;
+
+  return (
     <Card>
       <CardHeading
         title={t('converter.title')}
@@ -72,22 +95,7 @@ export function ConverterCard() {
           </NumericText>
         }
       />
-      <FieldRow minWidths={minWidths}>
-        {CURRENCIES.map((currency) => (
-          <TextField
-            key={currency}
-            label={t(`converter.${currency}`)}
-            prefix={CURRENCY_SYMBOLS[currency]}
-            inputMode="decimal"
-            returnKeyType="done"
-            selectTextOnFocus
-            value={getText(currency)}
-            error={currency === entry.currency && hasError ? error : undefined}
-            onChangeText={(text) => setEntry({ currency, text, isEditing: true })}
-            onBlur={finishEditing}
-          />
-        ))}
-      </FieldRow>
+      <ConverterFields rate={snapshot.rate} />
     </Card>
   );
 }
