@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 
 import { useFontScale } from '../../../../components/fontScale';
@@ -11,10 +11,9 @@ import type { CalculatorRootState } from '../../draft/createDraftSelectors';
 import { useDraftEditor, useDraftValue, useTotalsValue } from '../../draft/DraftProvider';
 import { useSubmission } from '../../draft/SubmissionProvider';
 import { isLoss } from '../../quoteResult';
+import { useIsNarrowBar } from './useIsNarrowBar';
 
 const MIN_WIDTH = 150;
-/** On a narrower screen, two large figures do not fit beside the button. */
-const LARGE_FIGURES_MIN_SCREEN_WIDTH = 384;
 
 function MissingResultMessage() {
   const { t } = useTranslation('calculator');
@@ -57,13 +56,11 @@ function CostAndMargin() {
     isPartial: hasPartialMargin,
   }));
   const hasOneItem = useDraftValue((draft) => draft.items.length === 1);
-  const { width } = useWindowDimensions();
-  const fontScale = useFontScale();
+  const isNarrow = useIsNarrowBar();
   if (!margin) {
     return <MissingResultMessage />;
   }
 
-  const isNarrow = width / fontScale < LARGE_FIGURES_MIN_SCREEN_WIDTH;
   const valueVariant = isNarrow ? 'bodyStrong' : 'amount';
   const showsUnitCost = hasOneItem && margin.isKnown;
   const unitCostKey = isNarrow ? 'bar.perUnit' : 'figures.unitCost';

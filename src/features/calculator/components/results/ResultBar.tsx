@@ -12,6 +12,7 @@ import { useSubmitDraft } from '../../draft/useSubmitDraft';
 import type { QuoteContent } from '../../quoteInput';
 import type { QuoteRoute } from '../../quoteResult';
 import { KeyFigures } from './KeyFigures';
+import { useIsNarrowBar } from './useIsNarrowBar';
 
 export interface SaveProps {
   /** Receives valid content within the simplified limit. The button is busy until it settles. */
@@ -26,10 +27,18 @@ function SaveButton({ onSave, isSaved }: SaveProps) {
   const { t } = useTranslation(['calculator', 'common']);
   const isEdited = useSelector(useDraftEditor().selectIsEdited);
   const submitDraft = useSubmitDraft();
+  const isNarrow = useIsNarrowBar();
   if (isSaved && !isEdited) {
     return <Badge icon={Check} label={t('bar.saved')} />;
   }
-  return <Button variant="accent" label={t('common:save')} onPress={() => submitDraft(onSave)} />;
+  return (
+    <Button
+      variant="accent"
+      size={isNarrow ? 'small' : 'regular'}
+      label={t('common:save')}
+      onPress={() => submitDraft(onSave)}
+    />
+  );
 }
 
 interface ResultBarProps extends SaveProps {
