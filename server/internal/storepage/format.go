@@ -1,6 +1,7 @@
 package storepage
 
 import (
+	"slices"
 	"strings"
 	"unicode"
 
@@ -11,6 +12,8 @@ import (
 )
 
 const maxInitialCount = 2
+
+var connectingWords = []string{"y", "e", "de", "del", "el", "la", "los", "las"}
 
 // amountPrinter groups thousands with commas, as Peru does, whatever the page's language.
 var amountPrinter = message.NewPrinter(language.English)
@@ -35,9 +38,13 @@ func formatPhoneNumber(e164Number string) string {
 }
 
 // extractInitials returns the first letter or digit of the first two words that have one.
+// It skips connectingWords.
 func extractInitials(name string) string {
 	var initials []rune
 	for word := range strings.FieldsSeq(name) {
+		if slices.Contains(connectingWords, word) {
+			continue
+		}
 		for _, character := range word {
 			if unicode.IsLetter(character) || unicode.IsDigit(character) {
 				initials = append(initials, unicode.ToUpper(character))

@@ -21,6 +21,7 @@ func TestFormatPen(t *testing.T) {
 func TestExtractInitials(t *testing.T) {
 	for name, expected := range map[string]string{
 		"Tecno Sur Importaciones": "TS",
+		"Moda y Hogar":            "MH",
 		"ñusta":                   "Ñ",
 		"✨ ¡Oferta 24!":           "O2",
 		"✨":                       "",

@@ -27,11 +27,15 @@ export function formatStoreAddress({ url }: Store): string {
   return url.replace(/^https?:\/\//, '');
 }
 
-/** "TS" for "Tecno Sur". */
+const CONNECTING_WORDS = ['y', 'e', 'de', 'del', 'el', 'la', 'los', 'las'];
+const LETTER_OR_DIGIT = /[0-9A-ZÀ-ÖØ-Þ]/;
+
+/** "TS" for "Tecno del Sur", as on the public page. Empty if name has no Latin letter or digit. */
 export function getInitials(name: string): string {
-  const words = name.split(/\s+/).slice(0, 2);
-  return words
-    .map(([firstCharacter]) => firstCharacter)
+  return name
+    .split(/\s+/)
+    .filter((word) => !CONNECTING_WORDS.includes(word))
+    .map((word) => LETTER_OR_DIGIT.exec(word.toUpperCase())?.[0] ?? '')
     .join('')
-    .toUpperCase();
+    .slice(0, 2);
 }

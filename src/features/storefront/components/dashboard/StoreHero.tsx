@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share2 from 'lucide-react-native/icons/share-2';
+import StoreIcon from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '../../../../components/Box';
@@ -22,6 +23,7 @@ const LOGO_SIZE = 46;
 
 function StoreLogo({ store }: { store: Store }) {
   if (store.logoPhotoId) return <Thumbnail size={LOGO_SIZE} photoId={store.logoPhotoId} />;
+  const initials = getInitials(store.name);
   return (
     <Box
       aria-hidden
@@ -32,9 +34,13 @@ function StoreLogo({ store }: { store: Store }) {
       borderRadius="field"
       backgroundColor="accent"
     >
-      <Text variant="heading" color="onAccent" allowFontScaling={false}>
-        {getInitials(store.name)}
-      </Text>
+      {initials ? (
+        <Text variant="heading" color="onAccent" allowFontScaling={false}>
+          {initials}
+        </Text>
+      ) : (
+        <Icon icon={StoreIcon} color="onAccent" />
+      )}
     </Box>
   );
 }
