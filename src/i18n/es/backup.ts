@@ -23,7 +23,7 @@ export const backup = {
     scenarios: 'Escenarios',
     drafts: 'Borradores',
     shipments: 'Envíos',
-    rateAlerts: 'Alertas del dólar',
+    rateAlerts: 'Avisos del dólar',
     rateSnapshots: 'Tipos de cambio',
     productCosts: 'Costos de tienda',
     settings: 'Ajustes',
@@ -35,7 +35,7 @@ export const backup = {
       'No se borra nada. Si algo está en la copia y en tu teléfono, queda la versión más reciente.',
     upToDate: 'No hay nada que restaurar. Tu teléfono ya tiene estos datos u otros más recientes.',
     alertLimit:
-      'Puedes tener hasta {{limit}} alertas. Para recuperar las que no caben, elimina algunas y restaura de nuevo.',
+      'Puedes tener hasta {{limit}} avisos. Para recuperar los que no caben, elimina algunos y restaura de nuevo.',
     outcomes: {
       added: '{{quantity}} por agregar',
       updated: '{{quantity}} por actualizar',

@@ -45,7 +45,7 @@ export const settings = {
     },
     privacy: {
       title: 'Tus datos son tuyos',
-      body: 'Tus cotizaciones, costos y alertas se guardan en tu teléfono y en sus copias de seguridad. A nuestro servidor solo llegan las guías que rastreas y, si abres una tienda, tu correo, tu WhatsApp, tus productos y tus fotos.',
+      body: 'Tus cotizaciones, costos y avisos se guardan en tu teléfono y en sus copias de seguridad. A nuestro servidor solo llegan las guías que rastreas y, si abres una tienda, tu correo, tu WhatsApp, tus productos y tus fotos.',
     },
     price: {
       title: 'Gratis',
