@@ -144,11 +144,11 @@ export const importGuide: Catalog<typeof source> = {
     },
     simplifiedRoute: {
       title: 'Simplified: up to US$ 2,000',
-      body: 'From US$ 200.01 you pay 4 % ad valorem on the whole CIF value, and 18 % IGV and IPM on CIF plus ad valorem. There is no percepción by courier.',
+      body: 'From US$ 200.01 you pay 4 % ad valorem on the whole CIF value, and 18 % IGV and IPM on CIF plus ad valorem. There is no advance IGV (percepción) by courier.',
     },
     fullDeclaration: {
       title: 'Over US$ 2,000',
-      body: 'You need a full customs declaration. You pay the product’s own rate, 18 % IGV and IPM, and a percepción: 3.5 %, 5 % for used goods, or 10 % on a first import or without a RUC.',
+      body: 'You need a full customs declaration. You pay the product’s own rate, 18 % IGV and IPM, and advance IGV (percepción): 3.5 %, 5 % for used goods, or 10 % on a first import or without a RUC.',
     },
     limit: {
       title: 'What counts toward the limit',
@@ -156,7 +156,7 @@ export const importGuide: Catalog<typeof source> = {
     },
     payment: {
       title: 'How taxes are paid',
-      body: 'They are stated in dollars and paid in soles, at the sell rate of the day you pay. Customs rounds each tax to a whole number, so the bill can differ by a dollar or two.',
+      body: 'Taxes are stated in dollars and paid in soles, at the sell rate of the day you pay. Customs rounds each tax to a whole number, so the bill can differ by a dollar or two.',
     },
     fob: {
       title: 'FOB value',

@@ -146,11 +146,11 @@ export const importGuide = {
     },
     simplifiedRoute: {
       title: 'Simplificada: hasta US$ 2,000',
-      body: 'Desde US$ 200.01 pagas 4 % de ad valorem sobre todo el valor CIF, y 18 % de IGV e IPM sobre el CIF más el ad valorem. Por courier no hay percepción.',
+      body: 'Desde US$ 200.01 pagas 4 % de ad valorem sobre todo el valor CIF, y 18 % de IGV e IPM sobre el CIF más el ad valorem. Por courier no hay percepción (un adelanto del IGV).',
     },
     fullDeclaration: {
       title: 'Más de US$ 2,000',
-      body: 'Necesitas una declaración aduanera completa. Pagas la tasa propia del producto, 18 % de IGV e IPM y una percepción: 3.5 %, 5 % si el producto es usado, o 10 % si es tu primera importación o no tienes RUC.',
+      body: 'Necesitas una declaración aduanera completa. Pagas la tasa propia del producto, 18 % de IGV e IPM y una percepción (un adelanto del IGV): 3.5 %, 5 % si el producto es usado, o 10 % si es tu primera importación o no tienes RUC.',
     },
     limit: {
       title: 'Qué cuenta para el límite',
@@ -158,7 +158,7 @@ export const importGuide = {
     },
     payment: {
       title: 'Cómo se pagan los impuestos',
-      body: 'Se calculan en dólares y se pagan en soles, al tipo de cambio de venta del día de pago. Aduanas redondea cada impuesto a un número entero, así que el cobro puede variar uno o dos dólares.',
+      body: 'Los impuestos se calculan en dólares y se pagan en soles, al tipo de cambio de venta del día de pago. Aduanas redondea cada impuesto a un número entero, así que el cobro puede variar uno o dos dólares.',
     },
     fob: {
       title: 'Valor FOB',

@@ -59,7 +59,12 @@ function CategoryOptions({ productName, value, onChange }: CategoryPickerProps) 
             />
           ))}
         </Box>
-        {categoryIds.length === 0 && <Text color="textMuted">{t('noMatch.message')}</Text>}
+        {categoryIds.length === 0 && (
+          <Box gap="xs">
+            <Text variant="bodyStrong">{t('noMatch.title')}</Text>
+            <Text color="textMuted">{t('noMatch.message')}</Text>
+          </Box>
+        )}
       </ScrollView>
     </>
   );
