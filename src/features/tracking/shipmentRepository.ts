@@ -48,15 +48,19 @@ function toEventRows(shipmentId: string, { events }: TrackedShipment): ShipmentE
   }));
 }
 
+async function insertEvents(db: Db, events: readonly ShipmentEvent[]): Promise<void> {
+  for (const batch of splitIntoBatches(events)) {
+    await db.insertInto('shipmentEvents').values(batch).execute();
+  }
+}
+
 export async function replaceEvents(
   db: Db,
   shipmentId: string,
   events: readonly ShipmentEvent[],
 ): Promise<void> {
   await db.deleteFrom('shipmentEvents').where('shipmentId', '=', shipmentId).execute();
-  for (const batch of splitIntoBatches(events)) {
-    await db.insertInto('shipmentEvents').values(batch).execute();
-  }
+  await insertEvents(db, events);
 }
 
 export async function insertShipment(
@@ -64,7 +68,7 @@ export async function insertShipment(
   { shipment, events }: ShipmentWithEvents,
 ): Promise<void> {
   await db.insertInto('shipments').values(shipment).execute();
-  await replaceEvents(db, shipment.id, events);
+  await insertEvents(db, events);
 }
 
 export async function updateShipment(
