@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { ListCard } from '../../../components/ListCard';
+import { useLanguage } from '../../../i18n/useLanguage';
 import type { CategoryId } from '../categories';
 import { searchCategories } from '../searchCategories';
 import { searchTerms } from '../searchTerms';
@@ -17,8 +18,9 @@ interface GuideSearchResultsProps {
 
 export function GuideSearchResults({ query, onSelectCategory }: GuideSearchResultsProps) {
   const { t } = useTranslation('importGuide');
+  const language = useLanguage();
   const categoryIds = searchCategories(query);
-  const termIds = searchTerms(t, query);
+  const termIds = searchTerms(language, query);
   if (categoryIds.length === 0 && termIds.length === 0) {
     return (
       <EmptyState
