@@ -4,9 +4,11 @@ import { createNewQuoteHandlers } from './quoteNavigation';
 import type { PageProps } from './routes';
 
 export function CalculatorPage({ navigation, route: { params } }: PageProps<'Calculator'>) {
+  const { onSaved, ...handlers } = createNewQuoteHandlers(navigation);
   return (
     <QuoteEditor
-      {...createNewQuoteHandlers(navigation)}
+      {...handlers}
+      onSaved={params.closesOnSave ? () => navigation.goBack() : onSaved}
       draftKey={NEW_QUOTE_DRAFT_KEY}
       defaultRoute={params.route}
     />

@@ -1,4 +1,5 @@
 import { ProductEditor } from '../features/storefront/components/product-editor/ProductEditor';
+import { openCalculatorFromPicker } from './quoteNavigation';
 import type { PageProps } from './routes';
 import { StoreGate } from './StoreGate';
 
@@ -6,7 +7,12 @@ export function ProductEditorPage({ navigation, route: { params } }: PageProps<'
   return (
     <StoreGate navigation={navigation}>
       {({ products }) => (
-        <ProductEditor {...params} products={products} onBack={() => navigation.goBack()} />
+        <ProductEditor
+          {...params}
+          products={products}
+          onStartCalculation={() => openCalculatorFromPicker(navigation)}
+          onBack={() => navigation.goBack()}
+        />
       )}
     </StoreGate>
   );

@@ -32,6 +32,7 @@ export function QuoteHistoryPage({ navigation }: PageProps<'QuoteHistory'>) {
       {isEmpty ? (
         <Screen>
           <NoQuotesState
+            message={t('empty.message')}
             onStartCalculation={() => navigation.navigate('Calculator', { route: 'exempt' })}
           />
         </Screen>

@@ -8,6 +8,7 @@ import { Screen } from '../components/Screen';
 import { ListSkeleton } from '../components/Skeleton';
 import { ShipmentDetail } from '../features/tracking/components/ShipmentDetail';
 import { useGetShipmentQuery } from '../features/tracking/trackingApi';
+import { openCalculatorFromPicker } from './quoteNavigation';
 import type { PageProps } from './routes';
 
 export function ShipmentDetailPage({ navigation, route }: PageProps<'ShipmentDetail'>) {
@@ -22,6 +23,7 @@ export function ShipmentDetailPage({ navigation, route }: PageProps<'ShipmentDet
         key={shipmentId}
         {...saved}
         onOpenQuote={(quoteId) => navigation.navigate('Quote', { quoteId }, { pop: true })}
+        onStartCalculation={() => openCalculatorFromPicker(navigation)}
         onClose={closePage}
       />
     );

@@ -11,6 +11,11 @@ export function openGuide(navigation: Navigation, categoryId?: CategoryId): void
   else navigation.navigate('ImportGuide');
 }
 
+/** Opens the calculator above a page with an empty quote picker. That page keeps its input. */
+export function openCalculatorFromPicker(navigation: Navigation): void {
+  navigation.navigate('Calculator', { route: 'exempt', closesOnSave: true });
+}
+
 /** Once a new quote is saved, its own page replaces the one in which it was typed. */
 export function createNewQuoteHandlers(
   navigation: Navigation,

@@ -10,7 +10,8 @@ import type { ProductTarget } from '../features/storefront/components/product-ed
 
 export type PageParamList = {
   CalculateHome: undefined;
-  Calculator: { route: QuoteRoute };
+  /** With `closesOnSave`, saving returns to the previous page instead of opening the quote. */
+  Calculator: { route: QuoteRoute; closesOnSave?: boolean };
   Quote: { quoteId: string };
   QuoteCopy: { quoteId: string; kind: CopyKind };
   QuoteHistory: undefined;

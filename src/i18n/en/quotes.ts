@@ -23,6 +23,7 @@ export const quotes: Catalog<typeof source> = {
   empty: {
     title: 'No saved quotes yet',
     message: 'Work out what a product costs to bring in, and save it to compare.',
+    pickerMessage: 'Calculate your order and save it. Then you can choose it here.',
   },
   noMatch: {
     title: 'No results',

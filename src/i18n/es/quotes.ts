@@ -20,6 +20,7 @@ export const quotes = {
   empty: {
     title: 'Aún no tienes cotizaciones',
     message: 'Calcula cuánto te cuesta traer un producto y guárdalo para comparar.',
+    pickerMessage: 'Calcula tu pedido y guárdalo. Luego podrás elegirlo aquí.',
   },
   noMatch: {
     title: 'Sin resultados',

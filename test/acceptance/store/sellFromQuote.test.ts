@@ -6,7 +6,8 @@ import { buildItem, buildQuoteInput } from '../../builders/quoteInput';
 import { createFakeServices } from '../../createFakeServices';
 import { createTestDatabase } from '../../createTestDatabase';
 import { renderApp } from '../../renderApp';
-import { openTab, pressButton } from '../../steps/controls';
+import { EXEMPT_ORDER, fillFields } from '../../steps/calculator';
+import { openTab, pressButton, typeInField } from '../../steps/controls';
 import {
   createSellerServices,
   findDashboard,
@@ -90,6 +91,20 @@ it('replaces the values of an item that was chosen earlier', async () => {
   await pressButton('S/ 35.00 · Mochila');
 
   await screen.findByDisplayValue('35.00');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mochila');
+});
+
+it('keeps the typed name while a quote is calculated from the empty picker', async () => {
+  await renderStore({ products: [] });
+  await pressButton('Add product');
+  await typeInField('Name', 'Mochila');
+  await pressButton('Take it from a quote');
+
+  await pressButton('Start a calculation');
+  await fillFields(EXEMPT_ORDER);
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Add to my store' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mochila');
 });
 

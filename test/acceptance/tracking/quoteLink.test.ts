@@ -4,6 +4,7 @@ import { saveQuotes } from '../../../src/features/quotes/quoteRepository';
 import { buildQuote } from '../../builders/quote';
 import { buildExemptInput, buildSimplifiedInput } from '../../builders/quoteInput';
 import { createTestDatabase } from '../../createTestDatabase';
+import { EXEMPT_ORDER, fillFields } from '../../steps/calculator';
 import { pressButton, typeInField } from '../../steps/controls';
 import { goBack } from '../../steps/navigation';
 import {
@@ -37,6 +38,20 @@ it('says that an exempt quote expected no taxes', async () => {
   await renderLinkedShipment(buildExemptInput());
 
   expect(await screen.findByText(/Your quote expected no taxes/)).toBeOnTheScreen();
+});
+
+it('links a quote that was calculated from the empty picker', async () => {
+  await renderTrackTab(await createServicesWithShipment());
+  await openShipment();
+  await pressButton(/^Link a quote/);
+
+  await pressButton('Start a calculation');
+  await fillFields(EXEMPT_ORDER);
+  await pressButton('Save');
+  await pressButton(/^Link a quote/);
+  await pressButton(/^Untitled quote/);
+
+  expect(await screen.findByText('Linked quote')).toBeOnTheScreen();
 });
 
 it('removes the link', async () => {

@@ -4,14 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
 
-export function NoQuotesState({ onStartCalculation }: { onStartCalculation?: () => void }) {
+interface NoQuotesStateProps {
+  message: string;
+  onStartCalculation: () => void;
+}
+
+export function NoQuotesState({ message, onStartCalculation }: NoQuotesStateProps) {
   const { t } = useTranslation('quotes');
   return (
     <EmptyState
       icons={[BadgeCheck, ReceiptText]}
       title={t('empty.title')}
-      message={t('empty.message')}
-      action={onStartCalculation && { label: t('startCalculation'), onPress: onStartCalculation }}
+      message={message}
+      action={{ label: t('startCalculation'), onPress: onStartCalculation }}
     />
   );
 }

@@ -15,9 +15,14 @@ import { LinkCard } from './LinkCard';
 interface LinkedQuoteCardProps {
   shipmentId: string;
   onOpenQuote: (quoteId: string) => void;
+  onStartCalculation: () => void;
 }
 
-export function LinkedQuoteCard({ shipmentId, onOpenQuote }: LinkedQuoteCardProps) {
+export function LinkedQuoteCard({
+  shipmentId,
+  onOpenQuote,
+  onStartCalculation,
+}: LinkedQuoteCardProps) {
   const { t } = useTranslation('tracking');
   const { formatName } = useQuoteLabels();
   const showFailure = useFailureToast();
@@ -57,6 +62,7 @@ export function LinkedQuoteCard({ shipmentId, onOpenQuote }: LinkedQuoteCardProp
         isOpen={isPickerOpen}
         title={t('link.addQuote')}
         onSelect={linkQuote}
+        onStartCalculation={onStartCalculation}
         onClose={() => setIsPickerOpen(false)}
       />
     </>

@@ -21,10 +21,17 @@ import { Timeline } from './Timeline';
 
 interface ShipmentDetailProps extends ShipmentWithEvents {
   onOpenQuote: (quoteId: string) => void;
+  onStartCalculation: () => void;
   onClose: () => void;
 }
 
-export function ShipmentDetail({ shipment, events, onOpenQuote, onClose }: ShipmentDetailProps) {
+export function ShipmentDetail({
+  shipment,
+  events,
+  onOpenQuote,
+  onStartCalculation,
+  onClose,
+}: ShipmentDetailProps) {
   const now = useNow();
   const isVisible = useIsVisible();
   const { refresh, isRefreshing } = useShipmentRefresh(shipment);
@@ -52,7 +59,11 @@ export function ShipmentDetail({ shipment, events, onOpenQuote, onClose }: Shipm
           <Timeline events={events} now={now} />
         </Card>
         <ShipmentFactsCard shipment={shipment} />
-        <LinkedQuoteCard shipmentId={shipment.id} onOpenQuote={onOpenQuote} />
+        <LinkedQuoteCard
+          shipmentId={shipment.id}
+          onOpenQuote={onOpenQuote}
+          onStartCalculation={onStartCalculation}
+        />
         <ShipmentActionsCard shipment={shipment} onClose={onClose} />
         <DhlAttribution />
       </Screen>

@@ -48,9 +48,10 @@ function MarginSummary({ control }: { control: ProductFormControl }) {
 interface CostCardProps {
   control: ProductFormControl;
   onSelectQuoteItem: (item: QuoteItemValues) => void;
+  onStartCalculation: () => void;
 }
 
-export function CostCard({ control, onSelectQuoteItem }: CostCardProps) {
+export function CostCard({ control, onSelectQuoteItem, onStartCalculation }: CostCardProps) {
   const { t } = useTranslation('storefront');
   return (
     <Card>
@@ -69,7 +70,11 @@ export function CostCard({ control, onSelectQuoteItem }: CostCardProps) {
         returnKeyType="done"
       />
       <MarginSummary control={control} />
-      <SourceQuoteField control={control} onSelectItem={onSelectQuoteItem} />
+      <SourceQuoteField
+        control={control}
+        onSelectItem={onSelectQuoteItem}
+        onStartCalculation={onStartCalculation}
+      />
     </Card>
   );
 }

@@ -21,10 +21,17 @@ export interface ProductTarget {
 
 interface ProductEditorProps extends ProductTarget {
   products: Product[];
+  onStartCalculation: () => void;
   onBack: () => void;
 }
 
-export function ProductEditor({ productId, quoteItem, products, onBack }: ProductEditorProps) {
+export function ProductEditor({
+  productId,
+  quoteItem,
+  products,
+  onStartCalculation,
+  onBack,
+}: ProductEditorProps) {
   const { t } = useTranslation(['storefront', 'failures', 'common']);
   const { data: costs, error, refetch } = useListProductCostsQuery();
   // The form must stay open when a save, a deletion or a refresh changes the list.
@@ -38,6 +45,7 @@ export function ProductEditor({ productId, quoteItem, products, onBack }: Produc
         product={product}
         isDeleted={!products.some(({ id }) => id === productId)}
         initialValues={toProductFormValues(product, costs[product.id])}
+        onStartCalculation={onStartCalculation}
       />
     );
   }
@@ -53,5 +61,10 @@ export function ProductEditor({ productId, quoteItem, products, onBack }: Produc
       </Screen>
     );
   }
-  return <ProductForm initialValues={{ ...NEW_PRODUCT_VALUES, ...quoteItem }} />;
+  return (
+    <ProductForm
+      initialValues={{ ...NEW_PRODUCT_VALUES, ...quoteItem }}
+      onStartCalculation={onStartCalculation}
+    />
+  );
 }

@@ -33,15 +33,21 @@ interface ProductFormProps {
   /** The store no longer lists `product`. */
   isDeleted?: boolean;
   initialValues: ProductFormValues;
+  onStartCalculation: () => void;
 }
 
 /** Each product has its own draft, and so do the blank form and each item of a quote. */
-function getDraftKey({ product, initialValues }: ProductFormProps): string {
+function getDraftKey(product: Product | undefined, initialValues: ProductFormValues): string {
   const { sourceQuoteId, name, unitCostPen } = initialValues;
   return product ? `product:${product.id}` : `new-product:${sourceQuoteId}:${name}:${unitCostPen}`;
 }
 
-export function ProductForm({ product, isDeleted = false, initialValues }: ProductFormProps) {
+export function ProductForm({
+  product,
+  isDeleted = false,
+  initialValues,
+  onStartCalculation,
+}: ProductFormProps) {
   const { t } = useTranslation('storefront');
   const showToast = useToast();
   const photoList = usePhotoList(product?.photos ?? []);
@@ -55,7 +61,7 @@ export function ProductForm({ product, isDeleted = false, initialValues }: Produ
     resolver: useMemo(() => createFormResolver(createProductFormSchema(t)), [t]),
   });
   const { control, formState, getValues, handleSubmit, setValue } = form;
-  const draft = useFormDraft({ key: getDraftKey({ product, initialValues }), form, photoList });
+  const draft = useFormDraft({ key: getDraftKey(product, initialValues), form, photoList });
 
   // The text of a product that another phone deleted can be saved as a new one. Its photos are gone.
   const isDeletedElsewhere = isDeleted && deletion.isUninitialized;
@@ -135,7 +141,11 @@ export function ProductForm({ product, isDeleted = false, initialValues }: Produ
         />
       </Card>
       <VisibilityCard control={control} />
-      <CostCard control={control} onSelectQuoteItem={applyQuoteItem} />
+      <CostCard
+        control={control}
+        onSelectQuoteItem={applyQuoteItem}
+        onStartCalculation={onStartCalculation}
+      />
       {storedProduct && (
         <ListCard>
           <DeletionRow

@@ -13,9 +13,14 @@ import { SourceQuote } from './SourceQuote';
 interface SourceQuoteFieldProps {
   control: ProductFormControl;
   onSelectItem: (item: QuoteItemValues) => void;
+  onStartCalculation: () => void;
 }
 
-export function SourceQuoteField({ control, onSelectItem }: SourceQuoteFieldProps) {
+export function SourceQuoteField({
+  control,
+  onSelectItem,
+  onStartCalculation,
+}: SourceQuoteFieldProps) {
   const { t } = useTranslation('storefront');
   const { value: quoteId, onChange } = useController({ control, name: 'sourceQuoteId' }).field;
   const [getQuote] = quotesApi.useLazyGetQuoteQuery();
@@ -46,6 +51,7 @@ export function SourceQuoteField({ control, onSelectItem }: SourceQuoteFieldProp
         isOpen={isPickerOpen}
         title={t('sourceQuote.title')}
         onSelect={selectQuote}
+        onStartCalculation={onStartCalculation}
         onClose={() => setIsPickerOpen(false)}
       />
     </>
