@@ -1,28 +1,52 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
 import { Box } from './Box';
 import { Button } from './Button';
+import { MAX_TITLE_FONT_SCALE } from './fontScale';
 import { Illustration, type IllustrationProps } from './Illustration';
 import { Text } from './Text';
 import type { LabeledAction } from './useExclusiveAction';
+
+/** In a shorter window, the action of the regular layout lies under a toast or out of view. */
+const MIN_REGULAR_WINDOW_HEIGHT = 740;
+const COMPACT_ILLUSTRATION_SCALE = 2 / 3;
 
 interface EmptyStateProps extends IllustrationProps {
   title: string;
   message: string;
   action?: LabeledAction;
+  /** Filters above the state leave no room for its illustration in a short window. */
+  isBelowFilters?: boolean;
 }
 
-export function EmptyState({ title, message, action, ...illustrationProps }: EmptyStateProps) {
+export function EmptyState({
+  title,
+  message,
+  action,
+  isBelowFilters = false,
+  ...illustrationProps
+}: EmptyStateProps) {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
     <Box
       flexGrow={1}
       alignItems="center"
       justifyContent="center"
-      gap="xl"
-      paddingVertical="xl"
+      gap={isCompact ? 'l' : 'xl'}
+      paddingVertical={isCompact ? 's' : 'xl'}
       paddingHorizontal="s"
+      style={isCompact && action && styles.toastClearance}
     >
-      <Illustration {...illustrationProps} />
+      {!(isCompact && isBelowFilters) && (
+        <Illustration {...illustrationProps} scale={isCompact ? COMPACT_ILLUSTRATION_SCALE : 1} />
+      )}
       <Box gap="s" alignSelf="stretch">
-        <Text variant="amount" role="heading" textAlign="center">
+        <Text
+          variant="amount"
+          role="heading"
+          textAlign="center"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </Text>
         <Text color="textMuted" textAlign="center">
@@ -33,3 +57,5 @@ export function EmptyState({ title, message, action, ...illustrationProps }: Emp
     </Box>
   );
 }
+
+const styles = StyleSheet.create({ toastClearance: { paddingBottom: 88 } });

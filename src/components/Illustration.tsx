@@ -4,6 +4,8 @@ import { Box } from './Box';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 
+const HEIGHT = 180;
+
 interface TiltedCardProps {
   icon: IconComponent;
   tone: Tone;
@@ -47,10 +49,18 @@ export interface IllustrationProps {
 export function Illustration({
   icons: [backIcon, frontIcon],
   tone = 'primary',
-}: IllustrationProps) {
+  scale,
+}: IllustrationProps & { scale: number }) {
+  // A transform does not change the layout, so the margins remove the unused height.
+  const scaleStyle = { transform: [{ scale }], marginVertical: (HEIGHT * (scale - 1)) / 2 };
   return (
-    <Box aria-hidden width={232} height={180} alignItems="center">
-      <Box width={180} height={180} borderRadius="pill" backgroundColor={tones[tone].background} />
+    <Box aria-hidden width={232} height={HEIGHT} alignItems="center" style={scaleStyle}>
+      <Box
+        width={HEIGHT}
+        height={HEIGHT}
+        borderRadius="pill"
+        backgroundColor={tones[tone].background}
+      />
       <TiltedCard icon={backIcon} tone={tone} top={26} angleDegrees={-6} />
       <TiltedCard icon={frontIcon} tone="warning" top={92} angleDegrees={4} />
     </Box>

@@ -8,7 +8,9 @@ type TextVariant = keyof Theme['textVariants'];
 /** For the stack header and the tab bar, whose items cannot wrap. */
 export const MAX_BAR_FONT_SCALE = 1.2;
 /** Above this scale, a long word of a title is wider than a card. */
-const MAX_TITLE_FONT_SCALE = 1.4;
+export const MAX_TITLE_FONT_SCALE = 1.4;
+/** Leaves room for a field between the header and the footer while the keyboard is open. */
+export const MAX_FOOTER_FONT_SCALE = 1.4;
 const MIN_LARGE_FONT_SCALE = 1.5;
 
 /** Sets maxFontSizeMultiplier for every Text below it. */

@@ -70,6 +70,23 @@ test('a swipe deletes a quote, and Undo restores it', async ({ app, page }) => {
   await expect(screens.getButton(PRODUCT_NAME)).toBeVisible();
 });
 
+test('the Undo toast does not cover the empty history’s action at 320 pt', async ({
+  app,
+  page,
+}) => {
+  const screens = new QuoteScreens(page);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.open({ databasePath: await createQuoteDatabase([buildQuote()]) });
+  await screens.press('Quote history');
+
+  await screens.swipeLeft(PRODUCT_NAME);
+  await screens.pressRevealedDelete(PRODUCT_NAME);
+
+  const actionBox = await screens.getButton('Start a calculation').boundingBox();
+  const toastBox = await page.getByRole('status').boundingBox();
+  expect(actionBox.y + actionBox.height).toBeLessThan(toastBox.y);
+});
+
 test('a swipe closes the row that was open', async ({ app, page }) => {
   const screens = new QuoteScreens(page);
   const quotes = [buildQuote(), buildOffer('', { productName: 'Mochila' })];

@@ -10,6 +10,7 @@ export function NoMatchState({ onClearFilters }: { onClearFilters?: () => void }
     <EmptyState
       icons={[SearchX, ReceiptText]}
       tone="info"
+      isBelowFilters
       title={t('noMatch.title')}
       message={t('noMatch.message')}
       action={onClearFilters && { label: t('noMatch.clear'), onPress: onClearFilters }}
