@@ -18,7 +18,7 @@ const (
 	MonthFirst  DateOrder = "MM/DD/YYYY"
 )
 
-// ErrAmbiguousDateOrder means that a file's dates are plausible both day-first and month-first.
+// ErrAmbiguousDateOrder means that a file's dates are valid both day-first and month-first.
 var ErrAmbiguousDateOrder = errors.New("the order of day and month is ambiguous")
 
 // dateReadings holds a date cell in both orders. A reading that is no valid date is zero.
@@ -28,6 +28,8 @@ type dateReadings struct {
 	dayFirst, monthFirst time.Time
 }
 
+// detectDateOrder returns an order only when the other one is impossible. The spacing of the dates
+// proves nothing: 1/1, 2/1 and 3/1 are as likely three months as three days.
 func detectDateOrder(source table, today time.Time) (DateOrder, error) {
 	dates := listOrderDependentDates(source)
 	dayFirstIndex := slices.IndexFunc(dates, func(date dateReadings) bool { return date.monthFirst.IsZero() })
@@ -41,7 +43,7 @@ func detectDateOrder(source table, today time.Time) (DateOrder, error) {
 			monthFirst.lineNumber, monthFirst.cell, dayFirst.cell, dayFirst.lineNumber)
 	case monthFirstIndex != -1:
 		return MonthFirst, nil
-	case dayFirstIndex != -1, !canBeMonthFirst, areDaysOfOneMonth(dates):
+	case dayFirstIndex != -1, !canBeMonthFirst:
 		return DayFirst, nil
 	default:
 		first := dates[0]
@@ -61,15 +63,4 @@ func listOrderDependentDates(source table) []dateReadings {
 		}
 	}
 	return dates
-}
-
-// areDaysOfOneMonth reports whether dates, read day-first, are several days of one month. A daily
-// series with no day above 12 always is. Read month-first, it would have one rate a month.
-func areDaysOfOneMonth(dates []dateReadings) bool {
-	first := dates[0].dayFirst
-	isOtherDay := func(date dateReadings) bool { return !date.dayFirst.Equal(first) }
-	isOtherMonth := func(date dateReadings) bool {
-		return date.dayFirst.Year() != first.Year() || date.dayFirst.Month() != first.Month()
-	}
-	return slices.ContainsFunc(dates, isOtherDay) && !slices.ContainsFunc(dates, isOtherMonth)
 }

@@ -29,7 +29,6 @@ func TestParseCSVDetectsTheDateOrder(t *testing.T) {
 	for name, testCase := range map[string]struct{ dates, expected string }{
 		"day-first with a day above 12":   {"01/02/2026 13/03/2026", "2026-02-01 2026-03-13"},
 		"month-first with a day above 12": {"01/02/2026 03/13/2026", "2026-01-02 2026-03-13"},
-		"first days of one month":         {"01/02/2026 02/02/2026 03/02/2026", "2026-02-01 2026-02-02 2026-02-03"},
 		"month-first would be the future": {"08/01/2027", "2027-01-08"},
 		"same date in both orders":        {"03/03/2026", "2026-03-03"},
 	} {
@@ -44,15 +43,28 @@ func TestParseCSVDetectsTheDateOrder(t *testing.T) {
 
 func TestParseCSVRefusesAnAmbiguousDateOrder(t *testing.T) {
 	for name, dates := range map[string]string{
-		"month-first with no day above 12": "03/01/2026 03/02/2026 03/03/2026 03/04/2026",
-		"one date":                         "03/01/2026",
-		"one repeated date":                "03/01/2026 03/01/2026",
+		"month-first with no day above 12":     "03/01/2026 03/02/2026 03/03/2026 03/04/2026",
+		"monthly or the first days of a month": "03/01/2026 04/01/2026 05/01/2026",
+		"one date":                             "03/01/2026",
+		"one repeated date":                    "03/01/2026 03/01/2026",
 	} {
 		t.Run(name, func(t *testing.T) {
 			_, err := parseDates(dates, exchangerate.DetectOrder)
 
 			assert.EqualError(t, err, `line 2: the order of day and month is ambiguous: date "03/01/2026" can be 3 January 2026 or 1 March 2026`)
 		})
+	}
+}
+
+func TestParseCSVReadsAmbiguousDatesInTheGivenOrder(t *testing.T) {
+	for order, expected := range map[exchangerate.DateOrder]string{
+		exchangerate.DayFirst:   "2026-01-01 2026-01-02 2026-01-03",
+		exchangerate.MonthFirst: "2026-01-01 2026-02-01 2026-03-01",
+	} {
+		actual, err := parseDates("1/1/2026 2/1/2026 3/1/2026", order)
+
+		require.NoError(t, err)
+		assert.Equal(t, expected, actual)
 	}
 }
 
