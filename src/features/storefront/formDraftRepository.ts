@@ -39,7 +39,3 @@ export async function writeFormDraft(db: Db, id: FormDraftId, draft: FormDraft):
     : db.replaceInto('formDrafts').values({ ...id, content: JSON.stringify(draft) });
   await query.execute();
 }
-
-export async function deleteFormDrafts(db: Db): Promise<void> {
-  await db.deleteFrom('formDrafts').execute();
-}

@@ -4,7 +4,7 @@ import { hasErrorCode, type ApiErrorCode } from '../../api/ApiError';
 import type { ApiSchemas } from '../../api/types';
 import type { Product, StorefrontApi } from '../../services/StorefrontApi';
 import type { AppContext } from '../../state/thunk';
-import { deleteFormDrafts } from './formDraftRepository';
+import { deleteFormDrafts } from '../auth/accountRepository';
 import type { ProductFields } from './product';
 import { deleteProductCosts, saveProductCost } from './productCostRepository';
 
