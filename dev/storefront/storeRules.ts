@@ -58,6 +58,11 @@ export function buildStore(
     ownerId: owner.id,
     username,
     name,
+    // An approximation: the server also skips symbols and connecting words.
+    initials: name
+      .split(' ', 2)
+      .map((word) => word.charAt(0).toUpperCase())
+      .join(''),
     contactNumber: phoneNumber.number,
     description: input.description?.trim() ?? '',
     paymentMethods: PAYMENT_METHODS.filter((method) => input.paymentMethods?.includes(method)),

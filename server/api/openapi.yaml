@@ -484,6 +484,7 @@ components:
           ownerId,
           username,
           name,
+          initials,
           contactNumber,
           description,
           paymentMethods,
@@ -497,6 +498,9 @@ components:
         ownerId: { type: string, format: uuid }
         username: { type: string }
         name: { type: string }
+        initials:
+          type: string
+          description: Shown when there is no logo. Up to two characters, or empty if name has no letter or digit.
         contactNumber: { type: string, description: E.164. }
         description: { type: string }
         paymentMethods:

@@ -14,6 +14,7 @@ test('creates an unpublished store at its username', async ({ seller }) => {
     ...input,
     id: expect.any(String),
     ownerId: expect.any(String),
+    initials: 'IL',
     description: '',
     paymentMethods: [],
     published: false,
@@ -37,6 +38,12 @@ test('normalizes the name, the contact number and the payment methods', async ({
     contactNumber: '+51987654321',
     paymentMethods: ['yape', 'cash'],
   });
+});
+
+test('returns the initials of a name in a non-Latin script', async ({ seller }) => {
+  const store = await seller.saveStore(createStoreInput({ name: 'мир техники' }));
+
+  expect(store.initials).toBe('МТ');
 });
 
 for (const [field, value, code] of [

@@ -65,6 +65,7 @@ func (h storeHandler) convertStore(store storefront.Store) api.StoreJSONResponse
 		OwnerID:        store.OwnerID,
 		Username:       store.Username,
 		Name:           store.Name,
+		Initials:       storefront.ExtractInitials(store.Name),
 		ContactNumber:  store.ContactNumber,
 		Description:    store.Description,
 		PaymentMethods: convertStrings[api.PaymentMethod](store.PaymentMethods),

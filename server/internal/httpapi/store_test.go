@@ -30,6 +30,7 @@ func TestSaveStoreStoresNormalizedSettings(t *testing.T) {
 		OwnerID:           saved.OwnerID,
 		Username:          "lima-tech",
 		Name:              "Polo H&M #2 + envío",
+		Initials:          "PH",
 		ContactNumber:     "+51987654321",
 		Description:       "Envíos a todo el Perú",
 		PaymentMethods:    []api.PaymentMethod{api.PaymentMethodYape, api.PaymentMethodCash},

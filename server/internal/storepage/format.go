@@ -1,19 +1,13 @@
 package storepage
 
 import (
-	"slices"
 	"strings"
-	"unicode"
 
 	"github.com/nyaruka/phonenumbers"
 	"github.com/shopspring/decimal"
 	"golang.org/x/text/language"
 	"golang.org/x/text/message"
 )
-
-const maxInitialCount = 2
-
-var connectingWords = []string{"y", "e", "de", "del", "el", "la", "los", "las"}
 
 // amountPrinter groups thousands with commas, as Peru does, whatever the page's language.
 var amountPrinter = message.NewPrinter(language.English)
@@ -35,24 +29,6 @@ func formatPhoneNumber(e164Number string) string {
 		return e164Number
 	}
 	return phonenumbers.Format(number, phonenumbers.INTERNATIONAL)
-}
-
-// extractInitials returns the first letter or digit of the first two words that have one.
-// It skips connectingWords.
-func extractInitials(name string) string {
-	var initials []rune
-	for word := range strings.FieldsSeq(name) {
-		if slices.Contains(connectingWords, word) {
-			continue
-		}
-		for _, character := range word {
-			if unicode.IsLetter(character) || unicode.IsDigit(character) {
-				initials = append(initials, unicode.ToUpper(character))
-				break
-			}
-		}
-	}
-	return string(initials[:min(len(initials), maxInitialCount)])
 }
 
 // summarizeText returns text on one line, with at most maxLength characters.

@@ -18,18 +18,6 @@ func TestFormatPen(t *testing.T) {
 	}
 }
 
-func TestExtractInitials(t *testing.T) {
-	for name, expected := range map[string]string{
-		"Tecno Sur Importaciones": "TS",
-		"Moda y Hogar":            "MH",
-		"ñusta":                   "Ñ",
-		"✨ ¡Oferta 24!":           "O2",
-		"✨":                       "",
-	} {
-		assert.Equal(t, expected, extractInitials(name), name)
-	}
-}
-
 func TestSummarizeTextTruncatesByCharacter(t *testing.T) {
 	assert.Equal(t, "ñandú…", summarizeText("ñandú\n\nde peluche", 7))
 }

@@ -29,7 +29,7 @@ func newStoreView(locale locale, store storefront.Store) storeView {
 		Description:       store.Description,
 		URL:               locale.buildURL(path, nil),
 		LogoURL:           buildLogoPath(store, photo.SizeThumbnail),
-		Initials:          extractInitials(store.Name),
+		Initials:          storefront.ExtractInitials(store.Name),
 		ContactNumber:     formatPhoneNumber(store.ContactNumber),
 		ContactURL:        buildMessageURL(store.ContactNumber, fmt.Sprintf(locale.text.ContactMessageFormat, store.Name)),
 		PaymentMethods:    store.PaymentMethods,

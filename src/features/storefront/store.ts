@@ -26,16 +26,3 @@ export function toStoreInput(store: Store): StoreInput {
 export function formatStoreAddress({ url }: Store): string {
   return url.replace(/^https?:\/\//, '');
 }
-
-const CONNECTING_WORDS = ['y', 'e', 'de', 'del', 'el', 'la', 'los', 'las'];
-const LETTER_OR_DIGIT = /[0-9A-ZÀ-ÖØ-Þ]/;
-
-/** "TS" for "Tecno del Sur", as on the public page. Empty if name has no Latin letter or digit. */
-export function getInitials(name: string): string {
-  return name
-    .split(/\s+/)
-    .filter((word) => !CONNECTING_WORDS.includes(word))
-    .map((word) => LETTER_OR_DIGIT.exec(word.toUpperCase())?.[0] ?? '')
-    .join('')
-    .slice(0, 2);
-}

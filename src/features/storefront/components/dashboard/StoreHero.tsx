@@ -15,7 +15,7 @@ import { Touchable } from '../../../../components/Touchable';
 import { useFailureToast } from '../../../../components/useFailureToast';
 import { useServices } from '../../../../services/ServicesContext';
 import type { Store } from '../../../../services/StorefrontApi';
-import { formatStoreAddress, getInitials } from '../../store';
+import { formatStoreAddress } from '../../store';
 import { Thumbnail } from '../photos/Thumbnail';
 import { QrCodeButton } from './QrCodeButton';
 
@@ -23,7 +23,6 @@ const LOGO_SIZE = 46;
 
 function StoreLogo({ store }: { store: Store }) {
   if (store.logoPhotoId) return <Thumbnail size={LOGO_SIZE} photoId={store.logoPhotoId} />;
-  const initials = getInitials(store.name);
   return (
     <Box
       aria-hidden
@@ -34,9 +33,9 @@ function StoreLogo({ store }: { store: Store }) {
       borderRadius="field"
       backgroundColor="accent"
     >
-      {initials ? (
+      {store.initials ? (
         <Text variant="heading" color="onAccent" allowFontScaling={false}>
-          {initials}
+          {store.initials}
         </Text>
       ) : (
         <Icon icon={StoreIcon} color="onAccent" />
