@@ -512,6 +512,9 @@ components:
         published: { type: boolean }
         usernameLocked: { type: boolean }
         suspended: { type: boolean, description: The operator took the page down. }
+        supportEmail:
+          type: string
+          description: The operator's contact address. Present while the store is suspended, if the operator set one.
         url: { type: string, description: The address of the public page. }
     Price:
       type: string

@@ -28,6 +28,7 @@ const (
 	defaultHTTPAddress = "127.0.0.1:8080"
 	// A constant key keeps sessions valid across restarts.
 	defaultSecretKey           = "arribo-development-only-secret-key"
+	defaultSupportEmail        = "soporte@arribo.test"
 	persistentStorageDirectory = "dev/.data"
 )
 
@@ -80,6 +81,7 @@ func runServer(ctx context.Context, databaseURL, storageDirectory string) error 
 	environment["DATABASE_URL"] = databaseURL
 	environment["PUBLIC_BASE_URL"] = cmp.Or(environment["PUBLIC_BASE_URL"], "http://"+listener.Addr().String())
 	environment["SECRET_KEY"] = cmp.Or(environment["SECRET_KEY"], defaultSecretKey)
+	environment["SUPPORT_EMAIL"] = cmp.Or(environment["SUPPORT_EMAIL"], defaultSupportEmail)
 
 	standIns, err := standins.Start(environment, clock.System{}, storageDirectory)
 	if err != nil {

@@ -273,7 +273,7 @@ test('unavailable', async ({ app, page, seller, serverUrl, takeScreenshot }) => 
   await seller.getButton(seller.catalog.common.retry).waitFor();
   await takeScreenshot('load-failed');
 
-  const response = { json: { ...store, suspended: true } };
+  const response = { json: { ...store, suspended: true, supportEmail: 'soporte@arribo.test' } };
   await page.route(`${serverUrl}/store`, (route) => route.fulfill(response), { times: 1 });
   await seller.pressButton(seller.catalog.common.retry);
   await seller.getPublishToggle().waitFor();

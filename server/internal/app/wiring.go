@@ -55,6 +55,7 @@ func (a *App) wireDomains(cfg config.Config) (err error) {
 		Logger:         a.logger,
 		TrustedProxies: cfg.HTTP.TrustedProxies,
 		PublicBaseURL:  string(cfg.HTTP.PublicBaseURL),
+		SupportEmail:   cfg.Support.Email,
 		Database:       a.database.Pool,
 		Hub:            a.hub,
 		Rates:          a.Rates,

@@ -20,6 +20,7 @@ type Config struct {
 	SignIn   SignIn
 	SMTP     SMTP
 	S3       S3
+	Support  Support
 }
 
 // Load reads Config from environment and reports the missing or invalid variables together.
@@ -38,6 +39,7 @@ func Load(environment map[string]string) (Config, error) {
 		cfg.SignIn.validate(),
 		cfg.SMTP.validate(),
 		cfg.S3.validate(),
+		cfg.Support.validate(),
 	)
 }
 

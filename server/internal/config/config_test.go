@@ -41,6 +41,8 @@ func TestLoadNamesAnInvalidVariable(t *testing.T) {
 		{"DATABASE_MAX_CONNECTIONS", "ten"},
 		{"REDIS_URL", "127.0.0.1:6379"},
 		{"SUNAT_RATE_URL", "file:///rate.txt"},
+		{"SUPPORT_EMAIL", "soporte"},
+		{"SUPPORT_EMAIL", "Arribo <soporte@arribo.example>"},
 	} {
 		_, err := loadWithOverrides(t, map[string]string{testCase.variable: testCase.value})
 

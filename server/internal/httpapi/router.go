@@ -23,6 +23,7 @@ type Dependencies struct {
 	Logger         *slog.Logger
 	TrustedProxies []*net.IPNet
 	PublicBaseURL  string
+	SupportEmail   string
 	Database       Pinger
 	Hub            *realtime.Hub
 	Rates          *exchangerate.Service
@@ -61,7 +62,7 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 		rateHandler:     rateHandler{rates: dependencies.Rates},
 		shipmentHandler: shipmentHandler{shipments: dependencies.Shipments},
 		authHandler:     authHandler{auth: dependencies.Auth},
-		storeHandler:    storeHandler{stores: dependencies.Stores, publicBaseURL: dependencies.PublicBaseURL},
+		storeHandler:    storeHandler{stores: dependencies.Stores, publicBaseURL: dependencies.PublicBaseURL, supportEmail: dependencies.SupportEmail},
 		productHandler:  productHandler{stores: dependencies.Stores},
 		photoHandler:    photoHandler{photos: dependencies.Photos, publicBaseURL: dependencies.PublicBaseURL},
 	}, nil)

@@ -11,6 +11,7 @@ import (
 type storeHandler struct {
 	stores        *storefront.Service
 	publicBaseURL string
+	supportEmail  string
 }
 
 func (h storeHandler) GetUsernameAvailability(ctx context.Context, request api.GetUsernameAvailabilityRequestObject) (api.GetUsernameAvailabilityResponseObject, error) {
@@ -77,6 +78,9 @@ func (h storeHandler) convertStore(store storefront.Store) api.StoreJSONResponse
 	}
 	if store.ComplaintsBookURL != "" {
 		response.ComplaintsBookURL = &store.ComplaintsBookURL
+	}
+	if store.Suspended && h.supportEmail != "" {
+		response.SupportEmail = &h.supportEmail
 	}
 	if store.LogoPhotoID != nil {
 		response.LogoURI = new(h.publicBaseURL + photo.BuildPath(*store.LogoPhotoID, photo.SizeThumbnail))

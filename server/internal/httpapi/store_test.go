@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"arribo/server/api"
+	"arribo/server/internal/storefront"
 	"arribo/server/test/testserver"
 )
 
@@ -109,4 +110,27 @@ func TestDeleteStoreDeletesItsProducts(t *testing.T) {
 
 	assert.Zero(t, countTableRows(t, server, "stores"))
 	assert.Zero(t, countTableRows(t, server, "products"))
+}
+
+func TestStoreHasTheSupportEmailOnlyWhileSuspended(t *testing.T) {
+	const supportEmail = "soporte@arribo.example"
+	for name, testCase := range map[string]struct {
+		variableValue string
+		isSuspended   bool
+		expected      *string
+	}{
+		"suspended":                        {supportEmail, true, new(supportEmail)},
+		"not suspended":                    {supportEmail, false, nil},
+		"suspended, without SUPPORT_EMAIL": {"", true, nil},
+	} {
+		t.Run(name, func(t *testing.T) {
+			server := testserver.Start(t, testserver.WithVariable("SUPPORT_EMAIL", testCase.variableValue))
+			owner := server.SignIn(t, ownerEmail)
+			owner.SaveStore(t, testserver.NewStoreInput(ownerUsername))
+
+			require.NoError(t, storefront.NewService(server.DB, server.Clock).SetSuspended(t.Context(), ownerUsername, testCase.isSuspended))
+
+			assert.Equal(t, testCase.expected, owner.GetStore(t).SupportEmail)
+		})
+	}
 }

@@ -7,6 +7,7 @@ import type { Store } from '../../../../services/StorefrontApi';
 import { useAppDispatch } from '../../../../state/thunk';
 import { setStorePublished } from '../../pendingChangesSlice';
 import { ToggleCard } from '../ToggleCard';
+import { SuspensionBanner } from './SuspensionBanner';
 
 interface FailedChange {
   published: boolean;
@@ -36,9 +37,7 @@ export function PublishingCard({ store }: { store: Store }) {
 
   return (
     <>
-      {suspended && (
-        <Banner tone="negative" title={t('suspended.title')} message={t('suspended.message')} />
-      )}
+      {suspended && <SuspensionBanner store={store} />}
       <ToggleCard
         label={t('publishing.label')}
         description={getDescription()}
