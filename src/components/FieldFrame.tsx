@@ -6,7 +6,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { fonts, useTheme } from '../theme/theme';
 import { Box } from './Box';
-import { useFontScale } from './fontScale';
+import { useFontScale, useIsLargeText } from './fontScale';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -76,6 +76,7 @@ export const FieldFrame = memo(function FieldFrame({
 }: FieldFrameProps) {
   const { colors } = useTheme();
   const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   const inputHeight = isMultiline ? MULTILINE_MIN_HEIGHT : SINGLE_LINE_HEIGHT;
   const validBorderColor = isFocused ? 'primary' : 'border';
   const ringColor = error ? colors.negativeMuted : colors.primaryMuted;
@@ -91,9 +92,17 @@ export const FieldFrame = memo(function FieldFrame({
         borderRadius="field"
         borderColor={error ? 'negative' : validBorderColor}
         backgroundColor={isReadOnly ? 'surfaceMuted' : 'surface'}
-        style={isFocused && { boxShadow: `0 0 0 3px ${ringColor}` }}
+        style={[
+          isLargeText && styles.wrappingFrame,
+          isFocused && { boxShadow: `0 0 0 3px ${ringColor}` },
+        ]}
       >
-        <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.body}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onPress}
+          style={[styles.body, isLargeText && styles.wideBody]}
+        >
           <FieldLabel label={label} onExplain={onExplain} />
           <Box flexDirection="row" alignItems="center" gap="xs">
             {prefix !== undefined && <Text style={styles.prefix}>{prefix}</Text>}
@@ -118,6 +127,9 @@ export const FieldFrame = memo(function FieldFrame({
 
 const styles = StyleSheet.create({
   body: { flex: 1, minHeight: 54, justifyContent: 'center', paddingLeft: 12, paddingVertical: 7 },
+  // With large text, a wide accessory moves under the value, whose digits it would hide.
+  wrappingFrame: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: 8 },
+  wideBody: { minWidth: '70%' },
   // 24 pt, WCAG's minimum without hitSlop, in the space of its 14 pt icon.
   explainButton: {
     padding: 5,

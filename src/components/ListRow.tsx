@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { Tone } from '../theme/tones';
 import { Badge } from './Badge';
 import { Box } from './Box';
+import { useIsLargeText } from './fontScale';
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import { SplitRow } from './SplitRow';
@@ -35,6 +36,8 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const { runAction } = useExclusiveAction(() => onPress?.());
+  // Beside the icon, large text would break in the middle of a word.
+  const isLargeText = useIsLargeText();
   const content = (
     <Box
       flexDirection="row"
@@ -43,7 +46,7 @@ export function ListRow({
       minHeight={56}
       paddingVertical={subtitle ? 'm' : 's'}
     >
-      {icon && <IconTile icon={icon} tone={tone} size={36} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} size={36} />}
       <SplitRow flex={1}>
         <Box flexShrink={1}>
           <Text variant={subtitle ? 'bodyStrong' : undefined}>{title}</Text>

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 
 import { Box } from './Box';
+import { useIsLargeText } from './fontScale';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,6 +23,7 @@ export function OptionRow({
   role = 'radio',
   isDisabled,
 }: OptionRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role={role}
@@ -34,9 +36,9 @@ export function OptionRow({
       <Box
         flexDirection="row"
         alignItems="center"
-        gap="m"
+        gap={isLargeText ? 's' : 'm'}
         minHeight={52}
-        paddingHorizontal="l"
+        paddingHorizontal={isLargeText ? 's' : 'l'}
         paddingVertical="m"
         borderWidth={1}
         borderRadius="field"

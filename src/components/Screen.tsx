@@ -7,14 +7,12 @@ import {
 
 import { useTheme, type ColorName } from '../theme/theme';
 import { Box } from './Box';
-import { MaxFontScaleContext } from './fontScale';
+import { MAX_FOOTER_FONT_SCALE, MaxFontScaleContext } from './fontScale';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
 /** Keeps a focused field's border and its error message above the keyboard. */
 const FOCUSED_FIELD_MARGIN = 56;
-/** Leaves room for a field between the header and the footer while the keyboard is open. */
-const MAX_FOOTER_FONT_SCALE = 1.4;
 
 export type ScreenScrollHandle = KeyboardAwareScrollViewRef;
 

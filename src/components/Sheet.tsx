@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/theme';
 import { Box } from './Box';
+import { MAX_FOOTER_FONT_SCALE, MAX_TITLE_FONT_SCALE, MaxFontScaleContext } from './fontScale';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -87,7 +88,13 @@ export function Sheet({
             paddingTop="m"
             paddingBottom="xs"
           >
-            <Text variant="amount" role="heading" flex={1} paddingVertical="s">
+            <Text
+              variant="amount"
+              role="heading"
+              flex={1}
+              paddingVertical="s"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
               {title}
             </Text>
             <IconButton icon={X} color="textMuted" label={t('close')} onPress={onClose} />
@@ -101,7 +108,11 @@ export function Sheet({
               {children}
             </ScrollView>
           )}
-          {footer && <Box style={lastSectionStyle}>{footer}</Box>}
+          {footer && (
+            <Box style={lastSectionStyle}>
+              <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>{footer}</MaxFontScaleContext>
+            </Box>
+          )}
         </Box>
       </KeyboardAvoidingView>
     </Modal>

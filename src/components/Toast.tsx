@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/theme';
+import { MaxFontScaleContext } from './fontScale';
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
@@ -14,6 +15,8 @@ const MIN_DURATION_WITH_ACTION_MS = 8000;
 const DURATION_PER_CHARACTER_MS = 60;
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 88;
+/** A toast does not scroll, and its longest message must fit the shortest screen. */
+const MAX_FONT_SCALE = 1.4;
 
 export interface Toast {
   message: string;
@@ -91,7 +94,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ShowToastContext value={setToast}>
       {children}
-      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      </MaxFontScaleContext>
     </ShowToastContext>
   );
 }

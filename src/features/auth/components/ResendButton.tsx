@@ -26,7 +26,7 @@ export function ResendButton({ delaySeconds, onResend }: ResendButtonProps) {
     return <TextButton icon={RefreshCw} label={t('code.resend')} onPress={runAction} />;
   }
   return (
-    <NumericText variant="caption">
+    <NumericText variant="caption" flexShrink={1}>
       {isRunning
         ? t('code.resending')
         : t('code.resendIn', { time: formatCountdown(remainingSeconds) })}

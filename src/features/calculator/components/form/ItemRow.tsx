@@ -47,12 +47,13 @@ export const ItemRow = memo(function ItemRow({ item, currency, index, onExpand }
           <SplitRow rowGap="none">
             <NumericText
               variant="caption"
+              flexShrink={1}
               color={!validInput && isFilledItem(item) ? 'negative' : 'textMuted'}
             >
               {detail}
             </NumericText>
             {validInput?.salePricePen !== undefined && (
-              <NumericText variant="caption">
+              <NumericText variant="caption" flexShrink={1}>
                 {t('items.salePrice', { price: formatPen(validInput.salePricePen) })}
               </NumericText>
             )}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Box } from '../../../../components/Box';
+import { useIsLargeText } from '../../../../components/fontScale';
 import { Icon } from '../../../../components/Icon';
 import { SplitRow } from '../../../../components/SplitRow';
 
@@ -18,12 +19,15 @@ interface ProductRowLayoutProps {
 
 export function ProductRowLayout({ photo, summary, stepper, toggle }: ProductRowLayoutProps) {
   const { width, fontScale } = useWindowDimensions();
+  // Beside the photo, large text would break in the middle of a word or a price.
+  const isLargeText = useIsLargeText();
 
   if (width < MIN_INLINE_TOGGLE_WIDTH * fontScale) {
     return (
       <Box gap="xs" paddingTop="l" paddingBottom="s">
+        {isLargeText && photo}
         <Box flexDirection="row" gap="m">
-          {photo}
+          {!isLargeText && photo}
           {summary}
         </Box>
         <SplitRow columnGap="s">

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../../../components/Badge';
 import { Card } from '../../../../components/Card';
+import { useIsLargeText } from '../../../../components/fontScale';
 import { FormTextField } from '../../../../components/FormTextField';
 import { CardHeading } from '../../../../components/Heading';
 import { SplitRow } from '../../../../components/SplitRow';
@@ -21,6 +22,7 @@ function MarginSummary({ control }: { control: ProductFormControl }) {
   const { t } = useTranslation('storefront');
   const [priceText, costText] = useWatch({ control, name: ['pricePen', 'unitCostPen'] });
   const margin = useProductMargin(parsePenAmount(priceText), parsePenAmount(costText));
+  const isLargeText = useIsLargeText();
   if (!margin) return null;
 
   const hasLoss = isLoss(margin.amountPen);
@@ -32,14 +34,14 @@ function MarginSummary({ control }: { control: ProductFormControl }) {
         value={formatPen(margin.amountPen)}
         valueColor={foreground}
         valueVariant="amount"
-        columnStyle={styles.amountColumn}
+        columnStyle={isLargeText ? styles.fullWidth : styles.amountColumn}
       />
       <Stat
         label={t('cost.margin')}
         value={formatPercent(margin.percent)}
         valueColor={foreground}
         valueVariant="amount"
-        columnStyle={styles.percentColumn}
+        columnStyle={isLargeText ? styles.fullWidth : styles.percentColumn}
       />
     </SplitRow>
   );
@@ -82,4 +84,5 @@ export function CostCard({ control, onSelectQuoteItem, onStartCalculation }: Cos
 const styles = StyleSheet.create({
   amountColumn: { flex: 3 },
   percentColumn: { flex: 2 },
+  fullWidth: { width: '100%' },
 });

@@ -26,6 +26,8 @@ import { PublishNowCard } from './PublishNowCard';
 import { UsernameField } from './UsernameField';
 
 const TEXT_FIELD_NAMES = ['name', 'username', 'contactNumber', 'complaintsBookUrl'] as const;
+/** Above this scale, the last digits of a Peruvian number are out of view at 320 pt. */
+const MAX_CONTACT_NUMBER_FONT_SCALE = 1.6;
 
 /** Returns the server's errors that belong beside a text field. */
 function listFieldErrors(error: unknown) {
@@ -100,6 +102,7 @@ export function StoreForm({ store }: { store?: Store }) {
           label={t('form.contactNumber')}
           hint={t('form.contactNumberHint')}
           formatText={formatContactNumber}
+          maxFontSizeMultiplier={MAX_CONTACT_NUMBER_FONT_SCALE}
           inputMode="tel"
           autoComplete="tel"
           returnKeyType="done"
