@@ -8,7 +8,6 @@ import {
   holdNextResponse,
   renderStore,
   renderStoreTab,
-  STORE_INPUT,
   WATCH,
 } from '../../steps/store';
 import { advanceTimers } from '../../steps/timers';
