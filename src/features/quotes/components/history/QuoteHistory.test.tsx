@@ -80,6 +80,16 @@ it('filters by supplier', async () => {
   await expectRowNames(['Reloj', 'Air freight']);
 });
 
+it('offers no supplier search when no quote has a supplier', async () => {
+  await renderWithQuotes([buildOffer('')]);
+  await openHistory();
+
+  await pressButton('Supplier');
+
+  await screen.findByText('No suppliers yet');
+  expect(screen.queryByLabelText('Search supplier')).toBeNull();
+});
+
 it('searches without regard to case and accents', async () => {
   await renderHistory();
 

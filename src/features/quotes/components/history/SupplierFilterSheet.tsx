@@ -22,9 +22,12 @@ function SupplierList({ onSelect }: SupplierListProps) {
   const [search, setSearch] = useState('');
   const query = useListSavedNamesInfiniteQuery({ field: 'supplier', search });
   const suppliers = useMemo(() => query.data?.pages.flat() ?? [], [query.data]);
+  const hasNoSuppliers = search === '' && query.currentData?.pages[0]?.length === 0;
   return (
     <>
-      <SearchField label={t('history.searchSupplier')} value={search} onChangeText={setSearch} />
+      {!hasNoSuppliers && (
+        <SearchField label={t('history.searchSupplier')} value={search} onChangeText={setSearch} />
+      )}
       <PagedList
         query={query}
         items={suppliers}
