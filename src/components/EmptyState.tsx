@@ -9,13 +9,14 @@ import type { LabeledAction } from './useExclusiveAction';
 
 /** In a shorter window, the action of the regular layout lies under a toast or out of view. */
 const MIN_REGULAR_WINDOW_HEIGHT = 740;
+/** Filters above the state take the illustration's space in a shorter window. */
+const MIN_WINDOW_HEIGHT_WITH_FILTERS = 820;
 const COMPACT_ILLUSTRATION_SCALE = 2 / 3;
 
 interface EmptyStateProps extends IllustrationProps {
   title: string;
   message: string;
   action?: LabeledAction;
-  /** Filters above the state leave no room for its illustration in a short window. */
   isBelowFilters?: boolean;
 }
 
@@ -26,7 +27,9 @@ export function EmptyState({
   isBelowFilters = false,
   ...illustrationProps
 }: EmptyStateProps) {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const { height } = useWindowDimensions();
+  const isCompact = height < MIN_REGULAR_WINDOW_HEIGHT;
+  const hasIllustration = !isBelowFilters || height >= MIN_WINDOW_HEIGHT_WITH_FILTERS;
   return (
     <Box
       flexGrow={1}
@@ -37,7 +40,7 @@ export function EmptyState({
       paddingHorizontal="s"
       style={isCompact && action && styles.toastClearance}
     >
-      {!(isCompact && isBelowFilters) && (
+      {hasIllustration && (
         <Illustration {...illustrationProps} scale={isCompact ? COMPACT_ILLUSTRATION_SCALE : 1} />
       )}
       <Box gap="s" alignSelf="stretch">

@@ -57,6 +57,7 @@ function ToastView({
       <SplitRow
         role="status"
         minHeight={48}
+        alignContent="center"
         paddingHorizontal="l"
         paddingVertical="m"
         borderRadius="field"

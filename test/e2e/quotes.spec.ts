@@ -1,3 +1,4 @@
+import { SCREEN_SIZES } from '../../dev/preview/frame/screenSizes';
 import { CalculatorScreen, THREE_PRODUCTS } from '../browser/CalculatorScreen';
 import { expectAccessible } from '../browser/expectAccessible';
 import { expect, test } from '../browser/fixtures';
@@ -70,22 +71,28 @@ test('a swipe deletes a quote, and Undo restores it', async ({ app, page }) => {
   await expect(screens.getButton(PRODUCT_NAME)).toBeVisible();
 });
 
-test('the Undo toast does not cover the empty history’s action at 320 pt', async ({
-  app,
-  page,
-}) => {
-  const screens = new QuoteScreens(page);
-  await page.setViewportSize({ width: 320, height: 640 });
-  await app.open({ databasePath: await createQuoteDatabase([buildQuote()]) });
-  await screens.press('Quote history');
+for (const { width, height } of SCREEN_SIZES.filter((size) => size.width < 390)) {
+  for (const { action, quotes } of [
+    { action: 'Start a calculation', quotes: [buildQuote()] },
+    { action: 'Clear filters', quotes: [buildQuote(), buildOffer('', { productName: 'Mochila' })] },
+  ]) {
+    test(`the Undo toast does not cover "${action}" at ${width} pt`, async ({ app, page }) => {
+      const screens = new QuoteScreens(page);
+      await page.setViewportSize({ width, height });
+      await app.open({ databasePath: await createQuoteDatabase(quotes) });
+      await screens.press('Quote history');
+      await screens.getSearchField().fill(PRODUCT_NAME);
+      await screens.getButton('Mochila').waitFor({ state: 'hidden' });
 
-  await screens.swipeLeft(PRODUCT_NAME);
-  await screens.pressRevealedDelete(PRODUCT_NAME);
+      await screens.swipeLeft(PRODUCT_NAME);
+      await screens.pressRevealedDelete(PRODUCT_NAME);
 
-  const actionBox = await screens.getButton('Start a calculation').boundingBox();
-  const toastBox = await page.getByRole('status').boundingBox();
-  expect(actionBox.y + actionBox.height).toBeLessThan(toastBox.y);
-});
+      const actionBox = await screens.getButton(action).boundingBox();
+      const toastBox = await page.getByRole('status').boundingBox();
+      expect(actionBox.y + actionBox.height).toBeLessThan(toastBox.y);
+    });
+  }
+}
 
 test('a swipe closes the row that was open', async ({ app, page }) => {
   const screens = new QuoteScreens(page);

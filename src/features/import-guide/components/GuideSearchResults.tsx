@@ -25,6 +25,7 @@ export function GuideSearchResults({ query, onSelectCategory }: GuideSearchResul
     return (
       <EmptyState
         icons={[Package, SearchX]}
+        isBelowFilters
         title={t('noMatch.title')}
         message={t('noMatch.message')}
       />
