@@ -159,6 +159,35 @@ test('makes one product when the response to a create is lost', async ({
   expect(await api.listProducts()).toMatchObject([{ name: 'Mochila urbana' }]);
 });
 
+test('makes one product when a draft is saved again after a lost response and a restart', async ({
+  app,
+  page,
+  seller,
+  serverUrl,
+}) => {
+  const { api, session } = await createSeller(serverUrl);
+  // The session's prepared database would not survive the restart.
+  await app.open({ token: session.token });
+  await seller.getTab().click();
+  await seller.pressButton('Add product');
+  await seller.getField('Name').fill('Mochila');
+  await page.route(`${serverUrl}/products`, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await seller.pressButton('Add to my store');
+  await page.getByRole('alert').waitFor();
+  await app.restart();
+  await seller.getTab().click();
+  await seller.pressButton('Add');
+  await expect(seller.getField('Name')).toHaveValue('Mochila');
+
+  await seller.getField('Name').fill('Mochila urbana');
+  await seller.pressButton('Add to my store');
+
+  await expect(seller.getPublishToggle()).toBeVisible();
+  expect(await api.listProducts()).toMatchObject([{ name: 'Mochila urbana' }]);
+});
+
 test('keeps the text and the photo through an expired session', async ({
   app,
   seller,

@@ -170,6 +170,33 @@ test('long names and large amounts', async ({
   await takeScreenshot('long-change-failed', { fullPage: false });
 });
 
+test('restored draft after a lost response', async ({
+  app,
+  page,
+  seller,
+  text,
+  serverUrl,
+  takeScreenshot,
+}) => {
+  const { session } = await createSeller(serverUrl);
+  // The session's prepared database would not survive the restart.
+  await app.open({ token: session.token });
+  await seller.getTab().click();
+  await seller.pressButton(text.products.addFirst);
+  await seller.getField(text.editor.name).fill('Mochila urbana');
+  await page.route(`${serverUrl}/products`, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await seller.pressButton(text.editor.add);
+  await page.getByRole('alert').waitFor();
+
+  await app.restart();
+  await seller.getTab().click();
+  await seller.pressButton(text.products.add);
+  await page.getByText(text.draft.restoredAfterSubmit).waitFor();
+  await takeScreenshot('editor-restored-submitted', { fullPage: false });
+});
+
 test('restored draft of a deleted product', async ({
   app,
   page,

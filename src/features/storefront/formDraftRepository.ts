@@ -8,6 +8,8 @@ const formDraftSchema = z.object({
   values: z.record(z.union([z.string(), z.boolean(), z.array(z.string())])),
   /** Absent unless the photos were edited. `expiresAt` is in milliseconds since the epoch. */
   photos: z.object({ ids: z.array(z.string()), expiresAt: z.number() }).optional(),
+  /** Present once the form has tried to create its product, which the server may therefore hold. */
+  idempotencyKey: z.string().optional(),
 });
 
 export type FormDraft = z.infer<typeof formDraftSchema>;
@@ -16,8 +18,8 @@ type FormDraftId = Pick<FormDraftRow, 'email' | 'key'>;
 
 export const EMPTY_DRAFT: FormDraft = { values: {} };
 
-export function isDraftEmpty({ values, photos }: FormDraft): boolean {
-  return Object.keys(values).length === 0 && !photos;
+export function isDraftEmpty({ values, photos, idempotencyKey }: FormDraft): boolean {
+  return Object.keys(values).length === 0 && !photos && !idempotencyKey;
 }
 
 /** Leaves out expired photos. Returns EMPTY_DRAFT for a missing or invalid row. */
@@ -29,7 +31,8 @@ export async function readFormDraft(db: Db, id: FormDraftId, now: Date): Promise
     .executeTakeFirst();
   const draft = row && formDraftSchema.safeParse(JSON.parse(row.content)).data;
   if (!draft) return EMPTY_DRAFT;
-  return draft.photos && draft.photos.expiresAt > now.getTime() ? draft : { values: draft.values };
+  const { photos, ...draftWithoutPhotos } = draft;
+  return photos && photos.expiresAt > now.getTime() ? draft : draftWithoutPhotos;
 }
 
 /** An empty draft deletes the row. */

@@ -8,13 +8,20 @@ import { deleteFormDrafts } from '../auth/accountRepository';
 import type { ProductFields } from './product';
 import { deleteProductCosts, saveProductCost } from './productCostRepository';
 
-export interface ProductSubmission {
-  /** Absent for a new product. */
-  productId?: string;
+interface NewProductTarget {
+  productId?: undefined;
+  /** The same for every attempt of one draft. */
+  idempotencyKey: string;
+}
+
+interface StoredProductTarget {
+  productId: string;
   /** Values that the server is known to hold. An update omits them, to keep another phone's edits. */
   storedFields?: ProductFields;
-  /** The same for every attempt of one editor. */
-  idempotencyKey: string;
+}
+
+export interface ProductSubmission {
+  target: NewProductTarget | StoredProductTarget;
   fields: ProductFields;
   unitCostPen: string | null;
 }
@@ -46,11 +53,15 @@ async function createProduct(
 /** Sends `fields` to the server, and keeps unitCostPen on the device. */
 export async function saveProduct(
   { services: { storefrontApi, clock }, db }: AppContext,
-  { productId, storedFields, idempotencyKey, fields, unitCostPen }: ProductSubmission,
+  { target, fields, unitCostPen }: ProductSubmission,
 ): Promise<Product> {
-  const product = productId
-    ? await storefrontApi.updateProduct(productId, getChanges(fields, storedFields))
-    : await createProduct(storefrontApi, fields, idempotencyKey);
+  const product =
+    target.productId === undefined
+      ? await createProduct(storefrontApi, fields, target.idempotencyKey)
+      : await storefrontApi.updateProduct(
+          target.productId,
+          getChanges(fields, target.storedFields),
+        );
 
   const { id } = product;
   if (unitCostPen === null) await deleteProductCosts(db, [id]);

@@ -1,7 +1,8 @@
 import isEqual from 'fast-deep-equal';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 
 import { useToast } from '../../components/Toast';
 import { useServices } from '../../services/ServicesContext';
@@ -37,20 +38,34 @@ export function useFormDraft<Values extends FieldValues>({
   const [initialValues] = useState(() => getValues());
   const [openedAt] = useState(() => clock.now().getTime());
   const [restoredDraft, setRestoredDraft] = useState(EMPTY_DRAFT);
+  const idempotencyKeyRef = useRef<string>(undefined);
 
   function buildDraft(): FormDraft {
     const values = Object.fromEntries(
       Object.entries(getValues()).filter(([name, value]) => !isEqual(value, initialValues[name])),
     );
-    if (isEqual(photoList.storedIds, photoList.initialIds)) return { values };
-    const expiresAt = restoredDraft.photos?.expiresAt ?? openedAt + DRAFT_PHOTO_TTL_MS;
-    return { values, photos: { ids: photoList.storedIds, expiresAt } };
+    const draft: FormDraft = { values };
+    if (!isEqual(photoList.storedIds, photoList.initialIds)) {
+      const expiresAt = restoredDraft.photos?.expiresAt ?? openedAt + DRAFT_PHOTO_TTL_MS;
+      draft.photos = { ids: photoList.storedIds, expiresAt };
+    }
+    if (idempotencyKeyRef.current) draft.idempotencyKey = idempotencyKeyRef.current;
+    return draft;
   }
 
   function applyDraft(draft: FormDraft): void {
     reset({ ...initialValues, ...draft.values, ...lockedValues }, { keepDefaultValues: true });
     photoList.resetPhotos(draft.photos?.ids);
+    idempotencyKeyRef.current = draft.idempotencyKey;
     setRestoredDraft(draft);
+  }
+
+  /** Stores the draft with its key, so that a retry after a restart sends the same one. */
+  async function persistIdempotencyKey(): Promise<string> {
+    const idempotencyKey = idempotencyKeyRef.current ?? createUuid();
+    idempotencyKeyRef.current = idempotencyKey;
+    await writeDraft(buildDraft());
+    return idempotencyKey;
   }
 
   function discardDraft(): void {
@@ -63,7 +78,7 @@ export function useFormDraft<Values extends FieldValues>({
         onPress: () => {
           applyDraft(draft);
           // The toast can outlive the form.
-          writeDraft(draft);
+          void writeDraft(draft);
         },
       },
     });
@@ -74,7 +89,7 @@ export function useFormDraft<Values extends FieldValues>({
       if (!isDraftEmpty(draft)) applyDraft(draft);
     });
   });
-  const flushDraft = useEffectEvent(() => writeDraft(buildDraft()));
+  const flushDraft = useEffectEvent(() => void writeDraft(buildDraft()));
 
   useEffect(() => restoreDraft(), []);
 
@@ -99,5 +114,11 @@ export function useFormDraft<Values extends FieldValues>({
     };
   }, [appLifecycle, subscribe]);
 
-  return { isRestored: !isDraftEmpty(restoredDraft), discardDraft, closeDraft };
+  return {
+    isRestored: !isDraftEmpty(restoredDraft),
+    wasSubmitted: restoredDraft.idempotencyKey !== undefined,
+    persistIdempotencyKey,
+    discardDraft,
+    closeDraft,
+  };
 }

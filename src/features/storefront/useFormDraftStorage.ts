@@ -27,11 +27,12 @@ export function useFormDraftStorage(key: string) {
     return storedDraftRef.current;
   }
 
-  function writeDraft(draft: FormDraft): void {
+  /** Never rejects: a failure is shown once, in a toast. */
+  async function writeDraft(draft: FormDraft): Promise<void> {
     const previousDraft = storedDraftRef.current;
     if (isClosedRef.current || isEqual(draft, previousDraft)) return;
     storedDraftRef.current = draft;
-    dispatch((_dispatch, _getState, { db }) => writeFormDraft(db, id, draft)).catch(() => {
+    await dispatch((_dispatch, _getState, { db }) => writeFormDraft(db, id, draft)).catch(() => {
       storedDraftRef.current = previousDraft;
       if (!hasReportedFailureRef.current) showToast({ message: t('draft.writeFailed') });
       hasReportedFailureRef.current = true;
@@ -40,7 +41,7 @@ export function useFormDraftStorage(key: string) {
 
   /** Deletes the draft and ignores later writes, which the form makes as it unmounts. */
   function closeDraft(): void {
-    writeDraft(EMPTY_DRAFT);
+    void writeDraft(EMPTY_DRAFT);
     isClosedRef.current = true;
   }
 

@@ -15,6 +15,8 @@ export const storefront: Catalog<typeof source> = {
   },
   draft: {
     restored: 'We recovered what you left unsaved.',
+    restoredAfterSubmit:
+      'This product may already be in your store. Saving updates it and makes no copy. To add a different one, discard this draft.',
     discard: 'Discard',
     discarded: 'Changes discarded',
   },

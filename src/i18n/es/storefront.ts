@@ -12,6 +12,8 @@ export const storefront = {
   },
   draft: {
     restored: 'Recuperamos lo que dejaste sin guardar.',
+    restoredAfterSubmit:
+      'Puede que este producto ya esté en tu tienda. Al guardar se actualiza, sin duplicarse. Para agregar otro, descarta este borrador.',
     discard: 'Descartar',
     discarded: 'Cambios descartados',
   },

@@ -5,6 +5,7 @@ import { buildQuote } from '../../builders/quote';
 import { buildItem, buildQuoteInput } from '../../builders/quoteInput';
 import { createFakeServices } from '../../createFakeServices';
 import { createTestDatabase } from '../../createTestDatabase';
+import { createApiError } from '../../fakes/createApiError';
 import { renderApp } from '../../renderApp';
 import { EXEMPT_ORDER, fillFields } from '../../steps/calculator';
 import { openTab, pressButton, typeInField } from '../../steps/controls';
@@ -19,8 +20,8 @@ import {
 
 async function renderWithQuote(services, quote = buildQuote()) {
   await saveQuotes(await createTestDatabase(services.database), [quote]);
-  await renderApp(services);
-  return { api: services.storefrontApi, quote };
+  const { restartApp } = await renderApp(services);
+  return { api: services.storefrontApi, quote, restartApp };
 }
 
 async function sellQuoteItem() {
@@ -60,6 +61,24 @@ it('returns to the quote and marks the item as listed', async () => {
 
   expect(await screen.findByText('Already in your store')).toBeOnTheScreen();
   expect(await api.listProducts()).toMatchObject([{ sourceQuoteId: quote.id }]);
+});
+
+it('repeats the idempotency key of an unedited item after a restart', async () => {
+  const { api, restartApp } = await renderWithQuote(await createSellerServices({ products: [] }));
+  const createProduct = jest
+    .spyOn(api, 'createProduct')
+    .mockRejectedValue(createApiError('timeout'));
+  await sellQuoteItem();
+  await pressButton('Add to my store');
+  await screen.findByText(/^The server took too long/);
+  await restartApp();
+  await sellQuoteItem();
+
+  await pressButton('Add to my store');
+
+  await screen.findByText(/^The server took too long/);
+  const [[, firstKey], [, secondKey]] = createProduct.mock.calls;
+  expect(secondKey).toBe(firstKey);
 });
 
 it('takes only the cost from the source quote of an existing product', async () => {

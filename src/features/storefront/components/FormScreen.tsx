@@ -78,7 +78,7 @@ export function FormScreen({
             <Banner
               tone="info"
               icon={History}
-              message={t('draft.restored')}
+              message={t(draft.wasSubmitted ? 'draft.restoredAfterSubmit' : 'draft.restored')}
               action={{ label: t('draft.discard'), onPress: draft.discardDraft }}
             />
           )}

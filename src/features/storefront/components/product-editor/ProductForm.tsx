@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 
 import { Card } from '../../../../components/Card';
 import { createFormResolver } from '../../../../components/createFormResolver';
@@ -51,7 +50,6 @@ export function ProductForm({
   const { t } = useTranslation('storefront');
   const showToast = useToast();
   const photoList = usePhotoList(product?.photos ?? []);
-  const [idempotencyKey] = useState(() => createUuid());
   const [prefilledValues, setPrefilledValues] = useState<QuoteItemValues>(initialValues);
   const [saveProduct, saving] = useSaveProductMutation();
   const [deleteProduct, deletion] = useDeleteProductMutation();
@@ -73,14 +71,12 @@ export function ProductForm({
 
   async function submitProduct({ unitCostPen, ...values }: ProductFormOutput): Promise<void> {
     const fields = { ...values, photos: photoList.storedIds };
-    const { error } = await saveProduct({
-      productId: storedProduct?.id,
-      // The server may have applied an attempt that failed.
-      storedFields: saving.isError ? undefined : storedProduct,
-      idempotencyKey,
-      fields,
-      unitCostPen,
-    });
+    // The server may have applied an attempt that failed.
+    const storedFields = saving.isError ? undefined : storedProduct;
+    const target = storedProduct
+      ? { productId: storedProduct.id, storedFields }
+      : { idempotencyKey: await draft.persistIdempotencyKey() };
+    const { error } = await saveProduct({ target, fields, unitCostPen });
     if (error) return;
     draft.closeDraft();
     const visibleMessage = t(storedProduct ? 'editor.saved' : 'editor.added');
@@ -105,7 +101,7 @@ export function ProductForm({
       onSubmit={handleSubmit(submitProduct)}
       isSaving={saving.isLoading}
       // The warning replaces the error of an update to the deleted product.
-      saveError={saving.originalArgs?.productId === storedProduct?.id && saving.error}
+      saveError={saving.originalArgs?.target.productId === storedProduct?.id && saving.error}
       warning={isDeletedElsewhere ? t('editor.deletedElsewhere') : undefined}
       photoList={photoList}
       draft={draft}
