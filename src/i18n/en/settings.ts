@@ -53,7 +53,7 @@ export const settings: Catalog<typeof source> = {
     price: { title: 'Free', body: 'No ads, no payments and no analytics.' },
     credits: {
       title: 'Sources and credits',
-      body: 'Exchange rate by SUNAT. Tracking by Deutsche Post DHL Group. Inter typeface (SIL OFL licence) and Lucide icons (ISC licence).',
+      body: 'Exchange rate by SUNAT. Tracking by Deutsche Post DHL Group. Inter typeface (SIL OFL license) and Lucide icons (ISC license).',
     },
   },
 };
