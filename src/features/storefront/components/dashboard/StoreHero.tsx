@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Box } from '../../../../components/Box';
 import { Button } from '../../../../components/Button';
+import { MAX_TITLE_FONT_SCALE, useIsLargeText } from '../../../../components/fontScale';
 import { HeroCard } from '../../../../components/HeroCard';
 import { Icon } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
@@ -50,6 +51,8 @@ export function StoreHero({ store }: { store: Store }) {
   const { clipboard, device, share } = useServices();
   const showToast = useToast();
   const showFailure = useFailureToast();
+  // Beside the logo, large text would break in the middle of a word.
+  const isLargeText = useIsLargeText();
   const { name, url } = store;
 
   function copyAddress(): void {
@@ -59,6 +62,7 @@ export function StoreHero({ store }: { store: Store }) {
 
   return (
     <HeroCard>
+      {isLargeText && <StoreLogo store={store} />}
       <Touchable
         role="link"
         label={null}
@@ -66,9 +70,14 @@ export function StoreHero({ store }: { store: Store }) {
         onPress={() => void device.openUrl(url).catch(showFailure)}
       >
         <Box flexDirection="row" alignItems="center" gap="m">
-          <StoreLogo store={store} />
+          {!isLargeText && <StoreLogo store={store} />}
           <Box flex={1}>
-            <Text variant="heading" color="onHero" numberOfLines={2}>
+            <Text
+              variant="heading"
+              color="onHero"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
               {name}
             </Text>
             <Text variant="caption" color="onHeroMuted">
