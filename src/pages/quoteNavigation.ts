@@ -4,7 +4,11 @@ import type { CategoryId } from '../features/import-guide/categories';
 import type { QuoteEditorProps } from '../features/quotes/components/editor/QuoteEditor';
 import type { RouteParamList } from './routes';
 
-type Navigation = Pick<NativeStackNavigationProp<RouteParamList>, 'navigate' | 'push' | 'replace'>;
+type Navigation = Pick<
+  NativeStackNavigationProp<RouteParamList>,
+  'goBack' | 'navigate' | 'push' | 'replace'
+>;
+type NewQuoteHandlers = Pick<QuoteEditorProps, 'onOpenGuide' | 'onSaved' | 'onScenarioCreated'>;
 
 export function openGuide(navigation: Navigation, categoryId?: CategoryId): void {
   if (categoryId) navigation.navigate('GuideCategory', { categoryId });
@@ -17,9 +21,7 @@ export function openCalculatorFromPicker(navigation: Navigation): void {
 }
 
 /** Once a new quote is saved, its own page replaces the one in which it was typed. */
-export function createNewQuoteHandlers(
-  navigation: Navigation,
-): Pick<QuoteEditorProps, 'onOpenGuide' | 'onSaved' | 'onScenarioCreated'> {
+export function createNewQuoteHandlers(navigation: Navigation): NewQuoteHandlers {
   return {
     onOpenGuide: (categoryId) => openGuide(navigation, categoryId),
     onSaved: (quoteId) => navigation.replace('Quote', { quoteId }),
@@ -27,5 +29,14 @@ export function createNewQuoteHandlers(
       navigation.replace('Quote', { quoteId: baseQuoteId });
       navigation.push('Quote', { quoteId: scenarioId });
     },
+  };
+}
+
+/** Leaves no base quote's page between the calculator and the page that opened it from a picker. */
+export function createPickerQuoteHandlers(navigation: Navigation): NewQuoteHandlers {
+  return {
+    ...createNewQuoteHandlers(navigation),
+    onSaved: () => navigation.goBack(),
+    onScenarioCreated: ({ scenarioId }) => navigation.replace('Quote', { quoteId: scenarioId }),
   };
 }

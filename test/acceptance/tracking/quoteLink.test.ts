@@ -54,6 +54,21 @@ it('links a quote that was calculated from the empty picker', async () => {
   expect(await screen.findByText('Linked quote')).toBeOnTheScreen();
 });
 
+it('returns to the shipment from a scenario that was created from the empty picker', async () => {
+  await renderTrackTab(await createServicesWithShipment());
+  await openShipment();
+  await pressButton(/^Link a quote/);
+  await pressButton('Start a calculation');
+  await fillFields(EXEMPT_ORDER);
+  await pressButton('Duplicate as scenario');
+  await pressButton('Create scenario');
+  await screen.findByRole('button', { name: 'Rename' });
+
+  await goBack();
+
+  expect(await screen.findByRole('button', { name: /^Link a quote/ })).toBeOnTheScreen();
+});
+
 it('removes the link', async () => {
   await renderLinkedShipment(buildExemptInput());
 
