@@ -2,6 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { useIsLargeText } from '../../../components/fontScale';
 import { SplitRow } from '../../../components/SplitRow';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
@@ -20,9 +21,11 @@ export function RefreshStatus({ lastCheckedAt, now, isRefreshing, onRefresh }: R
   const { t } = useTranslation(['tracking', 'common']);
   const { colors } = useTheme();
   const { formatAge } = useDateFormat();
+  // Beside the button, large text would break in the middle of a word.
+  const isLargeText = useIsLargeText();
   return (
-    <SplitRow flexWrap="nowrap" minHeight={24}>
-      <Text variant="caption" flex={1}>
+    <SplitRow minHeight={24}>
+      <Text variant="caption" flex={1} minWidth={isLargeText ? '100%' : undefined}>
         {t('refresh.lastChecked', { age: formatAge(lastCheckedAt, now) })}
       </Text>
       {isRefreshing ? (

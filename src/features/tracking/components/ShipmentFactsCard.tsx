@@ -42,7 +42,7 @@ export function ShipmentFactsCard({ shipment }: { shipment: Shipment }) {
       </Box>
       {service !== null && <Stat label={t('detail.service')} value={service} />}
       {(weightKg !== null || pieces !== null) && (
-        <Box flexDirection="row" gap="xxl">
+        <Box flexDirection="row" flexWrap="wrap" flexShrink={1} columnGap="xxl" rowGap="m">
           {weightKg !== null && <Stat label={t('detail.weight')} value={`${weightKg} kg`} />}
           {pieces !== null && <Stat label={t('detail.pieces')} value={formatQuantity(pieces)} />}
         </Box>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Box } from '../../../../components/Box';
 import { Button } from '../../../../components/Button';
+import { MAX_FOOTER_FONT_SCALE, MaxFontScaleContext } from '../../../../components/fontScale';
 import { OptionRow } from '../../../../components/OptionRow';
 import { PagedList } from '../../../../components/PagedList';
 import { Text } from '../../../../components/Text';
@@ -104,23 +105,25 @@ export function QuoteChooser({
       />
       {firstQuote && (
         <Box gap="s" paddingTop="m" style={contentStyle}>
-          <Button
-            variant={hasEnoughQuotes ? 'tonal' : 'primary'}
-            icon={Plus}
-            label={t('copy.anotherSupplier')}
-            onPress={() => onQuoteAnotherSupplier(firstQuote.id)}
-          />
-          {hasEnoughQuotes && (
+          <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>
             <Button
-              label={
-                canCompare
-                  ? t('comparison.compareSelected', { quoteCount: selectedIds.length })
-                  : t('comparison.selectMore', { min: MIN_COMPARED_COUNT })
-              }
-              isDisabled={!canCompare}
-              onPress={() => onCompare(selectedIds)}
+              variant={hasEnoughQuotes ? 'tonal' : 'primary'}
+              icon={Plus}
+              label={t('copy.anotherSupplier')}
+              onPress={() => onQuoteAnotherSupplier(firstQuote.id)}
             />
-          )}
+            {hasEnoughQuotes && (
+              <Button
+                label={
+                  canCompare
+                    ? t('comparison.compareSelected', { quoteCount: selectedIds.length })
+                    : t('comparison.selectMore', { min: MIN_COMPARED_COUNT })
+                }
+                isDisabled={!canCompare}
+                onPress={() => onCompare(selectedIds)}
+              />
+            )}
+          </MaxFontScaleContext>
         </Box>
       )}
     </Box>

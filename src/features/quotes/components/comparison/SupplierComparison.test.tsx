@@ -24,6 +24,14 @@ async function renderComparison(quotes = twoOffers, services = createFakeService
   return services;
 }
 
+it('limits the font scale of the buttons under the list of quotes', async () => {
+  await renderWithQuotes(twoOffers);
+
+  await chooseProduct();
+
+  expect(await screen.findByText('Compare 2 quotes')).toHaveProp('maxFontSizeMultiplier', 1.4);
+});
+
 it('states the rate and the tax regime of the comparison', async () => {
   await renderComparison();
 
