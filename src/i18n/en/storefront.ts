@@ -104,7 +104,7 @@ export const storefront: Catalog<typeof source> = {
     title: 'Your store is suspended',
     message:
       'Arribo’s administrators took your page down, so customers can’t see it. Your products are still here and you can edit them.',
-    contactHint: 'To ask why, or to request a review, write to {{supportEmail}}.',
+    contactHint: 'Write to {{supportEmail}} to ask why or to request a review.',
     contact: 'Email support',
     emailSubject: 'Suspended store: @{{username}}',
     addressCopied: 'No mail app opened, so we copied the address.',

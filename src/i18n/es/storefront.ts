@@ -101,7 +101,7 @@ export const storefront = {
     title: 'Tu tienda está suspendida',
     message:
       'La administración de Arribo retiró tu página y tus clientes no pueden verla. Tus productos siguen aquí y puedes editarlos.',
-    contactHint: 'Para saber el motivo o pedir una revisión, escribe a {{supportEmail}}.',
+    contactHint: 'Escribe a {{supportEmail}} para saber el motivo o pedir una revisión.',
     contact: 'Escribir a soporte',
     emailSubject: 'Tienda suspendida: @{{username}}',
     addressCopied: 'No se abrió una app de correo, así que copiamos la dirección.',

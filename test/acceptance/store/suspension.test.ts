@@ -35,7 +35,7 @@ it('offers no contact without a support address', async () => {
 it('shows the support address', async () => {
   await renderSuspendedStore(SUPPORT_EMAIL);
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/write to soporte@example\.com/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Write to soporte@example\.com/);
 });
 
 it('opens an email to support that names the store', async () => {
