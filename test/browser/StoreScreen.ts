@@ -59,6 +59,17 @@ export class StoreScreen {
     await this.getField(text.form.contactNumber).fill('987 654 321');
   }
 
+  /** Submits the new product. The server creates it, but its response never reaches the app. */
+  async addProductWithLostResponse(serverUrl: string) {
+    await this.page.route(
+      `${serverUrl}/products`,
+      (route) => route.fetch().then(() => route.abort()),
+      { times: 1 },
+    );
+    await this.pressButton(this.catalog.storefront.editor.add);
+    await this.page.getByRole('alert').waitFor();
+  }
+
   async addPhotos(buffers: Buffer[]) {
     const files = buffers.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }));
     await chooseFile(this.getButton(this.catalog.storefront.photos.gallery), files);

@@ -146,10 +146,7 @@ test('makes one product when the response to a create is lost', async ({
   await seller.getTab().click();
   await seller.pressButton('Add product');
   await seller.getField('Name').fill('Mochila');
-  await page.route(`${serverUrl}/products`, (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
-  await seller.pressButton('Add to my store');
+  await seller.addProductWithLostResponse(serverUrl);
   await expect(page.getByRole('alert')).toContainText('We couldn’t connect');
 
   await seller.getField('Name').fill('Mochila urbana');
@@ -161,7 +158,6 @@ test('makes one product when the response to a create is lost', async ({
 
 test('makes one product when a draft is saved again after a lost response and a restart', async ({
   app,
-  page,
   seller,
   serverUrl,
 }) => {
@@ -171,11 +167,7 @@ test('makes one product when a draft is saved again after a lost response and a 
   await seller.getTab().click();
   await seller.pressButton('Add product');
   await seller.getField('Name').fill('Mochila');
-  await page.route(`${serverUrl}/products`, (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
-  await seller.pressButton('Add to my store');
-  await page.getByRole('alert').waitFor();
+  await seller.addProductWithLostResponse(serverUrl);
   await app.restart();
   await seller.getTab().click();
   await seller.pressButton('Add');

@@ -1,76 +1,7 @@
-import { demoProducts } from '../../dev/demoStore/demoProducts';
-import { MAX_PHOTO_COUNT, MAX_PRODUCT_COUNT } from '../../src/features/storefront/product';
-import { CalculatorScreen, THREE_PRODUCTS } from '../browser/CalculatorScreen';
+import { MAX_PHOTO_COUNT } from '../../src/features/storefront/product';
 import { createSeller } from '../browser/createSeller';
-import { renderIllustration } from '../browser/renderIllustration';
-import { createUniqueEmail, createUniqueName } from '../browser/signIn';
-import { StoreScreen } from '../browser/StoreScreen';
-import { test as base } from './fixtures';
-
-const test = base.extend({
-  seller: ({ page, language }, use) => use(new StoreScreen(page, language)),
-  text: ({ seller }, use) => use(seller.catalog.storefront),
-  products: [
-    async ({ browser }, use) => {
-      const page = await browser.newPage({
-        viewport: { width: 400, height: 400 },
-        isMobile: false,
-      });
-      const products = [];
-      for (const { illustrations, ...fields } of demoProducts) {
-        const jpegs = [];
-        for (const illustration of illustrations)
-          jpegs.push(await renderIllustration(page, illustration));
-        products.push({ ...fields, jpegs, unitCostPen: '61.25' });
-      }
-      await page.close();
-      await use(products);
-    },
-    { scope: 'worker' },
-  ],
-});
-
-test('first use', async ({ app, page, seller, text, serverUrl, takeScreenshot }) => {
-  const { store: otherStore } = await createSeller(serverUrl);
-  const email = createUniqueEmail();
-  const codeField = seller.getField(seller.catalog.auth.code.label);
-  await app.open();
-  await seller.getTab().click();
-  await takeScreenshot('signed-out', { fullPage: false });
-
-  await seller.pressButton(text.intro.create);
-  await takeScreenshot('email');
-  await seller.pressButton(seller.catalog.auth.email.submit);
-  await takeScreenshot('email-invalid');
-  await seller.requestCode(email);
-  await codeField.fill('482');
-  await takeScreenshot('code');
-  await codeField.fill('482000');
-  await page.getByRole('alert').waitFor();
-  await takeScreenshot('code-wrong');
-
-  await seller.enterEmailedCode(serverUrl, email);
-  await seller.pressButton(text.form.create);
-  await takeScreenshot('setup-errors');
-  await seller.fillSetup(otherStore.username);
-  await seller.getField(text.form.contactNumber).blur();
-  await page.getByText(seller.catalog.failures.fields.taken).waitFor();
-  await takeScreenshot('setup-taken');
-  await seller.getField(text.username.label).fill(createUniqueName('tecno'));
-  await page.getByText(text.username.available).waitFor();
-  await page.getByRole('switch').click();
-  await takeScreenshot('setup-free');
-
-  await seller.pressButton(text.form.create);
-  await seller.getPublishToggle().waitFor();
-  await page.getByText(text.form.created).waitFor({ state: 'hidden' });
-  await takeScreenshot('empty', { fullPage: false });
-
-  await page.route(`${serverUrl}/store`, (route) => route.abort(), { times: 1 });
-  await seller.getPublishToggle().click();
-  await page.getByRole('alert').waitFor();
-  await takeScreenshot('publish-failed', { fullPage: false });
-});
+import { createUniqueName } from '../browser/signIn';
+import { test } from './storeFixtures';
 
 test('products and settings', async ({
   app,
@@ -101,32 +32,6 @@ test('products and settings', async ({
   await seller.pressButton(seller.catalog.common.cancel);
   await seller.pressButton(new RegExp(`^${text.form.editTitle}`));
   await takeScreenshot('details');
-});
-
-test('editor', async ({ app, page, seller, text, products, serverUrl, takeScreenshot }) => {
-  await app.open((await createSeller(serverUrl, products.slice(0, 1))).session);
-  await seller.getTab().click();
-  await seller.pressButton(/^Audífonos/);
-  await seller.pressButton(/ 2$/);
-  await takeScreenshot('photo-actions', { fullPage: false });
-  await seller.pressButton(text.photos.makeCover);
-  await takeScreenshot('editor');
-  await seller.goBack();
-  await takeScreenshot('unsaved-changes', { fullPage: false });
-  await seller.pressButton(text.unsavedChanges.discard);
-
-  await seller.pressButton(text.products.add);
-  await app.denyCamera();
-  await seller.pressButton(text.photos.camera);
-  await seller.getField(text.editor.price).fill('US$ 30');
-  await seller.pressButton(text.editor.add);
-  await takeScreenshot('editor-errors');
-
-  await seller.addPhotos([Buffer.from('not a photo')]);
-  await seller.getButton(text.photos.remove).waitFor();
-  await page.route(`${serverUrl}/photos`, () => {});
-  await seller.addPhotos(products[1].jpegs);
-  await takeScreenshot('editor-uploads');
 });
 
 test('long names and large amounts', async ({
@@ -170,75 +75,6 @@ test('long names and large amounts', async ({
   await takeScreenshot('long-change-failed', { fullPage: false });
 });
 
-test('restored draft after a lost response', async ({
-  app,
-  page,
-  seller,
-  text,
-  serverUrl,
-  takeScreenshot,
-}) => {
-  const { session } = await createSeller(serverUrl);
-  // The session's prepared database would not survive the restart.
-  await app.open({ token: session.token });
-  await seller.getTab().click();
-  await seller.pressButton(text.products.addFirst);
-  await seller.getField(text.editor.name).fill('Mochila urbana');
-  await page.route(`${serverUrl}/products`, (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
-  await seller.pressButton(text.editor.add);
-  await page.getByRole('alert').waitFor();
-
-  await app.restart();
-  await seller.getTab().click();
-  await seller.pressButton(text.products.add);
-  await page.getByText(text.draft.restoredAfterSubmit).waitFor();
-  await takeScreenshot('editor-restored-submitted', { fullPage: false });
-});
-
-test('restored draft of a deleted product', async ({
-  app,
-  page,
-  seller,
-  text,
-  serverUrl,
-  takeScreenshot,
-}) => {
-  const { api, session } = await createSeller(serverUrl, [
-    { name: 'Reloj deportivo', pricePen: '120', draft: { values: { unitCostPen: '135.00' } } },
-  ]);
-  await app.open(session);
-  await seller.getTab().click();
-  await seller.pressButton(/^Reloj/);
-  await page.getByText(text.draft.restored).waitFor();
-  await takeScreenshot('editor-restored');
-
-  const [{ id }] = await api.listProducts();
-  await api.deleteProduct(id);
-  const saveRoute = new Promise((resolve) => page.route(`${serverUrl}/products/${id}`, resolve));
-  await seller.pressButton(text.saveChanges);
-  await takeScreenshot('editor-saving', { fullPage: false });
-  await (await saveRoute).continue();
-  await page.getByText(text.editor.deletedElsewhere).waitFor();
-  await takeScreenshot('editor-deleted', { fullPage: false });
-});
-
-test('full store', async ({ app, page, seller, text, serverUrl, takeScreenshot }) => {
-  const { api, session } = await createSeller(serverUrl, [{ name: 'Reloj', pricePen: '120' }]);
-  const [product] = await api.listProducts();
-  const products = Array.from({ length: MAX_PRODUCT_COUNT }, () => ({
-    ...product,
-    id: crypto.randomUUID(),
-  }));
-  await page.route(`${serverUrl}/products`, (route) => route.fulfill({ json: { products } }));
-  await app.open(session);
-  await seller.getTab().click();
-  await seller.pressButton(text.products.add);
-  await page.getByText(text.editor.storeFull).waitFor();
-  await takeScreenshot('full');
-});
-
 test('failed deletion', async ({ app, page, seller, text, serverUrl, takeScreenshot }) => {
   await app.open((await createSeller(serverUrl)).session);
   await seller.getTab().click();
@@ -252,38 +88,6 @@ test('failed deletion', async ({ app, page, seller, text, serverUrl, takeScreens
   await seller.pressButton(seller.catalog.common.cancel);
   await seller.goBack();
   await takeScreenshot('refresh-failed');
-});
-
-test('sign-in limit', async ({ app, page, seller, text, serverUrl, takeScreenshot }) => {
-  const { auth } = seller.catalog;
-  const json = { code: 'rate_limited', message: 'too many codes', retryAfterSeconds: 2400 };
-  await page.route(`${serverUrl}/auth/request`, (route) => route.fulfill({ status: 429, json }));
-  await app.open();
-  await seller.getTab().click();
-  await seller.pressButton(text.intro.signIn);
-  await seller.getField(auth.email.label).fill('ventas@example.com');
-  await seller.pressButton(auth.email.submit);
-  await page.getByRole('alert').waitFor();
-  await takeScreenshot('email-rate-limited');
-});
-
-test('from a quote', async ({ app, page, language, seller, text, serverUrl, takeScreenshot }) => {
-  const calculator = new CalculatorScreen(page, language);
-  await app.open((await createSeller(serverUrl)).session);
-  await calculator.open('simplified');
-  await calculator.fillProducts(THREE_PRODUCTS);
-  await calculator.press(new RegExp(`^${seller.catalog.common.save}`));
-  await seller.pressButton(`Reloj deportivo, ${text.sell.action}`);
-  await seller.getField(text.editor.name).waitFor();
-  await app.setOnline(false);
-  await seller.pressButton(text.editor.add);
-  await page.getByRole('status').waitFor({ state: 'hidden' });
-  await takeScreenshot('editor-prefilled-offline');
-
-  await app.setOnline(true);
-  await seller.pressButton(text.editor.add);
-  await seller.getButton(text.sell.openStore).scrollIntoViewIfNeeded();
-  await takeScreenshot('quote-items', { fullPage: false });
 });
 
 test('unavailable', async ({ app, page, seller, serverUrl, takeScreenshot }) => {

@@ -50,6 +50,14 @@ export async function renderStore(options = {}) {
   return app;
 }
 
+export async function renderNewProduct() {
+  const app = await renderStore({ products: [] });
+  await pressButton('Add product');
+  await typeInField('Name', 'Mochila');
+  await typeInField('Price', '80');
+  return app;
+}
+
 export function findDashboard() {
   return screen.findByRole('switch', { name: 'Store published' });
 }

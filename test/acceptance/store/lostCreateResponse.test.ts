@@ -3,15 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { DRAFT_PHOTO_TTL_MS } from '../../../src/features/storefront/useFormDraft';
 import { createApiError } from '../../fakes/createApiError';
 import { openTab, pressButton, typeInField } from '../../steps/controls';
-import { findDashboard, holdNextResponse, renderStore } from '../../steps/store';
-
-async function renderNewProduct() {
-  const app = await renderStore({ products: [] });
-  await pressButton('Add product');
-  await typeInField('Name', 'Mochila');
-  await typeInField('Price', '80');
-  return app;
-}
+import { findDashboard, holdNextResponse, renderNewProduct } from '../../steps/store';
 
 async function submitWithLostResponse({ api }) {
   const { failResponse } = holdNextResponse(api, 'createProduct');

@@ -6,18 +6,11 @@ import {
   createSellerServices,
   findDashboard,
   holdNextResponse,
+  renderNewProduct,
   renderStore,
   renderStoreTab,
   WATCH,
 } from '../../steps/store';
-
-async function renderNewProduct() {
-  const app = await renderStore({ products: [] });
-  await pressButton('Add product');
-  await typeInField('Name', 'Mochila');
-  await typeInField('Price', '80');
-  return app;
-}
 
 it('lists a new product', async () => {
   await renderNewProduct();
